@@ -1,0 +1,56 @@
+// Packages that publish only ES modules, which Jest must transform.
+const ESM_PACKAGES = [
+  '(jest-)?react-native[\\w-]*',
+  '@react-native[\\w-]*',
+  '@react-navigation',
+  '@noble',
+  '@reduxjs',
+  'immer',
+  'lucide-react-native',
+  'p-limit',
+  'p-timeout',
+  'react-redux',
+  'yocto-queue',
+];
+const transformIgnorePatterns = [
+  `node_modules/(?!(${ESM_PACKAGES.join('|')})/)`,
+];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns,
+};
+
+module.exports = {
+  // Allows for a cold Babel cache and for contended emulator transactions.
+  testTimeout: 90_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      roots: ['domain', 'functions/src', 'dev', 'scripts'],
+    },
+    { ...nodeProject, displayName: 'rules', roots: ['test/rules'] },
+    { ...nodeProject, displayName: 'functions', roots: ['test/functions'] },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      roots: ['src', 'test/screens'],
+      setupFiles: ['./test/screens/setup.ts'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns,
+    },
+  ],
+};
