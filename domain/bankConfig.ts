@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import values from '../config/bank.json';
+import { parseConfig } from './config';
+
+const bankConfigSchema = z.strictObject({
+  name: z.string().min(1),
+  supportPhone: z.string().min(1),
+  timeZone: z
+    .string()
+    .regex(/^[A-Za-z]+(\/[\w+-]+)+$/, 'expected an IANA zone'),
+  currency: z.literal('USD'),
+  signInLockHours: z.number().positive(),
+});
+
+export const bankConfig = parseConfig(
+  'config/bank.json',
+  bankConfigSchema,
+  values,
+);

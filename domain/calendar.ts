@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { DAY_MS } from './time';
+
+/**
+ * A `YYYY-MM-DD` date with no time zone. Such strings sort chronologically.
+ * All arithmetic here is in UTC, so the device's zone cannot shift a date.
+ */
+export const calendarDateSchema = z.iso.date().brand<'CalendarDate'>();
+export type CalendarDate = z.infer<typeof calendarDateSchema>;
+
+export function toEpochDay(date: CalendarDate): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function fromEpochDay(epochDay: number): CalendarDate {
+  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10) as CalendarDate;
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return fromEpochDay(toEpochDay(date) + dayCount);
+}
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(date: CalendarDate): number {
+  return new Date(date).getUTCDay();
+}
+
+export function getDayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(8));
+}

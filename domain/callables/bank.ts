@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { accountTypeSchema } from '../accounts';
+import { calendarDateSchema } from '../calendar';
+import { idSchema } from '../ids';
+import { minorUnitsSchema } from '../money';
+import { passwordSchema, usernameSchema } from '../session';
+import { MAX_DESCRIPTION_LENGTH } from '../transactions';
+import { type CallableDefinitions, emptySchema } from './definition';
+
+export const MAX_POSTINGS_PER_REQUEST = 400;
+const MAX_POSTING_AMOUNT = 100_000_000_000;
+
+/** A repeated `operationId` replays the first result and changes nothing. */
+const operationSchema = z.strictObject({ operationId: idSchema });
+const customerOperationSchema = operationSchema.extend({ userId: idSchema });
+
+const postingSchema = z.strictObject({
+  /** Defaults to today in the bank's time zone. */
+  date: calendarDateSchema.optional(),
+  description: z.string().trim().min(1).max(MAX_DESCRIPTION_LENGTH),
+  amount: minorUnitsSchema.min(-MAX_POSTING_AMOUNT).max(MAX_POSTING_AMOUNT),
+});
+
+export const bankCallables = {
+  // Enrolling an existing `userId` again restores and updates the enrollment.
+  enrollCustomer: {
+    caller: 'bank',
+    request: customerOperationSchema.extend({
+      username: usernameSchema,
+      password: passwordSchema,
+      fullName: z.string().trim().min(1).max(100),
+      email: z.email().max(254),
+      mailingAddress: z.string().trim().min(1).max(300),
+    }),
+    result: emptySchema,
+  },
+  unenrollCustomer: {
+    caller: 'bank',
+    request: customerOperationSchema,
+    result: emptySchema,
+  },
+  changePassword: {
+    caller: 'bank',
+    request: customerOperationSchema.extend({ password: passwordSchema }),
+    result: emptySchema,
+  },
+  unlockCustomer: {
+    caller: 'bank',
+    request: customerOperationSchema,
+    result: emptySchema,
+  },
+  // An account opens at zero; an opening balance is a posted transaction.
+  openAccount: {
+    caller: 'bank',
+    request: customerOperationSchema.extend({
+      name: z.string().trim().min(1).max(100),
+      type: accountTypeSchema.exclude(['other']),
+      mask: z.string().regex(/^\d{4}$/),
+      creditLimit: minorUnitsSchema
+        .positive()
+        .max(MAX_POSTING_AMOUNT)
+        .optional(),
+    }),
+    result: z.object({ accountId: idSchema }),
+  },
+  postTransactions: {
+    caller: 'bank',
+    request: operationSchema.extend({
+      accountId: idSchema,
+      postings: z.array(postingSchema).min(1).max(MAX_POSTINGS_PER_REQUEST),
+    }),
+    result: z.object({ transactionIds: z.array(idSchema) }),
+  },
+} satisfies CallableDefinitions;

@@ -1,0 +1,28 @@
+import type { z } from 'zod';
+import { bankCallables } from './bank';
+import { linkingCallables } from './linking';
+import { sessionCallables } from './session';
+
+/** Every callable function, by its deployed name. App and server share it. */
+export const callables = {
+  ...sessionCallables,
+  ...linkingCallables,
+  ...bankCallables,
+};
+
+type Callables = typeof callables;
+export type CallableName = keyof Callables;
+
+/** The request as a caller sends it. */
+export type CallableInput<Name extends CallableName> = z.input<
+  Callables[Name]['request']
+>;
+
+/** The request as a handler receives it, validated and normalized. */
+export type CallableRequest<Name extends CallableName> = z.output<
+  Callables[Name]['request']
+>;
+
+export type CallableResult<Name extends CallableName> = z.output<
+  Callables[Name]['result']
+>;

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+/** An integer count of a currency's minor unit. Negative is money out or debt. */
+export const minorUnitsSchema = z.int().brand<'MinorUnits'>();
+export type MinorUnits = z.infer<typeof minorUnitsSchema>;
+
+export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
+
+// ISO 4217 currencies whose minor unit is not one hundredth.
+const ZERO_DECIMAL_CURRENCIES = new Set(
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' '),
+);
+const THREE_DECIMAL_CURRENCIES = new Set(
+  'BHD IQD JOD KWD LYD OMR TND'.split(' '),
+);
+const CURRENCY_SYMBOLS: Record<string, string> = {
+  USD: '$',
+  CAD: 'CA$',
+  EUR: '€',
+  GBP: '£',
+  JPY: '¥',
+};
+
+export function toMinorUnits(value: number): MinorUnits {
+  if (!Number.isSafeInteger(value)) {
+    throw new RangeError(`value must be a safe integer, received ${value}`);
+  }
+  // Adding 0 normalizes -0, which Firestore would store as a double.
+  return (value + 0) as MinorUnits;
+}
+
+export function sumAmounts(amounts: readonly MinorUnits[]): MinorUnits {
+  return toMinorUnits(amounts.reduce((sum, amount) => sum + amount, 0));
+}
+
+export function negateAmount(amount: MinorUnits): MinorUnits {
+  return toMinorUnits(-amount);
+}
+
+function getDecimalCount(currency: string): number {
+  if (ZERO_DECIMAL_CURRENCIES.has(currency)) {
+    return 0;
+  }
+  return THREE_DECIMAL_CURRENCIES.has(currency) ? 3 : 2;
+}
+
+/** Formats as "−$1,234.50". Works on digits, so no float is ever rounded. */
+export function formatMoney(amount: MinorUnits, currency: string): string {
+  const decimalCount = getDecimalCount(currency);
+  const digits = String(Math.abs(amount)).padStart(decimalCount + 1, '0');
+  const pointIndex = digits.length - decimalCount;
+  const whole = digits.slice(0, pointIndex).replace(/\B(?=(\d{3})+$)/g, ',');
+  const fraction = decimalCount > 0 ? `.${digits.slice(pointIndex)}` : '';
+  const symbol = CURRENCY_SYMBOLS[currency] ?? `${currency}\u00a0`;
+  return `${amount < 0 ? '−' : ''}${symbol}${whole}${fraction}`;
+}

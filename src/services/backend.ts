@@ -1,0 +1,47 @@
+import type {
+  CallableInput,
+  CallableName,
+  CallableResult,
+} from '../../domain/callables';
+import type { Unsubscribe } from '../types/subscription';
+
+/** A query over one customer's documents in a top-level collection. */
+export interface DocumentQuery {
+  collection: string;
+  userId: string;
+}
+
+export type SessionStatus = 'live' | 'ended' | 'unreachable';
+
+/** The server gave no answer, so a write may or may not have taken effect. */
+export class NoResponseError extends Error {
+  constructor(operationName: string, cause?: unknown) {
+    super(`No response from the server for ${operationName}`, { cause });
+    this.name = 'NoResponseError';
+  }
+}
+
+/** Network methods reject with `Refusal` or `NoResponseError`; none hangs. */
+export interface Backend {
+  call<Name extends CallableName>(
+    name: Name,
+    request: CallableInput<Name>,
+  ): Promise<CallableResult<Name>>;
+
+  signInWithToken(customToken: string): Promise<void>;
+  /** Needs no network. */
+  deleteTokens(): Promise<void>;
+  sendHeartbeat(sessionId: string): Promise<void>;
+  watchSession(
+    sessionId: string,
+    onStatus: (status: SessionStatus) => void,
+  ): Unsubscribe;
+
+  fetchDocuments(query: DocumentQuery): Promise<unknown[]>;
+  /** Reports only results that the server has confirmed. */
+  watchDocuments(
+    query: DocumentQuery,
+    onDocuments: (documents: unknown[]) => void,
+    onError: (error: Error) => void,
+  ): Unsubscribe;
+}

@@ -1,0 +1,85 @@
+import type { ComponentType } from 'react';
+import type { Unsubscribe } from '../types/subscription';
+
+/** The keychain. Reading never prompts the customer. */
+export interface SecretStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** AsyncStorage. `setMany` is atomic. Callers encrypt what they write. */
+export interface KeyValueStore {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+export type BiometryType =
+  'faceId' | 'touchId' | 'fingerprint' | 'face' | 'iris';
+
+export type BiometricResult =
+  | 'verified'
+  | 'failed'
+  | 'cancelled'
+  /** The system blocks further attempts for now. */
+  | 'lockedOut'
+  /** The enrolled fingers or faces differ from those at `enable`. */
+  | 'invalidated';
+
+export interface Biometrics {
+  /** Resolves to null when there is no sensor or nothing is enrolled. */
+  getEnrolledType(): Promise<BiometryType | null>;
+  /** Binds unlocking to the enrolled set. Resolves to false on cancel. */
+  enable(): Promise<boolean>;
+  /** Shows one system prompt. Never rejects. */
+  verify(): Promise<BiometricResult>;
+  disable(): Promise<void>;
+}
+
+/** `inactive` is the app switcher or a system dialog over the app. */
+export type AppVisibility = 'active' | 'inactive' | 'background';
+
+export interface AppLifecycle {
+  watchVisibility(onChange: (visibility: AppVisibility) => void): Unsubscribe;
+}
+
+export interface Network {
+  isConnected(): Promise<boolean>;
+  watchConnection(onChange: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface Clock {
+  /** The wall clock, which the customer can set. */
+  getEpochMs(): number;
+  /** Never decreases, but may pause while the phone sleeps. */
+  getMonotonicMs(): number;
+}
+
+export interface ExternalApps {
+  openUrl(url: string): Promise<void>;
+}
+
+export interface ProviderWebViewProps {
+  url: string;
+  /** Called before each top-level navigation; return false to block it. */
+  onShouldLoad(url: string): boolean;
+  /** Called when the page opens `url` in a new window. */
+  onOpenWindow(url: string): void;
+  onLoad(): void;
+  onLoadError(): void;
+}
+
+export interface DeviceServices {
+  secretStore: SecretStore;
+  keyValueStore: KeyValueStore;
+  biometrics: Biometrics;
+  lifecycle: AppLifecycle;
+  network: Network;
+  clock: Clock;
+  externalApps: ExternalApps;
+  ProviderWebView: ComponentType<ProviderWebViewProps>;
+  /** The web view loads only URLs that start with one of these. */
+  webViewUrlPrefixes: readonly string[];
+}

@@ -1,0 +1,102 @@
+import { signInWithCustomToken, signOut } from 'firebase/auth';
+import {
+  collection,
+  doc,
+  type Firestore,
+  getDocsFromServer,
+  onSnapshot,
+  query,
+  type QuerySnapshot,
+  serverTimestamp,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import { httpsCallable } from 'firebase/functions';
+import { type CallableResult, callables } from '../../../domain/callables';
+import { MINUTE_MS } from '../../../domain/time';
+import type { Backend, DocumentQuery } from '../backend';
+import type { FirebaseClients } from './clients';
+import { awaitResponse, isPermissionDenied, translateError } from './errors';
+
+const CALLABLE_TIMEOUT_MS = MINUTE_MS;
+
+function buildQuery(firestore: Firestore, documentQuery: DocumentQuery) {
+  return query(
+    collection(firestore, documentQuery.collection),
+    where('userId', '==', documentQuery.userId),
+  );
+}
+
+function readDocuments(snapshot: QuerySnapshot): unknown[] {
+  return snapshot.docs.map(document => document.data());
+}
+
+export function createFirebaseBackend({
+  auth,
+  firestore,
+  functions,
+}: FirebaseClients): Backend {
+  return {
+    async call(name, request) {
+      const response = await awaitResponse(
+        name,
+        httpsCallable(functions, name)(request),
+        CALLABLE_TIMEOUT_MS,
+      );
+      const result = callables[name].result.parse(response.data);
+      return result as CallableResult<typeof name>;
+    },
+
+    async signInWithToken(customToken) {
+      await awaitResponse(
+        'signInWithToken',
+        signInWithCustomToken(auth, customToken),
+      );
+    },
+
+    deleteTokens: () => signOut(auth),
+
+    sendHeartbeat: sessionId =>
+      awaitResponse(
+        'sendHeartbeat',
+        updateDoc(doc(firestore, 'sessions', sessionId), {
+          lastActiveAt: serverTimestamp(),
+        }),
+      ),
+
+    watchSession: (sessionId, onStatus) =>
+      onSnapshot(
+        doc(firestore, 'sessions', sessionId),
+        { includeMetadataChanges: true },
+        snapshot => {
+          if (snapshot.metadata.fromCache) {
+            onStatus('unreachable');
+          } else {
+            onStatus(snapshot.exists() ? 'live' : 'ended');
+          }
+        },
+        error => onStatus(isPermissionDenied(error) ? 'ended' : 'unreachable'),
+      ),
+
+    async fetchDocuments(documentQuery) {
+      const snapshot = await awaitResponse(
+        documentQuery.collection,
+        getDocsFromServer(buildQuery(firestore, documentQuery)),
+      );
+      return readDocuments(snapshot);
+    },
+
+    watchDocuments: (documentQuery, onDocuments, onError) =>
+      onSnapshot(
+        buildQuery(firestore, documentQuery),
+        { includeMetadataChanges: true },
+        snapshot => {
+          // Offline, the SDK reports an empty result marked `fromCache`.
+          if (!snapshot.metadata.fromCache) {
+            onDocuments(readDocuments(snapshot));
+          }
+        },
+        error => onError(translateError(documentQuery.collection, error)),
+      ),
+  };
+}
