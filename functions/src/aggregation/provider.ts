@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import {
+  accountSummarySchema,
+  accountTypeSchema,
+} from '../../../domain/accounts';
+import type { InstitutionListing } from '../../../domain/callables/linking';
+import { providerIdSchema } from '../../../domain/ids';
+import type { SyncFailure } from '../../../domain/institutions';
+import { epochMsSchema } from '../../../domain/time';
+
+/** Balances are in minor units, and debt is negative. */
+export const providerAccountSchema = accountSummarySchema.extend({
+  /** Unique within one connection. A reconnect may change it. */
+  providerAccountId: providerIdSchema,
+  type: z
+    .string()
+    .transform(type => accountTypeSchema.catch('other').parse(type)),
+  /** When the institution produced the balances, not when they were fetched. */
+  balanceUpdatedAt: epochMsSchema,
+});
+
+/** An account as an adapter returns it, before validation. */
+export type ProviderAccountInput = z.input<typeof providerAccountSchema>;
+export type ProviderAccount = z.output<typeof providerAccountSchema>;
+
+export type StartLinkRequest = { userId: string; redirectUrl: string } & (
+  | { mode: 'new'; providerInstitutionId: string }
+  | { mode: 'reconnect'; accessToken: string }
+);
+
+export interface ProviderConnection {
+  accessToken: string;
+  institution: InstitutionListing;
+}
+
+/** The adapter to an aggregator. Its methods reject with `ProviderError`. */
+export interface AggregationProvider {
+  /** An empty `query` lists common institutions. */
+  searchInstitutions(request: { query: string }): Promise<InstitutionListing[]>;
+
+  /** Creates a hosted sign-in page, which ends by opening `redirectUrl`. */
+  startLink(
+    request: StartLinkRequest,
+  ): Promise<{ linkToken: string; url: string; expiresAt: number }>;
+
+  /**
+   * Returns the same connection on every call with one `linkToken`. A new link
+   * creates a separate connection, even for a login that is already linked; a
+   * reconnect keeps its connection but may rotate the token.
+   */
+  completeLink(request: {
+    userId: string;
+    linkToken: string;
+  }): Promise<ProviderConnection>;
+
+  /** A null `cursor` requests the first page. */
+  listAccounts(request: {
+    accessToken: string;
+    cursor: string | null;
+  }): Promise<{ accounts: ProviderAccountInput[]; nextCursor: string | null }>;
+
+  /** Ends one connection. Also succeeds if it has ended or needs a login. */
+  revokeAccess(request: { accessToken: string }): Promise<void>;
+}
+
+export type ProviderErrorCode =
+  SyncFailure | 'linkIncomplete' | 'linkExpired' | 'unknownInstitution';
+
+export class ProviderError extends Error {
+  readonly code: ProviderErrorCode;
+  /** The minimum delay before the next request, if the provider gave one. */
+  readonly retryAfterMs: number | null;
+
+  constructor(code: ProviderErrorCode, retryAfterMs: number | null = null) {
+    super(`Aggregation provider request failed with code ${code}`);
+    this.name = 'ProviderError';
+    this.code = code;
+    this.retryAfterMs = retryAfterMs;
+  }
+}
