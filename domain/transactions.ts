@@ -14,6 +14,8 @@ export const transactionSchema = z.object({
   description: z.string(),
   amount: minorUnitsSchema,
   status: z.enum(['pending', 'posted']),
+  /** The bank date on which the server posted the row; null while pending. */
+  postedOn: calendarDateSchema.nullable(),
   createdAt: epochMsSchema,
 });
 export type Transaction = z.infer<typeof transactionSchema>;

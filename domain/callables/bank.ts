@@ -52,15 +52,21 @@ export const bankCallables = {
   // An account opens at zero; an opening balance is a posted transaction.
   openAccount: {
     caller: 'bank',
-    request: customerOperationSchema.extend({
-      name: z.string().trim().min(1).max(100),
-      type: accountTypeSchema.exclude(['other']),
-      mask: z.string().regex(/^\d{4}$/),
-      creditLimit: minorUnitsSchema
-        .positive()
-        .max(MAX_POSTING_AMOUNT)
-        .optional(),
-    }),
+    request: customerOperationSchema
+      .extend({
+        name: z.string().trim().min(1).max(100),
+        type: accountTypeSchema.exclude(['other']),
+        mask: z.string().regex(/^\d{4}$/),
+        creditLimit: minorUnitsSchema
+          .positive()
+          .max(MAX_POSTING_AMOUNT)
+          .optional(),
+      })
+      .refine(
+        ({ type, creditLimit }) =>
+          type === 'credit' || creditLimit === undefined,
+        { path: ['creditLimit'], error: 'allowed only when type is "credit"' },
+      ),
     result: z.object({ accountId: idSchema }),
   },
   postTransactions: {
@@ -72,3 +78,5 @@ export const bankCallables = {
     result: z.object({ transactionIds: z.array(idSchema) }),
   },
 } satisfies CallableDefinitions;
+
+export type BankCallableName = keyof typeof bankCallables;

@@ -1,0 +1,71 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import { MINUTE_MS } from '../../domain/time';
+import { runJobs } from './controls';
+import { startFirebaseCli } from './firebaseCli';
+import { watchFunctions } from './functionsBuild';
+import { startMetadataSink } from './metadataSink';
+import { assertJavaInstalled, assertPortFree } from './prerequisites';
+import { waitUntilReady } from './readiness';
+import {
+  createServiceGroup,
+  type RunningService,
+  TERMINATION_SIGNALS,
+} from './service';
+
+interface EmulatorOptions {
+  /** Data is loaded from here and saved on stop. Omit it to start empty. */
+  dataDirectory?: string;
+  /** Whether the jobs run every minute. Tests call `runJobs` instead. */
+  schedulesJobs?: boolean;
+}
+
+const REQUIRED_PORT_NAMES = [
+  'auth',
+  'firestore',
+  'functions',
+  'provider',
+  'hub',
+  'logging',
+  'websocket',
+  'eventarc',
+  'tasks',
+  'inspector',
+  'metadataSink',
+] as const;
+
+/** Stands in for Cloud Scheduler, which has no emulator. */
+async function startJobTimer(): Promise<RunningService> {
+  const timer = setInterval(() => runJobs().catch(console.error), MINUTE_MS);
+  return { stop: async () => clearInterval(timer) };
+}
+
+/** Starts the local backend. It stops on `stop()` or a termination signal. */
+export async function startEmulators({
+  dataDirectory,
+  schedulesJobs = true,
+}: EmulatorOptions = {}): Promise<RunningService> {
+  assertJavaInstalled();
+  await Promise.all(REQUIRED_PORT_NAMES.map(assertPortFree));
+  if (dataDirectory) {
+    mkdirSync(dataDirectory, { recursive: true });
+  }
+  const getDataPath = (name: string) =>
+    dataDirectory && path.resolve(dataDirectory, name);
+
+  const { start, stop } = createServiceGroup();
+  TERMINATION_SIGNALS.forEach(signal => process.on(signal, stop));
+  try {
+    await start(startMetadataSink);
+    await start(watchFunctions);
+    const cli = await start(() => startFirebaseCli(getDataPath('firebase')));
+    await waitUntilReady(cli);
+    if (schedulesJobs) {
+      await start(startJobTimer);
+    }
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { stop };
+}

@@ -1,0 +1,26 @@
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { ports } from '../ports';
+import { LOOPBACK_HOST } from './addresses';
+
+export function assertJavaInstalled(): void {
+  if (spawnSync('java', ['-version']).status !== 0) {
+    throw new Error(
+      'Java was not found on PATH. The Firestore emulator needs Java 17 or later.',
+    );
+  }
+}
+
+export async function assertPortFree(name: keyof typeof ports): Promise<void> {
+  const server = createServer().listen(ports[name], LOOPBACK_HOST);
+  try {
+    await once(server, 'listening');
+  } catch (cause) {
+    throw new Error(
+      `Port ${ports[name]} (${name}) is in use. Stop the process that holds it, or set TRIBUTARY_PORT_BASE to another base.`,
+      { cause },
+    );
+  }
+  await once(server.close(), 'close');
+}

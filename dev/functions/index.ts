@@ -1,0 +1,37 @@
+// The functions' entry point under the emulators.
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { onRequest } from 'firebase-functions/https';
+import type { ServerContext } from '../../functions/src/context';
+import { createFunctions } from '../../functions/src/createFunctions';
+import { jobs } from '../../functions/src/jobs';
+import { createStoredCredentialVerifier } from '../../functions/src/session/credentials';
+import { createOffsetClock } from './offsetClock';
+
+const app = initializeApp();
+const firestore = getFirestore(app);
+
+const context: ServerContext = {
+  firestore,
+  auth: getAuth(app),
+  clock: createOffsetClock(firestore),
+  credentialVerifier: createStoredCredentialVerifier(firestore),
+  aggregationProvider: null,
+};
+
+module.exports = {
+  ...createFunctions(context),
+
+  runJobs: onRequest(async (_request, response) => {
+    for (const job of Object.values(jobs)) {
+      await job.run(context);
+    }
+    response.sendStatus(204);
+  }),
+
+  // Tells the launcher that the functions loaded, and from which checkout.
+  getBuildDirectory: onRequest((_request, response) => {
+    response.send(process.cwd());
+  }),
+};

@@ -1,0 +1,35 @@
+import type {
+  CollectionReference,
+  DocumentData,
+  Firestore,
+} from 'firebase-admin/firestore';
+import type { Account } from '../../domain/accounts';
+import type { Institution } from '../../domain/institutions';
+import type { Transaction } from '../../domain/transactions';
+import type { UserRecord } from './bank/customers';
+import type { AuditRecord, OperationRecord } from './bank/operation';
+import type { SignInAttempts } from './session/attempts';
+import type { StoredCredential } from './session/credentials';
+import type { Session } from './session/sessions';
+
+/** Every collection, typed. The rules tests require a row for each key. */
+export function getCollections(firestore: Firestore) {
+  function getCollection<Document extends DocumentData>(name: string) {
+    return firestore.collection(name) as CollectionReference<
+      Document,
+      Document
+    >;
+  }
+
+  return {
+    users: getCollection<UserRecord>('users'),
+    sessions: getCollection<Session>('sessions'),
+    institutions: getCollection<Institution>('institutions'),
+    accounts: getCollection<Account>('accounts'),
+    transactions: getCollection<Transaction>('transactions'),
+    credentials: getCollection<StoredCredential>('credentials'),
+    signInAttempts: getCollection<SignInAttempts>('signInAttempts'),
+    bankOperations: getCollection<OperationRecord>('bankOperations'),
+    auditRecords: getCollection<AuditRecord>('auditRecords'),
+  };
+}

@@ -1,0 +1,32 @@
+import { getAdminAuth, getAdminFirestore } from '../../dev/emulators/controls';
+import type { ServerContext } from '../../functions/src/context';
+import { createStoredCredentialVerifier } from '../../functions/src/session/credentials';
+
+/** Starts at the real time and moves only when the test moves it. */
+function createTestClock() {
+  let currentEpochMs = Date.now();
+  return {
+    getEpochMs: async () => currentEpochMs,
+    setEpochMs(epochMs: number) {
+      currentEpochMs = epochMs;
+    },
+    advanceBy(durationMs: number) {
+      currentEpochMs += durationMs;
+    },
+  };
+}
+
+/** A context for calling handlers and jobs in-process, on the emulators. */
+export function createTestContext(
+  overrides: Partial<Omit<ServerContext, 'clock'>> = {},
+) {
+  const firestore = getAdminFirestore();
+  return {
+    firestore,
+    auth: getAdminAuth(),
+    clock: createTestClock(),
+    credentialVerifier: createStoredCredentialVerifier(firestore),
+    aggregationProvider: null,
+    ...overrides,
+  };
+}
