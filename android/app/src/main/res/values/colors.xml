@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand_indigo">#1E1B4B</color>
+</resources>

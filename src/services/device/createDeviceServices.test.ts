@@ -1,0 +1,34 @@
+import './nativeModules.test.mocks';
+import { Linking, Platform } from 'react-native';
+import { androidBiometrics } from './biometrics/androidBiometrics';
+import { iosBiometrics } from './biometrics/iosBiometrics';
+import { createDeviceServices } from './createDeviceServices';
+
+jest.mock('react-native-nitro-modules', () => ({}));
+
+test('allows only HTTPS in the web view', () => {
+  expect(createDeviceServices().webViewUrlPrefixes).toEqual(['https://']);
+});
+
+test.each([
+  ['android', androidBiometrics],
+  ['ios', iosBiometrics],
+])('selects the biometrics adapter for %s', (platform, expected) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  expect(createDeviceServices().biometrics).toBe(expected);
+});
+
+test('opens a URL in another app', async () => {
+  await createDeviceServices().externalApps.openUrl('tel:5550100');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:5550100');
+});
+
+test('rejects when no app handles the URL', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('No handler'));
+
+  await expect(
+    createDeviceServices().externalApps.openUrl('bank://link'),
+  ).rejects.toThrow('No handler');
+});

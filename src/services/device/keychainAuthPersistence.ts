@@ -1,0 +1,5 @@
+import { getReactNativePersistence } from 'firebase/auth';
+import { keychainSecretStore } from './keychainSecretStore';
+
+export const keychainAuthPersistence =
+  getReactNativePersistence(keychainSecretStore);

@@ -1,0 +1,41 @@
+// Import this before the adapter: each library looks up its module on load.
+import { NativeModules } from 'react-native';
+
+export const nativeKeychain = {
+  getGenericPasswordForOptions: jest.fn(),
+  setGenericPasswordForOptions: jest.fn(),
+  resetGenericPasswordForOptions: jest.fn(),
+  getSupportedBiometryType: jest.fn(),
+};
+
+export const nativeEnrollmentKey = {
+  createKey: jest.fn(),
+  isKeyValid: jest.fn(),
+  deleteKey: jest.fn(),
+};
+
+export const nativeNetInfo = {
+  configure: jest.fn(),
+  getCurrentState: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};
+
+export const nativeAsyncStorage = { setValues: jest.fn() };
+
+export const nativeWebView = { shouldStartLoadWithLockIdentifier: jest.fn() };
+
+const modules = {
+  RNKeychainManager: nativeKeychain,
+  EnrollmentKeyAndroid: nativeEnrollmentKey,
+  RNCNetInfo: nativeNetInfo,
+  RNAsyncStorage: nativeAsyncStorage,
+  RNCWebViewModule: nativeWebView,
+};
+Object.assign(NativeModules, modules);
+
+beforeEach(() => {
+  Object.values(modules)
+    .flatMap(Object.values)
+    .forEach(method => method.mockReset());
+});
