@@ -1,0 +1,71 @@
+import type { LinkableAccount } from '../../../domain/callables/linking';
+import { MINUTE_MS } from '../../../domain/time';
+import type { CallableHandler } from '../context';
+import { getAccountSummary, type LinkState } from './linkState';
+import { createLinkStore, type LinkStore, readOwnedState } from './linkStore';
+import { filterByDescription, findUnmatchedAccounts } from './matchAccounts';
+import type { ProviderAccount } from './provider';
+import { requireProvider, toRefusal } from './providerClient';
+import { syncInstitution } from './sync';
+
+// Avoids a second provider request straight after a link completes.
+const MAX_REPORT_AGE_MS = MINUTE_MS;
+
+/** Returns the reported accounts that none of the customer's logins links. */
+export async function findLinkableAccounts(
+  store: LinkStore,
+  { institution, link, accounts }: LinkState,
+): Promise<LinkableAccount[]> {
+  const otherLoginAccounts = (await store.listStates(institution))
+    .filter(state => state.institution.id !== institution.id)
+    .flatMap(state => state.accounts);
+  const unmatched = findUnmatchedAccounts(
+    accounts,
+    link.reportedAccounts,
+    link.aliases,
+  );
+  const matchCandidates = [...unmatched.linked, ...otherLoginAccounts];
+
+  // Without a mask, or among equal descriptions, only the customer can tell.
+  const isLinkedByOtherLogin = (account: ProviderAccount) =>
+    account.mask !== null &&
+    filterByDescription(otherLoginAccounts, account).length >=
+      filterByDescription(unmatched.reported, account).length;
+
+  return unmatched.reported
+    .filter(account => !isLinkedByOtherLogin(account))
+    .map(account => ({
+      ...getAccountSummary(account),
+      providerAccountId: account.providerAccountId,
+      possibleMatchIds: filterByDescription(matchCandidates, account).map(
+        ({ id }) => id,
+      ),
+    }));
+}
+
+export const listLinkableAccounts: CallableHandler<
+  'listLinkableAccounts'
+> = async (context, { institutionId }, { userId }) => {
+  requireProvider(context);
+  const { firestore, clock } = context;
+  const { institution } = await readOwnedState(
+    firestore,
+    userId,
+    institutionId,
+  );
+  const reportAgeMs = (await clock.getEpochMs()) - institution.lastSyncAt;
+  if (institution.syncFailure !== null || reportAgeMs >= MAX_REPORT_AGE_MS) {
+    await syncInstitution(context, institutionId, 'refresh');
+  }
+  return firestore.runTransaction(
+    async transaction => {
+      const store = createLinkStore(firestore, transaction);
+      const state = await store.getOwnedState(userId, institutionId);
+      if (state.institution.syncFailure !== null) {
+        throw toRefusal(state.institution.syncFailure);
+      }
+      return { accounts: await findLinkableAccounts(store, state) };
+    },
+    { readOnly: true },
+  );
+};

@@ -1,0 +1,116 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { Refusal } from '../../../domain/refusals';
+import { getCollections } from '../collections';
+import type { CallableHandler, ServerContext } from '../context';
+import { deleteDocuments } from '../deleteDocuments';
+import {
+  callProvider,
+  requireProvider,
+  toProviderError,
+} from './providerClient';
+import { getProviderLinks, type ProviderLink } from './records';
+import { INITIAL_BACKOFF_MS, scheduleRetry } from './syncSchedule';
+
+/** Deletes children before parents, so that a retry finds what remains. */
+async function deleteInstitution(
+  firestore: Firestore,
+  institutionId: string,
+): Promise<void> {
+  const { institutions, accounts, transactions } = getCollections(firestore);
+  const { docs } = await accounts
+    .where('institutionId', '==', institutionId)
+    .get();
+  for (const account of docs) {
+    await deleteDocuments(transactions.where('accountId', '==', account.id));
+    await account.ref.delete();
+  }
+  await firestore
+    .batch()
+    .delete(institutions.doc(institutionId))
+    .delete(getProviderLinks(firestore).doc(institutionId))
+    .commit();
+}
+
+async function deferRemoval(
+  { firestore, clock }: ServerContext,
+  institutionId: string,
+  retryAfterMs: number | null,
+): Promise<void> {
+  const linkRef = getProviderLinks(firestore).doc(institutionId);
+  const now = await clock.getEpochMs();
+  await firestore.runTransaction(async transaction => {
+    const link = (await transaction.get(linkRef)).data();
+    if (link) {
+      transaction.set(linkRef, {
+        ...link,
+        ...scheduleRetry(link, retryAfterMs, now),
+      });
+    }
+  });
+}
+
+/** Revokes a removed link and deletes its data, or schedules a retry. */
+export async function finishRemoval(
+  context: ServerContext,
+  { id, accessToken }: ProviderLink,
+): Promise<void> {
+  const provider = requireProvider(context);
+  const error = await callProvider(() =>
+    provider.revokeAccess({ accessToken }),
+  ).then(() => null, toProviderError);
+  if (error === null || error.code === 'revoked') {
+    await deleteInstitution(context.firestore, id);
+  } else {
+    await deferRemoval(context, id, error.retryAfterMs);
+  }
+}
+
+/** Returns the link, or undefined if the customer has no such institution. */
+async function markRemoved(
+  { firestore, clock }: ServerContext,
+  userId: string,
+  institutionId: string,
+): Promise<ProviderLink | undefined> {
+  const institutionRef =
+    getCollections(firestore).institutions.doc(institutionId);
+  const linkRef = getProviderLinks(firestore).doc(institutionId);
+  const now = await clock.getEpochMs();
+  return firestore.runTransaction(async transaction => {
+    const institution = (await transaction.get(institutionRef)).data();
+    if (institution?.userId !== userId) {
+      return undefined;
+    }
+    if (institution.source === 'own') {
+      throw new Refusal(
+        'forbidden',
+        'Only linked institutions can be removed.',
+      );
+    }
+    const link = (await transaction.get(linkRef)).data();
+    transaction.update(institutionRef, {
+      linkStatus: 'removed',
+      syncFailure: null,
+      needsAccountSelection: false,
+    });
+    // The job finishes the removal if this invocation does not.
+    transaction.update(linkRef, {
+      lease: null,
+      nextSyncAt: now + INITIAL_BACKOFF_MS,
+    });
+    return link;
+  });
+}
+
+/** An unknown institution is not an error, so the request is repeatable. */
+export const removeInstitution: CallableHandler<'removeInstitution'> = async (
+  context,
+  { institutionId },
+  { userId },
+) => {
+  requireProvider(context);
+  const link = await markRemoved(context, userId, institutionId);
+  if (link) {
+    await finishRemoval(context, link);
+  }
+  return {};
+};
