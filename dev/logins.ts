@@ -1,6 +1,6 @@
 import type { Credentials } from '../domain/session';
 
-export interface SampleLogin extends Credentials {
+interface SampleLogin extends Credentials {
   description: string;
 }
 
@@ -29,3 +29,8 @@ export const PROVIDER_LOGIN: Credentials = {
   username: 'sample',
   password: 'upstream-17',
 };
+
+export const ALL_LOGINS: SampleLogin[] = [
+  ...Object.values(SAMPLE_LOGINS),
+  { ...PROVIDER_LOGIN, description: 'Any other institution' },
+];
