@@ -1,0 +1,4 @@
+import { PreviewPage } from '../desk/PreviewPage';
+import { renderRoot } from './renderRoot';
+
+renderRoot(<PreviewPage />);

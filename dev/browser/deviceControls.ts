@@ -1,0 +1,74 @@
+import { asyncStorageStore } from '../../src/services/device/asyncStorageStore';
+import type {
+  AppVisibility,
+  BiometryType,
+} from '../../src/services/deviceServices';
+import {
+  getDeviceState,
+  updateDeviceState,
+  watchDeviceState,
+} from './deviceState';
+
+/** Resolves in a later task, because a phone delivers each event in its own. */
+async function setVisibility(visibility: AppVisibility): Promise<void> {
+  updateDeviceState({ visibility });
+  await new Promise(resolve => setTimeout(resolve));
+}
+
+function advanceTime(durationMs: number): void {
+  updateDeviceState({
+    elapsedOffsetMs: getDeviceState().elapsedOffsetMs + durationMs,
+  });
+}
+
+/** The bank desk and the end-to-end tests reach this as `window.deviceControls`. */
+export const deviceControls = {
+  getState: getDeviceState,
+  watchState: watchDeviceState,
+  setVisibility,
+  /** Moves both clocks forward. Pending timers do not fire early. */
+  advanceTime,
+
+  setOffline(isOffline: boolean): void {
+    updateDeviceState({ isOffline });
+  },
+
+  setBiometryType(biometryType: BiometryType | null): void {
+    if (biometryType !== getDeviceState().biometryType) {
+      updateDeviceState({ biometryType, isEnrollmentChanged: true });
+    }
+  },
+
+  /** Enrolls another face or finger. */
+  changeEnrollment(): void {
+    updateDeviceState({ isEnrollmentChanged: true });
+  },
+
+  /** Changes the time setting. A negative `offsetMs` sets the clock back. */
+  shiftWallClock(offsetMs: number): void {
+    updateDeviceState({
+      wallClockOffsetMs: getDeviceState().wallClockOffsetMs + offsetMs,
+    });
+  },
+
+  /** Keeps the app in the background for a simulated `durationMs`. */
+  async leaveFor(durationMs: number): Promise<void> {
+    await setVisibility('inactive');
+    await setVisibility('background');
+    advanceTime(durationMs);
+    await setVisibility('active');
+  },
+
+  /** Deletes what an uninstall deletes. The keychain survives, as on iOS. */
+  async clearAppData(): Promise<void> {
+    await asyncStorageStore.removeMany(await asyncStorageStore.getAllKeys());
+  },
+};
+
+export type DeviceControls = typeof deviceControls;
+
+declare global {
+  interface Window {
+    deviceControls: DeviceControls;
+  }
+}

@@ -1,0 +1,67 @@
+import type {
+  AppVisibility,
+  BiometryType,
+} from '../../src/services/deviceServices';
+import type { Unsubscribe } from '../../src/types/subscription';
+
+export interface DeviceState {
+  isOffline: boolean;
+  biometryType: BiometryType | null;
+  /** True when a face or finger was enrolled after `Biometrics.enable`. */
+  isEnrollmentChanged: boolean;
+  visibility: AppVisibility;
+  /** Simulated elapsed time. It moves the wall and monotonic clocks. */
+  elapsedOffsetMs: number;
+  /** A manual change of the time setting. It moves only the wall clock. */
+  wallClockOffsetMs: number;
+}
+
+const STORAGE_KEY = 'preview.deviceState';
+
+const DEFAULT_STATE: DeviceState = {
+  isOffline: false,
+  // Tests run the production build and enroll biometrics when they need them.
+  biometryType: import.meta.env.DEV ? 'faceId' : null,
+  isEnrollmentChanged: false,
+  visibility: 'active',
+  elapsedOffsetMs: 0,
+  wallClockOffsetMs: 0,
+};
+
+const listeners = new Set<(previousState: DeviceState) => void>();
+
+let state: DeviceState = {
+  ...DEFAULT_STATE,
+  ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),
+};
+
+export function getDeviceState(): DeviceState {
+  return state;
+}
+
+export function updateDeviceState(changes: Partial<DeviceState>): void {
+  const previousState = state;
+  state = { ...state, ...changes };
+  localStorage.setItem(STORAGE_KEY, JSON.stringify(state));
+  [...listeners].forEach(listener => listener(previousState));
+}
+
+export function watchDeviceState(
+  onChange: (previousState: DeviceState) => void,
+): Unsubscribe {
+  listeners.add(onChange);
+  return () => {
+    listeners.delete(onChange);
+  };
+}
+
+export function watchDeviceField<Field extends keyof DeviceState>(
+  field: Field,
+  onChange: (value: DeviceState[Field]) => void,
+): Unsubscribe {
+  return watchDeviceState(previousState => {
+    if (state[field] !== previousState[field]) {
+      onChange(state[field]);
+    }
+  });
+}

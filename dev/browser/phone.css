@@ -1,0 +1,74 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* The app uses only the system font, and Inter is close to a phone's. */
+body * {
+  font-family: Inter, system-ui, sans-serif !important;
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* env(safe-area-inset-*) is 0 in an iframe and cannot be set, so this gives
+   the phone frame's insets to the element that measures them. */
+.framed > [style*='safe-area-inset'] {
+  padding: 47px 0 34px !important;
+}
+
+.system-dialog {
+  color-scheme: light dark;
+  width: 270px;
+  padding: 0;
+  border: 0;
+  border-radius: 14px;
+  outline: none;
+  background: light-dark(#f2f2f7, #2c2c2e);
+  text-align: center;
+
+  &::backdrop {
+    background: rgb(0 0 0 / 40%);
+  }
+
+  h2 {
+    margin: 20px 16px 4px;
+    font-size: 17px;
+    font-weight: 600;
+  }
+
+  p {
+    margin: 0 16px 20px;
+    font-size: 13px;
+    line-height: 1.4;
+    overflow-wrap: anywhere;
+  }
+
+  button {
+    width: 100%;
+    height: 44px;
+    border: 0;
+    border-top: 1px solid light-dark(#d1d1d6, #48484a);
+    background: none;
+    color: light-dark(#0058c7, #6cb4ff);
+    font-size: 17px;
+    cursor: pointer;
+  }
+
+  button:hover,
+  button:focus-visible {
+    outline: none;
+    background: rgb(120 120 128 / 14%);
+  }
+}

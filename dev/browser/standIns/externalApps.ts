@@ -1,0 +1,12 @@
+import type { ExternalApps } from '../../../src/services/deviceServices';
+import { showSystemDialog } from '../systemDialog';
+
+export const externalApps: ExternalApps = {
+  async openUrl(url) {
+    await showSystemDialog({
+      title: 'Opens in another app',
+      message: url,
+      resultsByLabel: { Close: null },
+    });
+  },
+};

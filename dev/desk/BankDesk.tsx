@@ -1,0 +1,92 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { User } from '../../domain/users';
+import type { DeviceControls } from '../browser/deviceControls';
+import { SelectField } from './components/SelectField';
+import { callDesk } from './deskClient';
+import { AccessPanel } from './panels/AccessPanel';
+import { AccountsPanel } from './panels/AccountsPanel';
+import { DatePanel } from './panels/DatePanel';
+import { DevicePanel } from './panels/DevicePanel';
+import { LinksPanel } from './panels/LinksPanel';
+import { LoginsPanel } from './panels/LoginsPanel';
+import { NewCustomerPanel } from './panels/NewCustomerPanel';
+import { TransactionPanel } from './panels/TransactionPanel';
+
+interface BankDeskProps {
+  deviceControls: DeviceControls | null;
+  onRestart(): Promise<void>;
+}
+
+function CustomerPanels({ customer }: { customer: User }) {
+  const { userId } = customer;
+  const { data: details, error } = useQuery({
+    queryKey: ['customerDetails', userId],
+    queryFn: () => callDesk('getCustomerDetails', { userId }),
+  });
+  if (!details) {
+    return <p className="hint">{error?.message ?? 'Loading…'}</p>;
+  }
+  return (
+    <>
+      <AccountsPanel userId={userId} accounts={details.ownAccounts} />
+      {details.ownAccounts.length > 0 && (
+        <TransactionPanel accounts={details.ownAccounts} />
+      )}
+      <LinksPanel institutions={details.linkedInstitutions} />
+      <AccessPanel customer={customer} />
+    </>
+  );
+}
+
+export function BankDesk({ deviceControls, onRestart }: BankDeskProps) {
+  const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
+  const { data: overview, error } = useQuery({
+    queryKey: ['bankOverview'],
+    queryFn: () => callDesk('getBankOverview', {}),
+  });
+  const customers = overview?.customers ?? [];
+  const customer =
+    customers.find(({ userId }) => userId === selectedUserId) ?? customers[0];
+  const customerLabels = Object.fromEntries(
+    customers.map(({ userId, fullName, username }) => [
+      userId,
+      `${fullName} (${username})`,
+    ]),
+  );
+
+  return (
+    <main className="desk">
+      <header>
+        <div>
+          <h1>Bank desk</h1>
+          <p>Act as the bank and watch the app respond.</p>
+        </div>
+        {customer && (
+          <SelectField
+            label="Customer"
+            labelsByValue={customerLabels}
+            value={customer.userId}
+            onChange={event => setSelectedUserId(event.target.value)}
+          />
+        )}
+      </header>
+      {error && <p role="alert">The bank isn’t answering: {error.message}</p>}
+      <div className="columns">
+        <div className="column">
+          <LoginsPanel />
+          {deviceControls && (
+            <DevicePanel controls={deviceControls} onRestart={onRestart} />
+          )}
+          {overview && <DatePanel today={overview.today} />}
+          <NewCustomerPanel onEnroll={setSelectedUserId} />
+        </div>
+        <div className="column">
+          {customer && (
+            <CustomerPanels key={customer.userId} customer={customer} />
+          )}
+        </div>
+      </div>
+    </main>
+  );
+}

@@ -1,0 +1,34 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { DeviceControls } from '../browser/deviceControls';
+import { BankDesk } from './BankDesk';
+import { PhoneFrame } from './components/PhoneFrame';
+import './styles/page.css';
+import './styles/controls.css';
+
+// The desk API is on loopback, so it works while the computer is offline.
+const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false, refetchInterval: 3000 },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export function PreviewPage() {
+  const [launchCount, setLaunchCount] = useState(0);
+  const [deviceControls, setDeviceControls] = useState<DeviceControls | null>(
+    null,
+  );
+
+  async function handleRestart() {
+    await deviceControls?.setVisibility('active');
+    setLaunchCount(count => count + 1);
+  }
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <PhoneFrame key={launchCount} onLoad={setDeviceControls} />
+      <BankDesk deviceControls={deviceControls} onRestart={handleRestart} />
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,45 @@
+import type { CalendarDate } from '../../../domain/calendar';
+import { Panel } from '../components/Panel';
+import { callDesk } from '../deskClient';
+import { useDeskAction } from '../useDeskAction';
+
+const DATE_STEPS = [
+  { label: '+1 day', dayCount: 1 },
+  { label: '+7 days', dayCount: 7 },
+  { label: '+30 days', dayCount: 30 },
+];
+
+const dateFormat = new Intl.DateTimeFormat('en-US', {
+  dateStyle: 'full',
+  timeZone: 'UTC',
+});
+
+export function DatePanel({ today }: { today: CalendarDate }) {
+  const action = useDeskAction();
+
+  function handleAdvance(dayCount: number) {
+    action.runTask('The date moved on and the jobs ran.', () =>
+      callDesk('advanceDate', { dayCount }),
+    );
+  }
+
+  function handleRunJobs() {
+    action.runTask('The jobs ran.', () => callDesk('runJobs', {}));
+  }
+
+  return (
+    <Panel title="Bank date" action={action}>
+      <h3>
+        <time dateTime={today}>{dateFormat.format(new Date(today))}</time>
+      </h3>
+      <div className="row">
+        {DATE_STEPS.map(({ label, dayCount }) => (
+          <button key={label} onClick={() => handleAdvance(dayCount)}>
+            {label}
+          </button>
+        ))}
+        <button onClick={handleRunJobs}>Run jobs</button>
+      </div>
+    </Panel>
+  );
+}

@@ -1,0 +1,71 @@
+import { DAY_MS } from '../../../domain/time';
+import { getBankDate } from '../../../functions/src/clock';
+import { getCollections } from '../../../functions/src/collections';
+import { deleteDocuments } from '../../../functions/src/deleteDocuments';
+import { createFakeProviderControls } from '../../../test/fakes/provider/client';
+import { createBankClient } from '../../bankClient';
+import { LOOPBACK_HOST } from '../../emulators/addresses';
+import {
+  advanceClock,
+  getAdminFirestore,
+  runJobs,
+} from '../../emulators/controls';
+import { createOffsetClock } from '../../functions/offsetClock';
+import { ports } from '../../ports';
+import type { DeskOperations } from '../contract';
+
+const bank = createBankClient();
+const provider = createFakeProviderControls(
+  `http://${LOOPBACK_HOST}:${ports.provider}`,
+);
+const firestore = getAdminFirestore();
+const clock = createOffsetClock(firestore);
+const { users, accounts, institutions, sessions } = getCollections(firestore);
+
+export const deskOperations: DeskOperations = {
+  enrollCustomer: request => bank.call('enrollCustomer', request),
+  unenrollCustomer: request => bank.call('unenrollCustomer', request),
+  changePassword: request => bank.call('changePassword', request),
+  unlockCustomer: request => bank.call('unlockCustomer', request),
+  openAccount: request => bank.call('openAccount', request),
+  postTransactions: request => bank.call('postTransactions', request),
+
+  async getBankOverview() {
+    const { docs } = await users.orderBy('fullName').get();
+    return {
+      today: getBankDate(await clock.getEpochMs()),
+      customers: docs.map(document => document.data()),
+    };
+  },
+
+  async getCustomerDetails({ userId }) {
+    const [accountSnapshot, institutionSnapshot] = await Promise.all([
+      accounts.where('userId', '==', userId).get(),
+      institutions.where('userId', '==', userId).get(),
+    ]);
+    return {
+      ownAccounts: accountSnapshot.docs
+        .map(document => document.data())
+        .filter(({ source }) => source === 'own')
+        .sort((left, right) => left.name.localeCompare(right.name)),
+      linkedInstitutions: institutionSnapshot.docs
+        .map(document => document.data())
+        .filter(
+          ({ source, linkStatus }) =>
+            source === 'external' && linkStatus !== 'removed',
+        ),
+    };
+  },
+
+  endSessions: ({ userId }) =>
+    deleteDocuments(sessions.where('userId', '==', userId)),
+
+  setLinkFailure: provider.setFailure,
+
+  async advanceDate({ dayCount }) {
+    await advanceClock(dayCount * DAY_MS);
+    await runJobs();
+  },
+
+  runJobs,
+};

@@ -1,0 +1,36 @@
+// Run through dev/withEmulators.ts, as `npm run test:e2e` does.
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './dev/chromium';
+import { LOOPBACK_HOST } from './dev/emulators/addresses';
+import { portBase, ports } from './dev/ports';
+import { bankConfig } from './domain/bankConfig';
+import { MINUTE_MS, SECOND_MS } from './domain/time';
+
+const baseURL = `http://${LOOPBACK_HOST}:${ports.testPreview}`;
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  outputDir: `.local/playwright/${portBase}`,
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  retries: 0,
+  // All tests share the server's clock and its scheduled jobs.
+  workers: 1,
+  timeout: 2 * MINUTE_MS,
+  expect: { timeout: 20 * SECOND_MS },
+  use: {
+    baseURL,
+    launchOptions: getChromiumLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: bankConfig.timeZone,
+    actionTimeout: 30 * SECOND_MS,
+    screenshot: 'only-on-failure',
+  },
+  webServer: {
+    command: 'npx vite build --logLevel error && npx vite preview',
+    url: `${baseURL}/phone.html`,
+    timeout: 3 * MINUTE_MS,
+  },
+});

@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+import type { DeviceControls } from '../../../dev/browser/deviceControls';
+
+const APP_PATH = '/phone.html';
+
+/** Drives `window.deviceControls`. Opens the app first if the page is blank. */
+export function createDevice(page: Page) {
+  async function openApp() {
+    await page.goto(APP_PATH);
+  }
+
+  function bindControl<Name extends keyof DeviceControls>(name: Name) {
+    return async (
+      ...args: Parameters<DeviceControls[Name]>
+    ): Promise<Awaited<ReturnType<DeviceControls[Name]>>> => {
+      if (page.url() === 'about:blank') {
+        await openApp();
+      }
+      return page.evaluate(
+        call =>
+          Reflect.apply(window.deviceControls[call.name], null, call.args),
+        { name, args },
+      );
+    };
+  }
+
+  const setVisibility = bindControl('setVisibility');
+  const clearAppData = bindControl('clearAppData');
+
+  async function restart() {
+    await setVisibility('active');
+    await openApp();
+  }
+
+  async function reinstall() {
+    await clearAppData();
+    await restart();
+  }
+
+  return {
+    openApp,
+    restart,
+    reinstall,
+    setVisibility,
+    getState: bindControl('getState'),
+    setOffline: bindControl('setOffline'),
+    setBiometryType: bindControl('setBiometryType'),
+    changeEnrollment: bindControl('changeEnrollment'),
+    leaveFor: bindControl('leaveFor'),
+    advanceTime: bindControl('advanceTime'),
+    shiftWallClock: bindControl('shiftWallClock'),
+  };
+}

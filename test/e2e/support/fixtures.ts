@@ -1,0 +1,40 @@
+import { test as baseTest, expect } from '@playwright/test';
+import type { BankClient } from '../../../dev/bankClient';
+import { LOOPBACK_HOST } from '../../../dev/emulators/addresses';
+import { ports } from '../../../dev/ports';
+import { createFakeProviderControls } from '../../fakes/provider/client';
+import type { FakeProviderControls } from '../../fakes/provider/controls';
+import { bank } from '../../support/callers';
+import { createCustomerWithAccounts } from './customer';
+import { createDevice } from './device';
+
+interface Fixtures {
+  bank: BankClient;
+  provider: FakeProviderControls;
+  customer: Awaited<ReturnType<typeof createCustomerWithAccounts>>;
+  device: ReturnType<typeof createDevice>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  bank,
+  provider: createFakeProviderControls(
+    `http://${LOOPBACK_HOST}:${ports.provider}`,
+  ),
+
+  customer: async ({}, provide) => {
+    await provide(await createCustomerWithAccounts());
+  },
+
+  device: async ({ page }, provide) => {
+    await provide(createDevice(page));
+  },
+
+  context: async ({ context }, provide) => {
+    const uncaughtErrors: Error[] = [];
+    context.on('weberror', webError => uncaughtErrors.push(webError.error()));
+    await provide(context);
+    expect(uncaughtErrors, 'uncaught page errors').toEqual([]);
+  },
+});
+
+export { expect };
