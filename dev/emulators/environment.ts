@@ -12,6 +12,8 @@ export const emulatorEnvironment = {
   GCE_METADATA_HOST: `${LOOPBACK_HOST}:${ports.metadataSink}`,
 };
 
+export const PROVIDER_URL = `http://${LOOPBACK_HOST}:${ports.provider}`;
+
 export function getFunctionUrl(functionName: string): string {
   return `http://${LOOPBACK_HOST}:${ports.functions}/${PROJECT_ID}/us-central1/${functionName}`;
 }

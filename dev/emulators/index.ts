@@ -1,6 +1,9 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { MINUTE_MS } from '../../domain/time';
+import { startFakeProviderServer } from '../../test/fakes/provider/server';
+import { PROVIDER_LOGIN } from '../logins';
+import { ports } from '../ports';
 import { runJobs } from './controls';
 import { startFirebaseCli } from './firebaseCli';
 import { watchFunctions } from './functionsBuild';
@@ -57,6 +60,13 @@ export async function startEmulators({
   TERMINATION_SIGNALS.forEach(signal => process.on(signal, stop));
   try {
     await start(startMetadataSink);
+    await start(() =>
+      startFakeProviderServer({
+        port: ports.provider,
+        logins: [PROVIDER_LOGIN],
+        stateFile: getDataPath('provider.json'),
+      }),
+    );
     await start(watchFunctions);
     const cli = await start(() => startFirebaseCli(getDataPath('firebase')));
     await waitUntilReady(cli);

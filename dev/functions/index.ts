@@ -7,6 +7,8 @@ import type { ServerContext } from '../../functions/src/context';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { jobs } from '../../functions/src/jobs';
 import { createStoredCredentialVerifier } from '../../functions/src/session/credentials';
+import { createFakeProviderClient } from '../../test/fakes/provider/client';
+import { PROVIDER_URL } from '../emulators/environment';
 import { createOffsetClock } from './offsetClock';
 
 const app = initializeApp();
@@ -17,7 +19,7 @@ const context: ServerContext = {
   auth: getAuth(app),
   clock: createOffsetClock(firestore),
   credentialVerifier: createStoredCredentialVerifier(firestore),
-  aggregationProvider: null,
+  aggregationProvider: createFakeProviderClient(PROVIDER_URL),
 };
 
 module.exports = {

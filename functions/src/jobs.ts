@@ -1,5 +1,6 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { bankConfig } from '../../domain/bankConfig';
+import { syncDueInstitutions } from './aggregation/syncJob';
 import type { ServerContext } from './context';
 import { deleteStaleSignInAttempts } from './session/attempts';
 import { deleteIdleSessions } from './session/sessions';
@@ -15,6 +16,10 @@ interface Job {
 
 export const jobs: Record<string, Job> = {
   deleteIdleSessions: { schedule: 'every 1 minutes', run: deleteIdleSessions },
+  syncDueInstitutions: {
+    schedule: 'every 1 minutes',
+    run: syncDueInstitutions,
+  },
   deleteStaleSignInAttempts: {
     schedule: 'every day 03:00',
     run: deleteStaleSignInAttempts,

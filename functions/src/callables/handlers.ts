@@ -1,3 +1,4 @@
+import { aggregationHandlers } from '../aggregation/handlers';
 import { openAccount, postTransactions } from '../bank/accounts';
 import {
   changePassword,
@@ -19,4 +20,5 @@ export const handlers: CallableHandlers = {
   unlockCustomer,
   openAccount,
   postTransactions,
+  ...aggregationHandlers,
 };

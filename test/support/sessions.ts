@@ -1,0 +1,9 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { collections } from './collections';
+
+/** Backdates the session's last activity; sessions ignore the test clock. */
+export async function setSessionIdleTime(sessionId: string, idleMs: number) {
+  await collections.sessions
+    .doc(sessionId)
+    .update({ lastActiveAt: Timestamp.fromMillis(Date.now() - idleMs) });
+}
