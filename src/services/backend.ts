@@ -16,7 +16,7 @@ export type SessionStatus = 'live' | 'ended' | 'unreachable';
 /** The server gave no answer, so a write may or may not have taken effect. */
 export class NoResponseError extends Error {
   constructor(operationName: string, cause?: unknown) {
-    super(`No response from the server for ${operationName}`, { cause });
+    super(`No response for ${operationName}: ${String(cause ?? 'offline')}`);
     this.name = 'NoResponseError';
   }
 }

@@ -1,0 +1,48 @@
+import type { DeviceServices } from '../deviceServices';
+import { createDeviceSecurityStore } from './deviceSecurity';
+import { createRecordCipher } from './recordCipher';
+import { createRecordStore, type RecordStore } from './recordStore';
+
+const FORMAT_VERSION = 1;
+const INSTALL_MARKER_KEY = 'installed';
+
+export type DeviceStorage = ReturnType<typeof createDeviceStorage>;
+
+/** Everything that the app persists on the phone, apart from auth tokens. */
+export function createDeviceStorage({
+  secretStore,
+  keyValueStore,
+}: Pick<DeviceServices, 'secretStore' | 'keyValueStore'>) {
+  const cipher = createRecordCipher(secretStore);
+  const security = createDeviceSecurityStore(secretStore);
+  const recordStores = new Map<string, RecordStore>();
+
+  // One instance per prefix, so that a clear waits for earlier writes.
+  function getRecordStore(userId: string, areaName: string): RecordStore {
+    const keyPrefix = `v${FORMAT_VERSION}/${userId}/${areaName}/`;
+    const store =
+      recordStores.get(keyPrefix) ??
+      createRecordStore(keyValueStore, cipher, keyPrefix);
+    recordStores.set(keyPrefix, store);
+    return store;
+  }
+
+  return {
+    security,
+    loadEncryptionKey: cipher.loadKey,
+
+    /** Copies of server data, which are safe to delete. */
+    getCache: (userId: string) => getRecordStore(userId, 'cache'),
+
+    /** An uninstall deletes AsyncStorage, but on iOS it keeps the keychain. */
+    async isFreshInstall(): Promise<boolean> {
+      const values = await keyValueStore.getMany([INSTALL_MARKER_KEY]);
+      return !values[INSTALL_MARKER_KEY];
+    },
+
+    async initializeInstall(): Promise<void> {
+      await Promise.all([security.remove(), cipher.removeKey()]);
+      await keyValueStore.setMany({ [INSTALL_MARKER_KEY]: 'true' });
+    },
+  };
+}

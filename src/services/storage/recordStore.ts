@@ -1,0 +1,90 @@
+import pLimit from 'p-limit';
+import type { z } from 'zod';
+import { logFailure } from '../../utils/errors';
+import type { KeyValueStore } from '../deviceServices';
+import type { RecordCipher } from './recordCipher';
+
+/** Android cannot read a row larger than its SQLite cursor window. */
+const MAX_CHUNK_LENGTH = 96_000;
+
+/** Encrypted JSON records. Operations run in the order of their calls. */
+export interface RecordStore {
+  /** Resolves to null if the record is missing, corrupt or fails `schema`. */
+  read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null>;
+  write(name: string, value: unknown): Promise<void>;
+  clear(): Promise<void>;
+}
+
+function listChunkKeys(recordKey: string, chunkCount: number): string[] {
+  return Array.from(
+    { length: chunkCount },
+    (_, index) => `${recordKey}#${index}`,
+  );
+}
+
+/** A record's own key holds its chunk count; `key#0` onward hold the chunks. */
+export function createRecordStore(
+  keyValueStore: KeyValueStore,
+  cipher: RecordCipher,
+  keyPrefix: string,
+): RecordStore {
+  const runSerially = pLimit(1);
+
+  async function readChunkKeys(recordKey: string): Promise<string[]> {
+    const countText =
+      (await keyValueStore.getMany([recordKey]))[recordKey] ?? '';
+    return /^\d{1,4}$/.test(countText)
+      ? listChunkKeys(recordKey, Number(countText))
+      : [];
+  }
+
+  async function readRecord<Value>(
+    recordKey: string,
+    schema: z.ZodType<Value>,
+  ) {
+    const chunkKeys = await readChunkKeys(recordKey);
+    if (chunkKeys.length === 0) {
+      return null;
+    }
+    const chunks = await keyValueStore.getMany(chunkKeys);
+    const ciphertext = chunkKeys.map(key => chunks[key]).join('');
+    try {
+      return schema.parse(
+        JSON.parse(await cipher.decrypt(recordKey, ciphertext)),
+      );
+    } catch (error) {
+      logFailure('decodeRecord', error);
+      return null;
+    }
+  }
+
+  async function writeRecord(recordKey: string, value: unknown) {
+    const previousKeys = await readChunkKeys(recordKey);
+    const ciphertext = await cipher.encrypt(recordKey, JSON.stringify(value));
+    const chunkCount = Math.ceil(ciphertext.length / MAX_CHUNK_LENGTH);
+    const entries = { [recordKey]: String(chunkCount) };
+    listChunkKeys(recordKey, chunkCount).forEach((key, index) => {
+      const start = index * MAX_CHUNK_LENGTH;
+      entries[key] = ciphertext.slice(start, start + MAX_CHUNK_LENGTH);
+    });
+    await keyValueStore.setMany(entries);
+    if (previousKeys.length > chunkCount) {
+      await keyValueStore.removeMany(previousKeys.slice(chunkCount));
+    }
+  }
+
+  async function removeAllRecords() {
+    const keys = await keyValueStore.getAllKeys();
+    await keyValueStore.removeMany(
+      keys.filter(key => key.startsWith(keyPrefix)),
+    );
+  }
+
+  return {
+    read: (name, schema) =>
+      runSerially(() => readRecord(keyPrefix + name, schema)),
+    write: (name, value) =>
+      runSerially(() => writeRecord(keyPrefix + name, value)),
+    clear: () => runSerially(removeAllRecords),
+  };
+}

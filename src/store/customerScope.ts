@@ -1,0 +1,50 @@
+import { QueryClient } from '@tanstack/react-query';
+import { createContext } from 'react';
+import type { RecordStore } from '../services/storage/recordStore';
+import { runInBackground } from '../utils/errors';
+import { useRequiredContext } from '../utils/useRequiredContext';
+import type { Thunk } from '.';
+import { selectSessionId } from './slices/session';
+import { getSecurity } from './thunks/security';
+
+/** The data access of one session. Nothing in it outlives the session. */
+export interface CustomerScope {
+  userId: string;
+  queryClient: QueryClient;
+  readCache: RecordStore['read'];
+  writeCache(name: string, value: unknown): void;
+}
+
+export const CustomerScopeContext = createContext<CustomerScope | null>(null);
+
+export function useCustomerScope(): CustomerScope {
+  return useRequiredContext(CustomerScopeContext, 'CustomerScopeContext');
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { retry: false },
+      // A paused mutation would run unprompted when the network returns.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function createCustomerScope(): Thunk<CustomerScope> {
+  return (dispatch, getState, { storage }) => {
+    const { userId, sessionId } = dispatch(getSecurity());
+    const cache = storage.getCache(userId);
+    return {
+      userId,
+      queryClient: createQueryClient(),
+      readCache: cache.read,
+      writeCache(name, value) {
+        // A response that arrives after sign-out must not refill the cache.
+        if (selectSessionId(getState()) === sessionId) {
+          runInBackground('writeCache', cache.write(name, value));
+        }
+      },
+    };
+  };
+}

@@ -1,0 +1,63 @@
+import { SESSION_IDLE_TIMEOUT_MS } from '../../../domain/session';
+import { MINUTE_MS } from '../../../domain/time';
+import type { ElapsedTime } from '../../utils/stopwatch';
+import { runInBackground } from '../../utils/errors';
+import type { Thunk } from '..';
+import { selectIsOnline } from '../slices/connection';
+import { lockApp } from '../slices/lock';
+import { selectPhase, selectSessionId } from '../slices/session';
+import { exitSession } from './exitSession';
+import { updateSecurity } from './security';
+
+const BACKGROUND_LOCK_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** Before setup has finished there is no Unlock screen, so the session ends. */
+function lockOrEndSession(): Thunk<void> {
+  return (dispatch, getState) => {
+    if (selectPhase(getState()) === 'active') {
+      dispatch(lockApp());
+    } else {
+      dispatch(exitSession('sessionEnded'));
+    }
+  };
+}
+
+export function lockAfterBackground({
+  elapsedMs,
+  wasClockSetBack,
+}: ElapsedTime): Thunk<void> {
+  return (dispatch, getState) => {
+    const shouldLock =
+      wasClockSetBack || elapsedMs > BACKGROUND_LOCK_TIMEOUT_MS;
+    if (shouldLock && selectSessionId(getState())) {
+      dispatch(lockOrEndSession());
+    }
+  };
+}
+
+/** Offline the app only locks: signing in again would be impossible. */
+export function enforceIdleTimeout({ elapsedMs }: ElapsedTime): Thunk<void> {
+  return (dispatch, getState) => {
+    if (elapsedMs < SESSION_IDLE_TIMEOUT_MS) {
+      return;
+    }
+    dispatch(
+      selectIsOnline(getState())
+        ? exitSession('sessionEnded')
+        : lockOrEndSession(),
+    );
+  };
+}
+
+export function extendSession(sessionId: string): Thunk<void> {
+  return (dispatch, getState, { backend, clock }) => {
+    runInBackground(
+      'updateSecurity',
+      dispatch(updateSecurity({ lastActiveAt: clock.getEpochMs() })),
+    );
+    // The SDK would queue an offline heartbeat and count it as later activity.
+    if (selectIsOnline(getState())) {
+      runInBackground('sendHeartbeat', backend.sendHeartbeat(sessionId));
+    }
+  };
+}

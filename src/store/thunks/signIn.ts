@@ -1,0 +1,36 @@
+import type { Credentials } from '../../../domain/session';
+import {
+  type DeviceSecurity,
+  NO_PASSCODE,
+} from '../../services/storage/deviceSecurity';
+import type { Thunk } from '..';
+import { unlockApp } from '../slices/lock';
+import { selectSecurity, setPhase, setSecurity } from '../slices/session';
+
+export function signIn(credentials: Credentials): Thunk {
+  return async (dispatch, getState, { backend, clock, storage }) => {
+    const { customToken, ...identity } = await backend.call(
+      'signIn',
+      credentials,
+    );
+    const previous = selectSecurity(getState());
+    const isSameCustomer = previous?.userId === identity.userId;
+    if (previous && !isSameCustomer) {
+      await storage.getCache(previous.userId).clear();
+    }
+    await backend.signInWithToken(customToken);
+
+    const security: DeviceSecurity = {
+      ...(isSameCustomer ? previous : NO_PASSCODE),
+      ...identity,
+      formatVersion: 1,
+      lastActiveAt: clock.getEpochMs(),
+      failedPasscodes: 0,
+      failedBiometrics: 0,
+    };
+    await storage.security.write(security);
+    dispatch(setSecurity(security));
+    dispatch(unlockApp());
+    dispatch(setPhase(security.passcodeHash ? 'active' : 'passcodeSetup'));
+  };
+}

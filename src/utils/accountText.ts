@@ -1,0 +1,54 @@
+import type { AccountSummary } from '../../domain/accounts';
+import { formatMoney, negateAmount } from '../../domain/money';
+import { getCountedBalance, isDebtAccount } from '../../domain/netTotal';
+
+interface BalanceText {
+  amount: string;
+  caption: string;
+}
+
+export function joinDetails(
+  parts: (string | null | undefined | false)[],
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatMask(mask: string | null): string | null {
+  return mask ? `••\u00a0${mask}` : null;
+}
+
+export function formatAccountName({
+  name,
+  mask,
+}: Pick<AccountSummary, 'name' | 'mask'>): string {
+  return mask ? `${name} ${formatMask(mask)}` : name;
+}
+
+/** Replaces the symbols that a screen reader would name one by one. */
+export function toSpokenText(text: string): string {
+  return text.replaceAll('••\u00a0', 'ending in ').replaceAll(' · ', ', ');
+}
+
+export function describeBalance(account: AccountSummary): BalanceText {
+  const { type, currency, availableBalance } = account;
+  const balance = getCountedBalance(account);
+  if (!balance) {
+    return { amount: 'Unavailable', caption: 'not in the total' };
+  }
+  if (!isDebtAccount(account)) {
+    return {
+      amount: formatMoney(balance.amount, currency),
+      caption: balance.basis,
+    };
+  }
+  return {
+    amount:
+      balance.amount > 0
+        ? `${formatMoney(balance.amount, currency)} credit`
+        : `${formatMoney(negateAmount(balance.amount), currency)} owed`,
+    caption:
+      type === 'credit' && availableBalance !== null
+        ? `${formatMoney(availableBalance, currency)} available`
+        : balance.basis,
+  };
+}
