@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { RenderErrorBoundary } from './src/components/common/FatalError';
+import { ToastHost } from './src/components/common/ToastHost';
+import { PrivacyCover } from './src/components/session/PrivacyCover';
+import { SessionMonitor } from './src/components/session/SessionMonitor';
+import { SessionSwitch } from './src/navigation/SessionSwitch';
+import type { Services } from './src/services';
+import { ServicesContext } from './src/services/ServicesContext';
+import { createClientStore } from './src/store';
+
+interface Props {
+  services: Services;
+}
+
+export function App({ services }: Props) {
+  const [store] = useState(() => createClientStore(services));
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <StoreProvider store={store}>
+            <StatusBar barStyle="light-content" />
+            <SessionMonitor>
+              <RenderErrorBoundary>
+                <SessionSwitch />
+              </RenderErrorBoundary>
+            </SessionMonitor>
+            <ToastHost />
+            <PrivacyCover />
+          </StoreProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+import type { Account } from '../../../domain/accounts';
+import { isBalanceStale } from '../../../domain/netTotal';
+import type { InstitutionGroup } from '../../../domain/portfolio';
+import { stripeColors } from '../../constants/theme';
+import { useInstantFormatter } from '../../hooks/useInstantFormatter';
+import {
+  describeBalance,
+  formatMask,
+  joinDetails,
+  toSpokenText,
+} from '../../utils/accountText';
+import { AppText } from '../common/AppText';
+import { Surface } from '../common/Surface';
+
+interface Props {
+  account: Account;
+  group: InstitutionGroup;
+  syncedAt: number | undefined;
+}
+
+export function AccountCard({ account, group, syncedAt }: Props) {
+  const formatInstant = useInstantFormatter();
+  const balance = describeBalance(account);
+  const isStale = isBalanceStale(account, group.institution);
+  // The bank's own balances are live, so they are as recent as the last sync.
+  const updatedAt =
+    account.source === 'own' && syncedAt ? syncedAt : account.balanceUpdatedAt;
+  const detail = joinDetails([
+    formatMask(account.mask),
+    `${isStale ? 'Stale since' : 'Updated'} ${formatInstant(updatedAt)}`,
+  ]);
+
+  return (
+    <Surface
+      accessible
+      role="group"
+      aria-label={toSpokenText(
+        joinDetails([account.name, balance.amount, balance.caption, detail]),
+      )}
+      style={[
+        styles.card,
+        { borderLeftColor: stripeColors[group.index % stripeColors.length] },
+      ]}
+    >
+      <View style={styles.line}>
+        <AppText variant="amount" style={styles.start}>
+          {account.name}
+        </AppText>
+        <AppText variant="amount" isNumeric>
+          {balance.amount}
+        </AppText>
+      </View>
+      <View style={styles.line}>
+        <AppText
+          variant="small"
+          color={isStale ? 'warning' : 'textMuted'}
+          style={styles.start}
+        >
+          {detail}
+        </AppText>
+        <AppText variant="small" color="textMuted">
+          {balance.caption}
+        </AppText>
+      </View>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 3,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderLeftWidth: 5,
+  },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  start: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+});

@@ -1,0 +1,19 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AccountsScreen } from '../screens/accounts/AccountsScreen';
+import { InstitutionDetailScreen } from '../screens/linking/InstitutionDetailScreen';
+import type { AccountsRoutes } from '../types/routes';
+import { SCREEN_OPTIONS } from './screenOptions';
+
+const Stack = createNativeStackNavigator<AccountsRoutes>();
+
+export function AccountsNavigator() {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Accounts" component={AccountsScreen} />
+      <Stack.Screen
+        name="InstitutionDetail"
+        component={InstitutionDetailScreen}
+      />
+    </Stack.Navigator>
+  );
+}

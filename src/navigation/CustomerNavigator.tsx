@@ -1,0 +1,28 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AccountSelectionScreen } from '../screens/linking/AccountSelectionScreen';
+import { InstitutionSearchScreen } from '../screens/linking/InstitutionSearchScreen';
+import { ProviderSignInScreen } from '../screens/linking/ProviderSignInScreen';
+import { ChangePasscodeScreen } from '../screens/more/ChangePasscodeScreen';
+import type { CustomerRoutes } from '../types/routes';
+import { MainTabs } from './MainTabs';
+import { SCREEN_OPTIONS } from './screenOptions';
+
+const Stack = createNativeStackNavigator<CustomerRoutes>();
+
+export function CustomerNavigator() {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen
+        name="InstitutionSearch"
+        component={InstitutionSearchScreen}
+      />
+      <Stack.Screen name="ProviderSignIn" component={ProviderSignInScreen} />
+      <Stack.Screen
+        name="AccountSelection"
+        component={AccountSelectionScreen}
+      />
+      <Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,24 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { MainTabBar } from '../components/common/MainTabBar';
+import type { TabRoutes } from '../types/routes';
+import { AccountsNavigator } from './AccountsNavigator';
+import { MoreNavigator } from './MoreNavigator';
+import { SCREEN_OPTIONS } from './screenOptions';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <MainTabBar {...props} />;
+}
+
+export function MainTabs() {
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
+      <Tabs.Screen name="AccountsTab" component={AccountsNavigator} />
+      <Tabs.Screen name="MoreTab" component={MoreNavigator} />
+    </Tabs.Navigator>
+  );
+}

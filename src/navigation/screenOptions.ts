@@ -1,0 +1,2 @@
+/** Each screen draws its own `ScreenHeader`. */
+export const SCREEN_OPTIONS = { headerShown: false };
