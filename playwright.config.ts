@@ -1,5 +1,6 @@
 // Run through dev/withEmulators.ts, as `npm run test:e2e` does.
 import { defineConfig } from '@playwright/test';
+import { VITE_ENVIRONMENT } from './dev/browser/previewServer';
 import { getChromiumLaunchOptions } from './dev/chromium';
 import { LOOPBACK_HOST } from './dev/emulators/addresses';
 import { portBase, ports } from './dev/ports';
@@ -30,6 +31,7 @@ export default defineConfig({
   },
   webServer: {
     command: 'npx vite build --logLevel error && npx vite preview',
+    env: VITE_ENVIRONMENT,
     url: `${baseURL}/phone.html`,
     timeout: 3 * MINUTE_MS,
   },

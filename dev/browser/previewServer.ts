@@ -6,7 +6,12 @@ import { ROOT_DIRECTORY } from '../emulators/paths';
 import type { RunningService } from '../emulators/service';
 import { ports } from '../ports';
 
+// vite.config.mts imports project modules, so it needs Vite's default,
+// bundling config loader. This turns off the notice about the native loader.
+export const VITE_ENVIRONMENT = { VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' };
+
 export async function startPreviewServer(): Promise<RunningService> {
+  Object.assign(process.env, VITE_ENVIRONMENT);
   const { createServer: createViteServer } = await import('vite');
   const server = createServer();
   const vite = await createViteServer({

@@ -4,20 +4,17 @@ import { getCollections } from '../../../functions/src/collections';
 import { deleteDocuments } from '../../../functions/src/deleteDocuments';
 import { createFakeProviderControls } from '../../../test/fakes/provider/client';
 import { createBankClient } from '../../bankClient';
-import { LOOPBACK_HOST } from '../../emulators/addresses';
+import { PROVIDER_URL } from '../../emulators/environment';
 import {
   advanceClock,
   getAdminFirestore,
   runJobs,
 } from '../../emulators/controls';
 import { createOffsetClock } from '../../functions/offsetClock';
-import { ports } from '../../ports';
 import type { DeskOperations } from '../contract';
 
 const bank = createBankClient();
-const provider = createFakeProviderControls(
-  `http://${LOOPBACK_HOST}:${ports.provider}`,
-);
+const provider = createFakeProviderControls(PROVIDER_URL);
 const firestore = getAdminFirestore();
 const clock = createOffsetClock(firestore);
 const { users, accounts, institutions, sessions } = getCollections(firestore);

@@ -1,7 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import type { BankClient } from '../../../dev/bankClient';
-import { LOOPBACK_HOST } from '../../../dev/emulators/addresses';
-import { ports } from '../../../dev/ports';
+import { PROVIDER_URL } from '../../../dev/emulators/environment';
 import { createFakeProviderControls } from '../../fakes/provider/client';
 import type { FakeProviderControls } from '../../fakes/provider/controls';
 import { bank } from '../../support/callers';
@@ -17,9 +16,7 @@ interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   bank,
-  provider: createFakeProviderControls(
-    `http://${LOOPBACK_HOST}:${ports.provider}`,
-  ),
+  provider: createFakeProviderControls(PROVIDER_URL),
 
   customer: async ({}, provide) => {
     await provide(await createCustomerWithAccounts());
