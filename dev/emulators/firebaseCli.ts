@@ -87,32 +87,30 @@ export async function startFirebaseCli(
   fs.mkdirSync(LOG_DIRECTORY, { recursive: true });
   const logDescriptor = fs.openSync(LOG_FILE, 'w');
   const temporaryDirectory = fs.mkdtempSync(path.join(tmpdir(), 'tributary-'));
-  const cli = spawn('firebase', getCliArguments(dataDirectory), {
-    cwd: LOG_DIRECTORY,
-    env: createCliEnvironment(temporaryDirectory),
-    stdio: ['ignore', logDescriptor, logDescriptor],
-    // Keeps Ctrl-C from reaching the CLI. A second signal, from `stop`, would
-    // make it skip the export and leave Java running.
-    detached: true,
-  });
-  const closed = new Promise(resolve => cli.on('close', resolve)).then(() => {
-    fs.closeSync(logDescriptor);
-    fs.rmSync(temporaryDirectory, { recursive: true, force: true });
-  });
-  try {
-    await once(cli, 'spawn');
-  } catch (cause) {
-    await closed;
-    throw new Error(
-      'The Firebase CLI was not found on PATH. Install firebase-tools 14.',
-      { cause },
-    );
-  }
+  const supervisor = spawn(
+    process.execPath,
+    [
+      require.resolve('./supervisor.js'),
+      'firebase',
+      ...getCliArguments(dataDirectory),
+    ],
+    {
+      cwd: LOG_DIRECTORY,
+      env: createCliEnvironment(temporaryDirectory),
+      stdio: ['pipe', logDescriptor, logDescriptor],
+      // Keeps Ctrl-C from reaching the CLI, which on a second signal skips the
+      // export and leaves Java running.
+      detached: true,
+    },
+  );
+  const exited = once(supervisor, 'exit');
   return {
-    hasExited: () => cli.exitCode !== null || cli.signalCode !== null,
+    hasExited: () => supervisor.exitCode !== null,
     async stop() {
-      cli.kill('SIGINT');
-      await closed;
+      supervisor.stdin?.destroy();
+      await exited;
+      fs.closeSync(logDescriptor);
+      fs.rmSync(temporaryDirectory, { recursive: true, force: true });
     },
   };
 }

@@ -8,7 +8,7 @@ import { runJobs } from './controls';
 import { startFirebaseCli } from './firebaseCli';
 import { watchFunctions } from './functionsBuild';
 import { startMetadataSink } from './metadataSink';
-import { assertJavaInstalled, assertPortFree } from './prerequisites';
+import { assertToolsInstalled, assertPortFree } from './prerequisites';
 import { waitUntilReady } from './readiness';
 import {
   createServiceGroup,
@@ -48,7 +48,7 @@ export async function startEmulators({
   dataDirectory,
   schedulesJobs = true,
 }: EmulatorOptions = {}): Promise<RunningService> {
-  assertJavaInstalled();
+  assertToolsInstalled();
   await Promise.all(REQUIRED_PORT_NAMES.map(assertPortFree));
   if (dataDirectory) {
     mkdirSync(dataDirectory, { recursive: true });

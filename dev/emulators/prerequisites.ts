@@ -4,10 +4,15 @@ import { createServer } from 'node:net';
 import { ports } from '../ports';
 import { LOOPBACK_HOST } from './addresses';
 
-export function assertJavaInstalled(): void {
+export function assertToolsInstalled(): void {
   if (spawnSync('java', ['-version']).status !== 0) {
     throw new Error(
       'Java was not found on PATH. The Firestore emulator needs Java 17 or later.',
+    );
+  }
+  if (spawnSync('sh', ['-c', 'command -v firebase']).status !== 0) {
+    throw new Error(
+      'The Firebase CLI was not found on PATH. Install firebase-tools 14.',
     );
   }
 }
