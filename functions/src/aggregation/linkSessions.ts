@@ -4,27 +4,51 @@ import {
 } from '../../../domain/callables/linking';
 import type { CallableHandler, ServerContext } from '../context';
 import { readOwnedState } from './linkStore';
+import type { ProviderLinkTarget } from './provider';
 import {
   callProvider,
   requireProvider,
   rethrowAsRefusal,
+  toProviderError,
 } from './providerClient';
 import { getLinkSessions, type LinkSession } from './records';
 
-async function getProviderTarget(
-  { firestore }: ServerContext,
+async function createLinkPage(
+  context: ServerContext,
   userId: string,
   target: LinkTarget,
 ) {
+  const provider = requireProvider(context);
+  const requestPage = (providerTarget: ProviderLinkTarget) =>
+    callProvider(() =>
+      provider.startLink({
+        ...providerTarget,
+        userId,
+        redirectUrl: LINK_REDIRECT_URL,
+      }),
+    );
   if (target.mode === 'new') {
-    return target;
+    return requestPage(target);
   }
-  const { link } = await readOwnedState(
-    firestore,
+
+  const { institution, link } = await readOwnedState(
+    context.firestore,
     userId,
     target.institutionId,
   );
-  return { mode: target.mode, accessToken: link.accessToken };
+  const { providerInstitutionId } = institution;
+  try {
+    return await requestPage({
+      mode: 'reconnect',
+      accessToken: link.accessToken,
+    });
+  } catch (error) {
+    // A connection that the provider has ended can only be replaced.
+    if (toProviderError(error).code === 'revoked' && providerInstitutionId) {
+      return requestPage({ mode: 'new', providerInstitutionId });
+    }
+    throw error;
+  }
 }
 
 export const startLink: CallableHandler<'startLink'> = async (
@@ -32,23 +56,18 @@ export const startLink: CallableHandler<'startLink'> = async (
   target,
   { userId },
 ) => {
-  const provider = requireProvider(context);
-  const providerTarget = await getProviderTarget(context, userId, target);
-  const { linkToken, url, expiresAt } = await callProvider(() =>
-    provider.startLink({
-      ...providerTarget,
-      userId,
-      redirectUrl: LINK_REDIRECT_URL,
-    }),
+  const { linkToken, url, expiresAt } = await createLinkPage(
+    context,
+    userId,
+    target,
   ).catch(rethrowAsRefusal);
-
   const sessionRef = getLinkSessions(context.firestore).doc();
   await sessionRef.create({
     id: sessionRef.id,
     userId,
     target,
     linkToken,
-    expiresAt,
+    createdAt: await context.clock.getEpochMs(),
     institutionId: null,
     issuedAccessToken: null,
     replacedAccessToken: null,

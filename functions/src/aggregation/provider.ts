@@ -23,10 +23,14 @@ export const providerAccountSchema = accountSummarySchema.extend({
 export type ProviderAccountInput = z.input<typeof providerAccountSchema>;
 export type ProviderAccount = z.output<typeof providerAccountSchema>;
 
-export type StartLinkRequest = { userId: string; redirectUrl: string } & (
+export type ProviderLinkTarget =
   | { mode: 'new'; providerInstitutionId: string }
-  | { mode: 'reconnect'; accessToken: string }
-);
+  | { mode: 'reconnect'; accessToken: string };
+
+export type StartLinkRequest = ProviderLinkTarget & {
+  userId: string;
+  redirectUrl: string;
+};
 
 export interface ProviderConnection {
   accessToken: string;

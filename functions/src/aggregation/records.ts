@@ -22,7 +22,7 @@ export interface LinkSession {
   userId: string;
   target: LinkTarget;
   linkToken: string;
-  expiresAt: number;
+  createdAt: number;
   /** The result; null until the session is completed. */
   institutionId: string | null;
   issuedAccessToken: string | null;

@@ -1,5 +1,5 @@
 import type { DocumentData, Query } from 'firebase-admin/firestore';
-import { HOUR_MS } from '../../../domain/time';
+import { DAY_MS } from '../../../domain/time';
 import { getCollections } from '../collections';
 import type { ServerContext } from '../context';
 import { revokeUnusedToken } from './linkSessions';
@@ -17,8 +17,8 @@ import { syncInstitution } from './sync';
 const PAGE_SIZE = 50;
 const MAX_LINK_PAGE_COUNT = 5;
 const MAX_SESSION_PAGE_COUNT = 1;
-// An expired session still answers a repeated completeLink for this long.
-const SESSION_RETENTION_MS = HOUR_MS;
+// A session answers a repeated completeLink for this long.
+const SESSION_RETENTION_MS = DAY_MS;
 
 /** Documents beyond `maxPageCount` are left for the next run. */
 async function processPages<Document extends DocumentData>(
@@ -74,8 +74,8 @@ export async function syncDueInstitutions(
   );
 
   const oldSessions = getLinkSessions(context.firestore)
-    .where('expiresAt', '<=', now - SESSION_RETENTION_MS)
-    .orderBy('expiresAt');
+    .where('createdAt', '<=', now - SESSION_RETENTION_MS)
+    .orderBy('createdAt');
   await processPages(oldSessions, MAX_SESSION_PAGE_COUNT, session =>
     deleteSession(context, session),
   );
