@@ -1,0 +1,64 @@
+import { buildAccount, buildInstitution, USER_ID } from './documents';
+import {
+  createMemoryKeyValueStore,
+  createMemorySecretStore,
+} from './memoryStores';
+
+function createFakeBackend() {
+  let sessionCount = 0;
+  const documents = {
+    institutions: [buildInstitution()],
+    accounts: [buildAccount()],
+  };
+  const handlers = {
+    signIn: jest.fn(async ({ username }) => ({
+      customToken: 'token',
+      userId: USER_ID,
+      username,
+      sessionId: `session-${++sessionCount}`,
+    })),
+    endSession: jest.fn(async () => ({})),
+  };
+  return {
+    documents,
+    handlers,
+    call: async (name, request) => handlers[name](request),
+    signInWithToken: jest.fn(async () => {}),
+    deleteTokens: jest.fn(async () => {}),
+    sendHeartbeat: jest.fn(async () => {}),
+    watchSession: jest.fn(() => () => {}),
+    fetchDocuments: jest.fn(
+      async ({ collection }) => documents[collection] ?? [],
+    ),
+    watchDocuments: jest.fn(() => () => {}),
+  };
+}
+
+/** In-memory services. Reusing one instance simulates restarting the app. */
+export function createFakeServices() {
+  const time = { epochMs: Date.parse('2027-01-08T15:00:00Z'), monotonicMs: 0 };
+  return {
+    time,
+    backend: createFakeBackend(),
+    secretStore: createMemorySecretStore(),
+    keyValueStore: createMemoryKeyValueStore(),
+    biometrics: {
+      getEnrolledType: jest.fn(async () => null),
+      enable: jest.fn(async () => true),
+      verify: jest.fn(async () => 'verified'),
+      disable: jest.fn(async () => {}),
+    },
+    lifecycle: { watchVisibility: jest.fn(() => () => {}) },
+    network: {
+      isConnected: jest.fn(async () => true),
+      watchConnection: jest.fn(() => () => {}),
+    },
+    clock: {
+      getEpochMs: () => time.epochMs,
+      getMonotonicMs: () => time.monotonicMs,
+    },
+    externalApps: { openUrl: jest.fn(async () => {}) },
+    ProviderWebView: () => null,
+    webViewUrlPrefixes: ['https://'],
+  };
+}

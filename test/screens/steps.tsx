@@ -1,0 +1,48 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+
+export const PASSCODE = '2580';
+
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+export async function fillField(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function enterPasscode(passcode = PASSCODE) {
+  for (const digit of passcode) {
+    await pressButton(digit);
+  }
+}
+
+export async function openApp(services) {
+  render(<App services={services} />);
+  await act(async () => {});
+}
+
+export async function restartApp(services) {
+  screen.unmount();
+  await openApp(services);
+}
+
+export async function submitCredentials() {
+  await fillField('Username', 'jordan');
+  await fillField('Password', 'unchecked by the fake');
+  await pressButton('Sign in');
+}
+
+export async function signInAndSetUp(services) {
+  await openApp(services);
+  await submitCredentials();
+  await enterPasscode();
+  await enterPasscode();
+}
+
+export async function setVisibility(services, visibility) {
+  const [onChange] = services.lifecycle.watchVisibility.mock.lastCall;
+  await act(async () => onChange(visibility));
+}
