@@ -9,7 +9,10 @@ import { jobs } from '../../functions/src/jobs';
 import { createStoredCredentialVerifier } from '../../functions/src/session/credentials';
 import { createFakeProviderClient } from '../../test/fakes/provider/client';
 import { PROVIDER_URL } from '../emulators/environment';
+import { disableKeepAlive } from './disableKeepAlive';
 import { createOffsetClock } from './offsetClock';
+
+disableKeepAlive();
 
 const app = initializeApp();
 const firestore = getFirestore(app);
