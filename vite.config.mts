@@ -2,11 +2,12 @@ import path from 'node:path';
 import { defineConfig } from 'vite';
 import { createDeskApiPlugin } from './dev/desk/server/deskApiPlugin';
 import { LOOPBACK_HOST } from './dev/emulators/addresses';
+import { ROOT_DIRECTORY } from './dev/emulators/paths';
 import { portBase, ports } from './dev/ports';
 
-const PAGES_DIRECTORY = path.join(import.meta.dirname, 'dev/browser');
+const PAGES_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/browser');
 const OUTPUT_DIRECTORY = path.join(
-  import.meta.dirname,
+  ROOT_DIRECTORY,
   `.local/preview/${portBase}`,
 );
 
