@@ -6,7 +6,7 @@ import {
   type Firestore,
   getFirestore,
 } from 'firebase-admin/firestore';
-import { getClockReference, readClockOffsetMs } from '../functions/offsetClock';
+import { getClockReference } from '../functions/offsetClock';
 import { PROJECT_ID } from './addresses';
 import { emulatorEnvironment, getFunctionUrl } from './environment';
 
@@ -35,10 +35,6 @@ export async function advanceClock(durationMs: number): Promise<void> {
     { offsetMs: FieldValue.increment(durationMs) },
     { merge: true },
   );
-}
-
-export function getClockOffsetMs(): Promise<number> {
-  return readClockOffsetMs(getAdminFirestore());
 }
 
 export async function resetClock(): Promise<void> {

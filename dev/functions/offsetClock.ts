@@ -6,7 +6,7 @@ export function getClockReference(firestore: Firestore): DocumentReference {
   return firestore.doc('devSettings/clock');
 }
 
-export async function readClockOffsetMs(firestore: Firestore): Promise<number> {
+async function readClockOffsetMs(firestore: Firestore): Promise<number> {
   const snapshot = await getClockReference(firestore).get();
   return snapshot.get('offsetMs') ?? 0;
 }
