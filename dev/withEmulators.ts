@@ -26,7 +26,7 @@ async function main(): Promise<void> {
   }
   const emulators = (await areEmulatorsRunning())
     ? null
-    : await startEmulators({ schedulesJobs: false });
+    : await startEmulators({ isInteractive: false });
   try {
     process.exitCode = await runCommand(command, args);
   } finally {

@@ -5,8 +5,12 @@ import { FUNCTIONS_BUILD_OPTIONS } from '../../scripts/buildFunctions';
 import { FUNCTIONS_BUILD_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import type { RunningService } from './service';
 
-/** Bundles the dev entry, and again on each edit; the emulator reloads it. */
-export async function watchFunctions(): Promise<RunningService> {
+/** Bundles the dev entry. The emulator reloads whenever the bundle changes. */
+export async function buildDevFunctions({
+  shouldWatch,
+}: {
+  shouldWatch: boolean;
+}): Promise<RunningService> {
   await cp(
     path.join(ROOT_DIRECTORY, 'functions/package.json'),
     path.join(FUNCTIONS_BUILD_DIRECTORY, 'package.json'),
@@ -18,7 +22,9 @@ export async function watchFunctions(): Promise<RunningService> {
   });
   try {
     await build.rebuild();
-    await build.watch();
+    if (shouldWatch) {
+      await build.watch();
+    }
   } catch (error) {
     await build.dispose();
     throw error;

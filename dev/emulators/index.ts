@@ -6,7 +6,7 @@ import { PROVIDER_LOGIN } from '../logins';
 import { ports } from '../ports';
 import { runJobs } from './controls';
 import { startFirebaseCli } from './firebaseCli';
-import { watchFunctions } from './functionsBuild';
+import { buildDevFunctions } from './functionsBuild';
 import { startMetadataSink } from './metadataSink';
 import { assertToolsInstalled, assertPortFree } from './prerequisites';
 import { waitUntilReady } from './readiness';
@@ -19,8 +19,8 @@ import {
 interface EmulatorOptions {
   /** Data is loaded from here and saved on stop. Omit it to start empty. */
   dataDirectory?: string;
-  /** Whether the jobs run every minute. Tests call `runJobs` instead. */
-  schedulesJobs?: boolean;
+  /** Runs the jobs every minute and reloads edits. Either would disturb a test. */
+  isInteractive?: boolean;
 }
 
 const REQUIRED_PORT_NAMES = [
@@ -46,7 +46,7 @@ async function startJobTimer(): Promise<RunningService> {
 /** Starts the local backend. It stops on `stop()` or a termination signal. */
 export async function startEmulators({
   dataDirectory,
-  schedulesJobs = true,
+  isInteractive = true,
 }: EmulatorOptions = {}): Promise<RunningService> {
   assertToolsInstalled();
   await Promise.all(REQUIRED_PORT_NAMES.map(assertPortFree));
@@ -67,10 +67,10 @@ export async function startEmulators({
         stateFile: getDataPath('provider.json'),
       }),
     );
-    await start(watchFunctions);
+    await start(() => buildDevFunctions({ shouldWatch: isInteractive }));
     const cli = await start(() => startFirebaseCli(getDataPath('firebase')));
     await waitUntilReady(cli);
-    if (schedulesJobs) {
+    if (isInteractive) {
       await start(startJobTimer);
     }
   } catch (error) {
