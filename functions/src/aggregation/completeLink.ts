@@ -1,12 +1,9 @@
-import { logger } from 'firebase-functions';
 import { Refusal } from '../../../domain/refusals';
 import type { CallableHandler, ServerContext } from '../context';
 import {
-  applyConnection,
   type ConnectionReport,
-  resolveInstitution,
+  connectInstitution,
 } from './connectInstitution';
-import { revokeUnusedToken } from './linkSessions';
 import { createLinkStore, readOwnedState } from './linkStore';
 import {
   callProvider,
@@ -14,6 +11,7 @@ import {
   requireProvider,
   rethrowAsRefusal,
   toRefusal,
+  tryRevokeAccess,
 } from './providerClient';
 import { getLinkSessions, type LinkSession } from './records';
 
@@ -53,18 +51,17 @@ function saveConnection(
       return { ...session, institutionId: session.institutionId };
     }
     const store = createLinkStore(firestore, transaction);
-    const state = await resolveInstitution(store, session, report);
-    store.saveState(applyConnection(state, report));
-
-    // A reconnect keeps its connection, so revoking the old token would end it.
-    const isReplaced =
-      session.target.mode === 'new' &&
-      state.link.accessToken !== report.accessToken;
+    const { state, redundantAccessToken } = await connectInstitution(
+      store,
+      session,
+      report,
+    );
     const completedSession = {
       ...session,
       institutionId: state.institution.id,
-      replacedAccessToken: isReplaced ? state.link.accessToken : null,
+      redundantAccessToken,
     };
+    store.saveState(state);
     transaction.set(sessionRef, completedSession);
     return completedSession;
   });
@@ -77,14 +74,16 @@ async function completeSession(
   const report = await fetchConnectionReport(context, session).catch(
     rethrowAsRefusal,
   );
-  const completedSession = await saveConnection(context, session.id, report);
-  await revokeUnusedToken(context, completedSession).catch(error =>
-    logger.warn(
-      'Deferred the revocation of a replaced token to the job',
-      error,
-    ),
+  const { institutionId, redundantAccessToken } = await saveConnection(
+    context,
+    session.id,
+    report,
   );
-  return completedSession.institutionId;
+  if (redundantAccessToken !== null) {
+    // If this fails, the session's cleanup retries it.
+    await tryRevokeAccess(requireProvider(context), redundantAccessToken);
+  }
+  return institutionId;
 }
 
 export const completeLink: CallableHandler<'completeLink'> = async (

@@ -12,19 +12,25 @@ export interface ConnectionReport extends ProviderConnection {
   fetchedAt: number;
 }
 
-/** True if `accounts` come from the login that `state` already links. */
+/** Accounts open and close, so either list may be the longer one. */
 function isSameLogin(
-  { institution, link }: LinkState,
-  accounts: ProviderAccount[],
+  { link }: LinkState,
+  { accounts }: ConnectionReport,
 ): boolean {
-  // A link that cannot sync may still list an account that has since closed.
-  const needsLogin =
-    institution.syncFailure !== null &&
-    !isTransientFailure(institution.syncFailure);
   return (
     includesAllAccounts(accounts, link.reportedAccounts) ||
-    (needsLogin && includesAllAccounts(link.reportedAccounts, accounts))
+    includesAllAccounts(link.reportedAccounts, accounts)
   );
+}
+
+/** A working connection that sees more accounts is better than the new one. */
+function isCurrentConnectionBetter(
+  { institution, link }: LinkState,
+  { accounts }: ConnectionReport,
+): boolean {
+  const { syncFailure } = institution;
+  const canSync = syncFailure === null || isTransientFailure(syncFailure);
+  return canSync && link.reportedAccounts.length > accounts.length;
 }
 
 function createState(
@@ -57,26 +63,8 @@ function createState(
   };
 }
 
-/** Returns the institution that `report` belongs to, or an unsaved new one. */
-export async function resolveInstitution(
-  store: LinkStore,
-  session: LinkSession,
-  report: ConnectionReport,
-): Promise<LinkState> {
-  const { userId, target } = session;
-  if (target.mode === 'reconnect') {
-    return store.getOwnedState(userId, target.institutionId);
-  }
-  const { providerInstitutionId } = report.institution;
-  const states = await store.listStates({ userId, providerInstitutionId });
-  return (
-    states.find(state => isSameLogin(state, report.accounts)) ??
-    createState(session, report)
-  );
-}
-
 /** Moves the institution to the connection; its accounts keep their ids. */
-export function applyConnection(
+function applyConnection(
   { institution, link, accounts }: LinkState,
   report: ConnectionReport,
 ): LinkState {
@@ -96,4 +84,37 @@ export function applyConnection(
     report.accounts,
     report.fetchedAt,
   );
+}
+
+/** Returns the state to save, and any token that the link makes redundant. */
+export async function connectInstitution(
+  store: LinkStore,
+  session: LinkSession,
+  report: ConnectionReport,
+): Promise<{ state: LinkState; redundantAccessToken: string | null }> {
+  const { userId, target } = session;
+  if (target.mode === 'reconnect') {
+    const state = await store.getOwnedState(userId, target.institutionId);
+    return {
+      state: applyConnection(state, report),
+      redundantAccessToken: null,
+    };
+  }
+
+  const { providerInstitutionId } = report.institution;
+  const states = await store.listStates({ userId, providerInstitutionId });
+  const existingState = states.find(state => isSameLogin(state, report));
+  if (!existingState) {
+    return {
+      state: applyConnection(createState(session, report), report),
+      redundantAccessToken: null,
+    };
+  }
+  if (isCurrentConnectionBetter(existingState, report)) {
+    return { state: existingState, redundantAccessToken: report.accessToken };
+  }
+  return {
+    state: applyConnection(existingState, report),
+    redundantAccessToken: existingState.link.accessToken,
+  };
 }

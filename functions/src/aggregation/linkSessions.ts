@@ -2,6 +2,7 @@ import {
   LINK_REDIRECT_URL,
   type LinkTarget,
 } from '../../../domain/callables/linking';
+import { DAY_MS } from '../../../domain/time';
 import type { CallableHandler, ServerContext } from '../context';
 import { readOwnedState } from './linkStore';
 import type { ProviderLinkTarget } from './provider';
@@ -10,8 +11,12 @@ import {
   requireProvider,
   rethrowAsRefusal,
   toProviderError,
+  tryRevokeAccess,
 } from './providerClient';
 import { getLinkSessions, type LinkSession } from './records';
+
+// Until its cleanup, a session answers a repeated completeLink.
+const CLEANUP_DELAY_MS = DAY_MS;
 
 async function createLinkPage(
   context: ServerContext,
@@ -67,10 +72,10 @@ export const startLink: CallableHandler<'startLink'> = async (
     userId,
     target,
     linkToken,
-    createdAt: await context.clock.getEpochMs(),
+    cleanupAt: (await context.clock.getEpochMs()) + CLEANUP_DELAY_MS,
     institutionId: null,
     issuedAccessToken: null,
-    replacedAccessToken: null,
+    redundantAccessToken: null,
   });
   return { linkSessionId: sessionRef.id, url, expiresAt };
 };
@@ -81,17 +86,24 @@ function getUnusedToken(session: LinkSession): string | null {
   }
   return session.institutionId === null
     ? session.issuedAccessToken
-    : session.replacedAccessToken;
+    : session.redundantAccessToken;
 }
 
-/** Ends the connection that `session` replaced, or opened and never linked. */
-export async function revokeUnusedToken(
+/** Revokes the token that `session` left unused, then deletes the session. */
+export async function cleanUpSession(
   context: ServerContext,
   session: LinkSession,
 ): Promise<void> {
-  const provider = requireProvider(context);
+  const sessionRef = getLinkSessions(context.firestore).doc(session.id);
   const accessToken = getUnusedToken(session);
-  if (accessToken !== null) {
-    await callProvider(() => provider.revokeAccess({ accessToken }));
+  const failure =
+    accessToken === null
+      ? null
+      : await tryRevokeAccess(requireProvider(context), accessToken);
+  if (failure) {
+    const now = await context.clock.getEpochMs();
+    await sessionRef.update({ cleanupAt: now + CLEANUP_DELAY_MS });
+  } else {
+    await sessionRef.delete();
   }
 }

@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 import {
   callProvider,
   fetchAccounts,
@@ -6,9 +6,7 @@ import {
   PROVIDER_TIMEOUT_MS,
 } from './providerClient';
 
-jest.mock('firebase-functions', () => ({
-  logger: { warn: jest.fn(), error: jest.fn() },
-}));
+jest.mock('firebase-functions/logger');
 
 const account = {
   providerAccountId: 'a',

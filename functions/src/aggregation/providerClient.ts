@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 import pTimeout from 'p-timeout';
 import { Refusal, type RefusalCode } from '../../../domain/refusals';
 import { SECOND_MS } from '../../../domain/time';
@@ -118,4 +118,18 @@ export async function fetchAccounts(
     }
   }
   return [...accountsById.values()];
+}
+
+/** Returns the failure, or null once the connection has ended. */
+export async function tryRevokeAccess(
+  provider: AggregationProvider,
+  accessToken: string,
+): Promise<ProviderError | null> {
+  try {
+    await callProvider(() => provider.revokeAccess({ accessToken }));
+    return null;
+  } catch (error) {
+    const failure = toProviderError(error);
+    return failure.code === 'revoked' ? null : failure;
+  }
 }

@@ -22,12 +22,12 @@ export interface LinkSession {
   userId: string;
   target: LinkTarget;
   linkToken: string;
-  createdAt: number;
+  cleanupAt: number;
   /** The result; null until the session is completed. */
   institutionId: string | null;
   issuedAccessToken: string | null;
-  /** The token that an institution had before a new link folded into it. */
-  replacedAccessToken: string | null;
+  /** The token left over when a new link folds into an existing one. */
+  redundantAccessToken: string | null;
 }
 
 export function getProviderLinks(firestore: Firestore) {

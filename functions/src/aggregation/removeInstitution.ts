@@ -3,11 +3,7 @@ import { Refusal } from '../../../domain/refusals';
 import { getCollections } from '../collections';
 import type { CallableHandler, ServerContext } from '../context';
 import { deleteDocuments } from '../deleteDocuments';
-import {
-  callProvider,
-  requireProvider,
-  toProviderError,
-} from './providerClient';
+import { requireProvider, tryRevokeAccess } from './providerClient';
 import { getProviderLinks, type ProviderLink } from './records';
 import { INITIAL_BACKOFF_MS, scheduleRetry } from './syncSchedule';
 
@@ -54,14 +50,11 @@ export async function finishRemoval(
   context: ServerContext,
   { id, accessToken }: ProviderLink,
 ): Promise<void> {
-  const provider = requireProvider(context);
-  const error = await callProvider(() =>
-    provider.revokeAccess({ accessToken }),
-  ).then(() => null, toProviderError);
-  if (error === null || error.code === 'revoked') {
-    await deleteInstitution(context.firestore, id);
+  const failure = await tryRevokeAccess(requireProvider(context), accessToken);
+  if (failure) {
+    await deferRemoval(context, id, failure.retryAfterMs);
   } else {
-    await deferRemoval(context, id, error.retryAfterMs);
+    await deleteInstitution(context.firestore, id);
   }
 }
 

@@ -1,13 +1,11 @@
 import type { DocumentData, Query } from 'firebase-admin/firestore';
-import { DAY_MS } from '../../../domain/time';
 import { getCollections } from '../collections';
 import type { ServerContext } from '../context';
-import { revokeUnusedToken } from './linkSessions';
+import { cleanUpSession } from './linkSessions';
 import { processDocuments } from './processDocuments';
 import {
   getLinkSessions,
   getProviderLinks,
-  type LinkSession,
   type ProviderLink,
 } from './records';
 import { finishRemoval } from './removeInstitution';
@@ -17,8 +15,6 @@ import { syncInstitution } from './sync';
 const PAGE_SIZE = 50;
 const MAX_LINK_PAGE_COUNT = 5;
 const MAX_SESSION_PAGE_COUNT = 1;
-// A session answers a repeated completeLink for this long.
-const SESSION_RETENTION_MS = DAY_MS;
 
 /** Documents beyond `maxPageCount` are left for the next run. */
 async function processPages<Document extends DocumentData>(
@@ -50,14 +46,6 @@ async function processDueLink(
   }
 }
 
-async function deleteSession(
-  context: ServerContext,
-  session: LinkSession,
-): Promise<void> {
-  await revokeUnusedToken(context, session);
-  await getLinkSessions(context.firestore).doc(session.id).delete();
-}
-
 /** Syncs due links, finishes deferred removals and deletes old link sessions. */
 export async function syncDueInstitutions(
   context: ServerContext,
@@ -74,9 +62,9 @@ export async function syncDueInstitutions(
   );
 
   const oldSessions = getLinkSessions(context.firestore)
-    .where('createdAt', '<=', now - SESSION_RETENTION_MS)
-    .orderBy('createdAt');
+    .where('cleanupAt', '<=', now)
+    .orderBy('cleanupAt');
   await processPages(oldSessions, MAX_SESSION_PAGE_COUNT, session =>
-    deleteSession(context, session),
+    cleanUpSession(context, session),
   );
 }

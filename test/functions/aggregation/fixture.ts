@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { linkingCallables } from '../../../domain/callables/linking';
 import { aggregationHandlers } from '../../../functions/src/aggregation/handlers';
 import { syncDueInstitutions } from '../../../functions/src/aggregation/syncJob';
+import { deleteDocuments } from '../../../functions/src/deleteDocuments';
 import { FakeProvider } from '../../fakes/provider/fakeProvider';
 import { FAKE_INSTITUTIONS } from '../../fakes/provider/institutions';
 import { createEmptyState } from '../../fakes/provider/state';
@@ -13,6 +14,9 @@ export const COPPERFIELD = 'copperfield-bank';
 export const FARHARBOR = 'farharbor-international';
 /** Has two accounts with the same type, mask and name. */
 export const AMBIGUOUS_BANK = 'ambiguous-bank';
+
+// In the past, so that the job finds no other suite's documents due.
+const START_TIME = Date.UTC(2020, 0, 1);
 
 const FIRST_LOGIN = { username: 'first', password: randomUUID() };
 export const SECOND_LOGIN = { username: 'second', password: randomUUID() };
@@ -41,7 +45,7 @@ export function selectAsNew(accounts) {
 /** A new customer with a provider and a clock of their own. */
 export function createFixture() {
   const userId = randomUUID();
-  let now = Date.now();
+  let now = START_TIME;
   const providerState = createEmptyState();
   const provider = new FakeProvider({
     logins: [FIRST_LOGIN, SECOND_LOGIN],
@@ -152,6 +156,14 @@ export function createFixture() {
     getScope: providerInstitutionId => ({ userId, providerInstitutionId }),
     setFailure: (providerInstitutionId, failure) =>
       provider.controls.setFailure({ userId, providerInstitutionId, failure }),
+    /** Deletes the documents that a later test's job run would process. */
+    async deleteJobDocuments() {
+      for (const name of ['providerLinks', 'linkSessions']) {
+        await deleteDocuments(
+          context.firestore.collection(name).where('userId', '==', userId),
+        );
+      }
+    },
     runJobAfter(durationMs) {
       advanceTime(durationMs);
       return syncDueInstitutions(context);

@@ -8,6 +8,7 @@ let fixture;
 beforeEach(() => {
   fixture = createFixture();
 });
+afterEach(() => fixture.deleteJobDocuments());
 
 describe('without a provider', () => {
   test.each([
@@ -138,6 +139,14 @@ describe('a link whose first account request failed', () => {
     expect(await fixture.call('completeLink', session)).toMatchObject({
       needsAccountSelection: true,
     });
+  });
+
+  test('is revoked by a later job run if revoking fails', async () => {
+    await fixture.setFailure(SUMMIT, 'outage');
+    await fixture.runJobAfter(DAY_MS);
+    await fixture.setFailure(SUMMIT, null);
+    await fixture.runJobAfter(DAY_MS);
+    expect(fixture.providerState.connections).toEqual([]);
   });
 
   test('is revoked by the job if it is never retried', async () => {

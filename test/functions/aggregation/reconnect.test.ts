@@ -14,6 +14,7 @@ let fixture;
 beforeEach(() => {
   fixture = createFixture();
 });
+afterEach(() => fixture.deleteJobDocuments());
 
 async function readAccountIds() {
   return (await fixture.readDocuments('accounts')).map(({ id }) => id);
@@ -167,6 +168,20 @@ describe('a reconnect with ambiguous accounts', () => {
 });
 
 describe('a second login', () => {
+  test('is revoked if it sees only a joint account of the first', async () => {
+    const institutionId = await fixture.linkInstitution(COPPERFIELD);
+    await fixture.provider.controls.closeAccount({
+      ...fixture.getScope(COPPERFIELD),
+      accountName: 'High-Yield Savings',
+    });
+    expect(await fixture.connect(COPPERFIELD, SECOND_LOGIN)).toMatchObject({
+      institutionId,
+    });
+    expect(fixture.providerState.connections).toMatchObject([
+      { loginIndex: 0 },
+    ]);
+  });
+
   test('is not offered a joint account that is already linked', async () => {
     await fixture.linkInstitution(COPPERFIELD);
     const { institutionId } = await fixture.connect(COPPERFIELD, SECOND_LOGIN);

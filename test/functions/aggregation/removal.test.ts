@@ -8,6 +8,7 @@ beforeEach(async () => {
   institutionId = await fixture.linkInstitution(SUMMIT);
   await addTransaction('Rewards Card');
 });
+afterEach(() => fixture.deleteJobDocuments());
 
 async function addTransaction(accountName) {
   const account = (await fixture.readDocuments('accounts')).find(

@@ -6,6 +6,7 @@ let fixture;
 beforeEach(() => {
   fixture = createFixture();
 });
+afterEach(() => fixture.deleteJobDocuments());
 
 describe('after a completed link', () => {
   let institutionId, savings, loan;

@@ -4,12 +4,15 @@ import { LEASE_DURATION_MS } from '../../../functions/src/aggregation/sync';
 import { SYNC_INTERVAL_MS } from '../../../functions/src/aggregation/syncSchedule';
 import { COPPERFIELD, createFixture, LAKESHORE, SUMMIT } from './fixture';
 
+jest.mock('firebase-functions/logger');
+
 let fixture, initialCard;
 beforeEach(async () => {
   fixture = createFixture();
   await fixture.linkInstitution(SUMMIT);
   initialCard = await readCard();
 });
+afterEach(() => fixture.deleteJobDocuments());
 
 async function readCard() {
   return (await fixture.readDocuments('accounts')).find(
