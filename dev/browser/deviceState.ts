@@ -4,7 +4,7 @@ import type {
 } from '../../src/services/deviceServices';
 import type { Unsubscribe } from '../../src/types/subscription';
 
-export interface DeviceState {
+interface DeviceState {
   isOffline: boolean;
   biometryType: BiometryType | null;
   /** True when a face or finger was enrolled after `Biometrics.enable`. */
