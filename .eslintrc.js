@@ -68,6 +68,7 @@ module.exports = {
     'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.js', '*.ts', '*.tsx'],
       excludedFiles: TESTS,

@@ -18,7 +18,7 @@ export default defineConfig({
   // All tests share the server's clock and its scheduled jobs.
   workers: 1,
   timeout: 2 * MINUTE_MS,
-  expect: { timeout: 20 * SECOND_MS },
+  expect: { timeout: 15 * SECOND_MS },
   use: {
     baseURL,
     launchOptions: getChromiumLaunchOptions(),
@@ -26,7 +26,7 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-US',
     timezoneId: bankConfig.timeZone,
-    actionTimeout: 30 * SECOND_MS,
+    actionTimeout: 15 * SECOND_MS,
     screenshot: 'only-on-failure',
   },
   webServer: {

@@ -1,11 +1,9 @@
-import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
+import { browserLocalPersistence } from 'firebase/auth';
 import { App } from '../../App';
 import type { Services } from '../../src/services';
 import { asyncStorageStore } from '../../src/services/device/asyncStorageStore';
-import { createFirebaseClients } from '../../src/services/firebase/clients';
-import { getPorts, LOOPBACK_HOST, PROJECT_ID } from '../emulators/addresses';
+import { createEmulatorClients } from '../emulatorClients';
+import { getPorts, LOOPBACK_HOST } from '../emulators/addresses';
 import { deviceControls } from './deviceControls';
 import { renderRoot } from './renderRoot';
 import { biometrics } from './standIns/biometrics';
@@ -19,15 +17,7 @@ import { secretStore } from './standIns/secretStore';
 
 const ports = getPorts(import.meta.env.PORT_BASE);
 
-const clients = createFirebaseClients(
-  { apiKey: 'emulator', appId: 'emulator', projectId: PROJECT_ID },
-  browserLocalPersistence,
-);
-connectAuthEmulator(clients.auth, `http://${LOOPBACK_HOST}:${ports.auth}`, {
-  disableWarnings: true,
-});
-connectFirestoreEmulator(clients.firestore, LOOPBACK_HOST, ports.firestore);
-connectFunctionsEmulator(clients.functions, LOOPBACK_HOST, ports.functions);
+const clients = createEmulatorClients(ports, browserLocalPersistence);
 
 const services: Services = {
   backend: createDisconnectableBackend(clients),

@@ -97,7 +97,9 @@ export function useProviderSignIn({
     url: linkSession.url,
     onShouldLoad: handleShouldLoad,
     onOpenWindow: url => handleShouldLoad(url) && openExternalApp(url),
-    onLoad: () => setPageStatus('loaded'),
+    // The load event also follows an HTTP error.
+    onLoad: () =>
+      setPageStatus(status => (status === 'failed' ? status : 'loaded')),
     onLoadError: () => setPageStatus('failed'),
   };
 

@@ -68,13 +68,10 @@ export function createFirebaseBackend({
       onSnapshot(
         doc(firestore, 'sessions', sessionId),
         { includeMetadataChanges: true },
-        snapshot => {
-          if (snapshot.metadata.fromCache) {
-            onStatus('unreachable');
-          } else {
-            onStatus(snapshot.exists() ? 'live' : 'ended');
-          }
-        },
+        // The rules deny reading an ended session. `exists()` is no signal: it
+        // is false when a heartbeat is acknowledged before the first snapshot.
+        snapshot =>
+          onStatus(snapshot.metadata.fromCache ? 'unreachable' : 'live'),
         error => onStatus(isPermissionDenied(error) ? 'ended' : 'unreachable'),
       ),
 

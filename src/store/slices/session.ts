@@ -48,7 +48,6 @@ export const sessionSlice = createSlice({
     selectPhase: state => state.phase,
     selectExitReason: state => state.exitReason,
     selectSecurity: state => state.security,
-    selectUserId: state => state.security?.userId ?? null,
     selectSessionId: state => state.security?.sessionId ?? null,
     selectSavedUsername: state => state.security?.username ?? '',
   },
@@ -59,7 +58,6 @@ export const {
   selectPhase,
   selectExitReason,
   selectSecurity,
-  selectUserId,
   selectSessionId,
   selectSavedUsername,
 } = sessionSlice.selectors;

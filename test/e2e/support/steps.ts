@@ -1,0 +1,114 @@
+import { expect } from '@playwright/test';
+import { PROVIDER_LOGIN } from '../../../dev/logins';
+import { collections } from '../../support/collections';
+
+export const PASSCODE = '2580';
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getHeading(page, name) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+export function getField(page, name) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Ignores the screens that stay mounted behind the current one. */
+export function getText(page, text) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export function getNetTotal(page) {
+  return page.getByRole('group', { name: /^Net total/ });
+}
+
+export async function pressButton(page, name) {
+  await getButton(page, name).click();
+}
+
+export async function pressSheetButton(page, name) {
+  await pressButton(page.getByRole('dialog'), name);
+}
+
+export async function openTab(page, name) {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function openSettings(page) {
+  await openTab(page, 'More');
+  await pressButton(page, /^Settings/);
+}
+
+export async function enterPasscode(page, passcode = PASSCODE) {
+  await expect(
+    page.getByRole('img', { name: '0 of 4 digits entered' }),
+  ).toBeVisible();
+  for (const digit of passcode) {
+    await pressButton(page, digit);
+  }
+}
+
+export async function submitCredentials(page, { username, password }) {
+  await getField(page, 'Username').fill(username);
+  await getField(page, 'Password').fill(password);
+  await pressButton(page, 'Sign in');
+}
+
+export async function createPasscode(page, passcode = PASSCODE) {
+  await enterPasscode(page, passcode);
+  await expect(getHeading(page, 'Confirm your passcode')).toBeVisible();
+  await enterPasscode(page, passcode);
+}
+
+/** Takes a fresh install to Home. */
+export async function signInAndSetUp(page, customer) {
+  await page.goto('/phone.html');
+  await submitCredentials(page, customer);
+  await createPasscode(page);
+  await expect(getNetTotal(page)).toBeVisible();
+}
+
+export async function signOut(page) {
+  await openTab(page, 'More');
+  await pressButton(page, 'Sign out');
+  await pressSheetButton(page, 'Sign out');
+}
+
+export async function listSessionIds({ userId }) {
+  const sessions = await collections.sessions
+    .where('userId', '==', userId)
+    .get();
+  return sessions.docs.map(session => session.id);
+}
+
+export async function endServerSessions(customer) {
+  for (const sessionId of await listSessionIds(customer)) {
+    await collections.sessions.doc(sessionId).delete();
+  }
+}
+
+export function getProviderPage(page) {
+  return page.getByTitle('Institution sign-in').contentFrame();
+}
+
+export async function signInAtProvider(page) {
+  await submitCredentials(getProviderPage(page), PROVIDER_LOGIN);
+}
+
+export async function openProviderPage(page, institutionName) {
+  await pressButton(page, 'Link account');
+  await getField(page, 'Search institutions').fill(institutionName);
+  await pressButton(page, institutionName);
+}
+
+export async function linkInstitution(page, institutionName) {
+  await openProviderPage(page, institutionName);
+  await signInAtProvider(page);
+  await pressButton(page, 'Done');
+  await expect(
+    page.getByRole('region', { name: institutionName }),
+  ).toContainText('Updated');
+}
