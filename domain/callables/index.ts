@@ -1,11 +1,13 @@
 import type { z } from 'zod';
 import { bankCallables } from './bank';
+import { calendarCallables } from './calendar';
 import { linkingCallables } from './linking';
 import { sessionCallables } from './session';
 
 /** Every callable function, by its deployed name. App and server share it. */
 export const callables = {
   ...sessionCallables,
+  ...calendarCallables,
   ...linkingCallables,
   ...bankCallables,
 };

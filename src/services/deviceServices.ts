@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { CalendarDate } from '../../domain/calendar';
 import type { Unsubscribe } from '../types/subscription';
 
 /** The keychain. Reading never prompts the customer. */
@@ -59,6 +60,45 @@ export interface Clock {
 
 export interface ExternalApps {
   openUrl(url: string): Promise<void>;
+  /** Opens this app's page in the phone's settings. */
+  openSettings(): Promise<void>;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+export type PickedPhoto =
+  | { status: 'picked'; jpeg: Uint8Array }
+  | { status: 'cancelled' }
+  | { status: 'cameraDenied' }
+  | { status: 'cameraUnavailable' };
+
+export interface PhotoPicker {
+  /** The JPEG is upright, downscaled and re-encoded, so it has no location. */
+  pickPhoto(source: PhotoSource): Promise<PickedPhoto>;
+}
+
+export interface SharedFile {
+  /** A file name with its extension and no directory. */
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+export interface FileSharer {
+  /** Opens the share sheet. Cancelling is not an error. */
+  shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copies that sharing and viewing leave in the cache directory. */
+  deleteTemporaryFiles(): Promise<void>;
+}
+
+/** The system's date picker, which is open while it is mounted. */
+export interface DatePickerProps {
+  title: string;
+  initialDate: CalendarDate;
+  minimumDate?: CalendarDate;
+  maximumDate?: CalendarDate;
+  onConfirm(date: CalendarDate): void;
+  onCancel(): void;
 }
 
 export interface ProviderWebViewProps {
@@ -79,6 +119,9 @@ export interface DeviceServices {
   network: Network;
   clock: Clock;
   externalApps: ExternalApps;
+  photoPicker: PhotoPicker;
+  fileSharer: FileSharer;
+  DatePicker: ComponentType<DatePickerProps>;
   ProviderWebView: ComponentType<ProviderWebViewProps>;
   /** The web view loads only URLs that start with one of these. */
   webViewUrlPrefixes: readonly string[];

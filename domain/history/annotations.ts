@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { idSchema } from '../ids';
+import { collapseWhitespace, countCharacters } from '../text';
+import { epochMsSchema } from '../time';
+
+// firestore.rules repeats these limits. Lengths count Unicode code points.
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_TAG_LENGTH = 30;
+export const MAX_TAG_COUNT = 10;
+export const MAX_PHOTO_COUNT = 5;
+export const MAX_EDIT_ID_COUNT = 20;
+
+/** Its `id` is the id of the transaction that it annotates. */
+export const annotationSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  accountId: idSchema,
+  tags: z.array(z.string()),
+  note: z.string(),
+  photoIds: z.array(idSchema),
+  /** The latest edits applied, so that a resent edit has no second effect. */
+  editIds: z.array(idSchema),
+  updatedAt: epochMsSchema,
+});
+export type Annotation = z.infer<typeof annotationSchema>;
+export type AnnotationContent = Pick<Annotation, 'tags' | 'note' | 'photoIds'>;
+export type AnnotationIndex = ReadonlyMap<string, AnnotationContent>;
+
+export const EMPTY_ANNOTATION: AnnotationContent = {
+  tags: [],
+  note: '',
+  photoIds: [],
+};
+
+/** Tags change one at a time, so that edits from two phones merge. */
+export const annotationChangeSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('addTag'), tag: z.string() }),
+  z.object({ type: z.literal('removeTag'), tag: z.string() }),
+  z.object({ type: z.literal('setNote'), note: z.string() }),
+]);
+export type AnnotationChange = z.infer<typeof annotationChangeSchema>;
+
+/** Tags are stored in this form, so equal tags are equal strings. */
+export function normalizeTag(text: string): string {
+  return collapseWhitespace(text).normalize('NFC').toLowerCase();
+}
+
+/** Returns the message for the customer, or null if `tags` can be stored. */
+export function validateTags(tags: readonly string[]): string | null {
+  if (tags.some(tag => countCharacters(tag) > MAX_TAG_LENGTH)) {
+    return `A tag has at most ${MAX_TAG_LENGTH} characters.`;
+  }
+  if (new Set(tags).size > MAX_TAG_COUNT) {
+    return `A transaction has at most ${MAX_TAG_COUNT} tags.`;
+  }
+  return null;
+}
+
+export function applyAnnotationChange<Content extends AnnotationContent>(
+  content: Content,
+  change: AnnotationChange,
+): Content {
+  switch (change.type) {
+    case 'addTag':
+      return { ...content, tags: [...new Set([...content.tags, change.tag])] };
+    case 'removeTag':
+      return {
+        ...content,
+        tags: content.tags.filter(tag => tag !== change.tag),
+      };
+    case 'setNote':
+      return { ...content, note: change.note };
+  }
+}
+
+export function hasAnnotationContent({
+  tags,
+  note,
+  photoIds,
+}: AnnotationContent): boolean {
+  return tags.length > 0 || note !== '' || photoIds.length > 0;
+}
+
+/** Returns every tag in use, the most used first. */
+export function listTagsByUse(annotations: AnnotationIndex): string[] {
+  const useCounts = new Map<string, number>();
+  for (const { tags } of annotations.values()) {
+    tags.forEach(tag => useCounts.set(tag, (useCounts.get(tag) ?? 0) + 1));
+  }
+  return [...useCounts]
+    .sort(
+      ([firstTag, firstCount], [secondTag, secondCount]) =>
+        secondCount - firstCount || firstTag.localeCompare(secondTag),
+    )
+    .map(([tag]) => tag);
+}

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import type { CalendarDate } from '../calendar';
+import { idSchema } from '../ids';
+import type { MinorUnits } from '../money';
+import {
+  type Transaction,
+  TRANSACTION_KINDS,
+  TRANSACTION_STATUSES,
+} from '../transactions';
+
+/**
+ * A compact copy of one account's transactions in one month, so that a whole
+ * history costs a few reads. A busy month is split into parts, oldest first.
+ */
+export const digestSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  accountId: idSchema,
+  /** `YYYY-MM` */
+  month: z.string(),
+  partIndex: z.int(),
+  /** The output of `encodeDigestRows`, newest row first. */
+  rows: z.string(),
+});
+export type Digest = z.infer<typeof digestSchema>;
+
+export type HistoryRow = Pick<
+  Transaction,
+  'id' | 'accountId' | 'date' | 'description' | 'amount' | 'status' | 'kind'
+>;
+
+type EncodedRow = [
+  id: string,
+  dayOfMonth: string,
+  description: string,
+  amount: MinorUnits,
+  statusIndex: number,
+  kindIndex: number,
+];
+
+export function encodeDigestRows(rows: readonly HistoryRow[]): string {
+  const encodedRows = rows.map((row): EncodedRow => [
+    row.id,
+    row.date.slice(8),
+    row.description,
+    row.amount,
+    TRANSACTION_STATUSES.indexOf(row.status),
+    TRANSACTION_KINDS.indexOf(row.kind),
+  ]);
+  return JSON.stringify(encodedRows);
+}
+
+export function decodeDigestRows({
+  accountId,
+  month,
+  rows,
+}: Digest): HistoryRow[] {
+  const encodedRows: EncodedRow[] = JSON.parse(rows);
+  return encodedRows.map(
+    ([id, dayOfMonth, description, amount, statusIndex, kindIndex]) => ({
+      id,
+      accountId,
+      date: `${month}-${dayOfMonth}` as CalendarDate,
+      description,
+      amount,
+      status: TRANSACTION_STATUSES[statusIndex] ?? 'posted',
+      kind: TRANSACTION_KINDS[kindIndex] ?? 'other',
+    }),
+  );
+}

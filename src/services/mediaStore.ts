@@ -1,0 +1,14 @@
+import type { Photo } from '../../domain/photos';
+
+/** Photos are JPEG; statements are PDF. */
+export type MediaKind = Photo['kind'] | 'statement';
+
+/** The bank supplies this. test/contracts/mediaStore.ts checks an adapter. */
+export interface MediaStore {
+  /** Resolves to a new storage key. A rejected call stores nothing. */
+  put(bytes: Uint8Array, kind: MediaKind): Promise<string>;
+  /** Resolves to null if nothing is stored under `storageKey`. */
+  get(storageKey: string): Promise<Uint8Array | null>;
+  /** Also succeeds if nothing is stored under `storageKey`. */
+  delete(storageKey: string): Promise<void>;
+}
