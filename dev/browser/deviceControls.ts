@@ -8,6 +8,7 @@ import {
   updateDeviceState,
   watchDeviceState,
 } from './deviceState';
+import { setPermission } from './permissions';
 
 /** Resolves in a later task, because a phone delivers each event in its own. */
 async function setVisibility(visibility: AppVisibility): Promise<void> {
@@ -26,6 +27,7 @@ export const deviceControls = {
   getState: getDeviceState,
   watchState: watchDeviceState,
   setVisibility,
+  setPermission,
   /** Moves both clocks forward. Pending timers do not fire early. */
   advanceTime,
 

@@ -3,12 +3,14 @@ import type {
   BiometryType,
 } from '../../src/services/deviceServices';
 import type { Unsubscribe } from '../../src/types/subscription';
+import type { PermissionName, PermissionState } from './permissionLabels';
 
 interface DeviceState {
   isOffline: boolean;
   biometryType: BiometryType | null;
   /** True when a face or finger was enrolled after `Biometrics.enable`. */
   isEnrollmentChanged: boolean;
+  permissions: Record<PermissionName, PermissionState>;
   visibility: AppVisibility;
   /** Simulated elapsed time. It moves the wall and monotonic clocks. */
   elapsedOffsetMs: number;
@@ -23,6 +25,7 @@ const DEFAULT_STATE: DeviceState = {
   // Tests run the production build and enroll biometrics when they need them.
   biometryType: import.meta.env.DEV ? 'faceId' : null,
   isEnrollmentChanged: false,
+  permissions: { camera: import.meta.env.DEV ? 'prompt' : 'granted' },
   visibility: 'active',
   elapsedOffsetMs: 0,
   wallClockOffsetMs: 0,

@@ -8,10 +8,14 @@ import { deviceControls } from './deviceControls';
 import { renderRoot } from './renderRoot';
 import { biometrics } from './standIns/biometrics';
 import { clock } from './standIns/clock';
+import { DatePicker } from './standIns/DatePicker';
 import { createDisconnectableBackend } from './standIns/disconnectableBackend';
 import { externalApps } from './standIns/externalApps';
+import { fileSharer } from './standIns/fileSharer';
 import { lifecycle } from './standIns/lifecycle';
+import { mediaStore } from './standIns/mediaStore';
 import { network } from './standIns/network';
+import { photoPicker } from './standIns/photoPicker';
 import { ProviderWebView } from './standIns/ProviderWebView';
 import { secretStore } from './standIns/secretStore';
 
@@ -21,6 +25,7 @@ const clients = createEmulatorClients(ports, browserLocalPersistence);
 
 const services: Services = {
   backend: createDisconnectableBackend(clients),
+  mediaStore,
   secretStore,
   keyValueStore: asyncStorageStore,
   biometrics,
@@ -28,10 +33,14 @@ const services: Services = {
   network,
   clock,
   externalApps,
+  photoPicker,
+  fileSharer,
+  DatePicker,
   ProviderWebView,
   webViewUrlPrefixes: [`http://${LOOPBACK_HOST}:${ports.provider}/`],
 };
 
 window.deviceControls = deviceControls;
+window.mediaStore = mediaStore;
 document.body.classList.toggle('framed', window.parent !== window);
 renderRoot(<App services={services} />);

@@ -22,6 +22,11 @@ textarea {
   outline: none;
 }
 
+/* react-native-web colors the thumb teal when the switch is on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #fff !important;
+}
+
 /* env(safe-area-inset-*) is 0 in an iframe and cannot be set, so this gives
    the phone frame's insets to the element that measures them. */
 .framed > [style*='safe-area-inset'] {
@@ -53,6 +58,15 @@ textarea {
     font-size: 13px;
     line-height: 1.4;
     overflow-wrap: anywhere;
+  }
+
+  input {
+    margin: 12px 16px 20px;
+    padding: 8px 12px;
+    border: 0;
+    border-radius: 8px;
+    background: rgb(120 120 128 / 14%);
+    font-size: 17px;
   }
 
   button {

@@ -9,4 +9,12 @@ export const externalApps: ExternalApps = {
       resultsByLabel: { Close: null },
     });
   },
+
+  async openSettings() {
+    await showSystemDialog({
+      title: 'Opens Settings',
+      message: 'Change permissions in the Device panel.',
+      resultsByLabel: { Close: null },
+    });
+  },
 };

@@ -6,6 +6,12 @@ import type {
 } from '../../../src/services/deviceServices';
 import { BIOMETRY_LABELS } from '../../browser/biometryLabels';
 import type { DeviceControls } from '../../browser/deviceControls';
+import {
+  PERMISSION_LABELS,
+  PERMISSION_STATE_LABELS,
+  type PermissionName,
+  type PermissionState,
+} from '../../browser/permissionLabels';
 import { Panel } from '../components/Panel';
 import { SelectField } from '../components/SelectField';
 import { useDeskAction } from '../useDeskAction';
@@ -20,6 +26,8 @@ const VISIBILITY_LABELS: Record<AppVisibility, string> = {
   inactive: 'App switcher',
   background: 'Background',
 };
+
+const PERMISSION_NAMES = Object.keys(PERMISSION_LABELS) as PermissionName[];
 
 // Below the lock timeout, above it, and above the session's idle timeout.
 const BACKGROUND_MINUTE_COUNTS = [1, 6, 16];
@@ -81,6 +89,19 @@ export function DevicePanel({ controls, onRestart }: DevicePanelProps) {
           />
           Offline
         </label>
+      </div>
+      <div className="row">
+        {PERMISSION_NAMES.map(name => (
+          <SelectField
+            key={name}
+            label={`${PERMISSION_LABELS[name]} permission`}
+            labelsByValue={PERMISSION_STATE_LABELS}
+            value={state.permissions[name]}
+            onChange={({ target }) =>
+              controls.setPermission(name, target.value as PermissionState)
+            }
+          />
+        ))}
       </div>
       <div className="row">
         {BACKGROUND_MINUTE_COUNTS.map(minuteCount => (

@@ -44,6 +44,7 @@ export function createDevice(page: Page) {
     setVisibility,
     getState: bindControl('getState'),
     setOffline: bindControl('setOffline'),
+    setPermission: bindControl('setPermission'),
     setBiometryType: bindControl('setBiometryType'),
     changeEnrollment: bindControl('changeEnrollment'),
     leaveFor: bindControl('leaveFor'),
