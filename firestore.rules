@@ -56,5 +56,123 @@ service cloud.firestore {
     match /transactions/{transactionId} {
       allow read: if isOwner();
     }
+
+    match /digests/{digestId} {
+      allow read: if isOwner();
+    }
+
+    // A client transaction reads a document before it creates it.
+    function isOwnerOrAbsent() {
+      return hasLiveSession()
+        && (resource == null || resource.data.userId == request.auth.uid);
+    }
+
+    function hasExactFields(data, fields) {
+      return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
+    }
+
+    // The maximum is JavaScript's largest safe integer.
+    function isEpochMs(value) {
+      return value is int && value >= 0 && value <= 9007199254740991;
+    }
+
+    function isOnOwnTransaction(data, transactionId) {
+      let row = get(/databases/$(database)/documents/transactions/$(transactionId)).data;
+      return data.userId == request.auth.uid
+        && row.userId == request.auth.uid
+        && row.accountId == data.accountId;
+    }
+
+    // Rules have no loops, so the items are matched as lines of one string.
+    // The round trip fails for an item that is not a string or has a line break.
+    function isStringList(items, maxCount, itemPattern) {
+      return items is list
+        && items.size() <= maxCount
+        && (items.size() == 0 || (
+          items.join('\n').split('\n') == items
+          && (items.join('\n') + '\n').matches('(' + itemPattern + '\n)+')
+        ));
+    }
+
+    // The pattern equals idSchema in domain/ids.ts.
+    function isIdList(items, maxCount) {
+      return isStringList(items, maxCount, '[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+    }
+
+    function hasNoDuplicates(items) {
+      return items.toSet().size() == items.size();
+    }
+
+    match /annotations/{transactionId} {
+      // The limits equal those in domain/history/annotations.ts. Lengths use
+      // patterns, which count code points.
+      function isValidAnnotation(data) {
+        return hasExactFields(data, ['id', 'userId', 'accountId', 'tags', 'note', 'photoIds', 'editIds', 'updatedAt'])
+          && data.id == transactionId
+          && data.note is string
+          && data.note.matches('(?s).{0,500}')
+          && isStringList(data.tags, 10, '.{1,30}')
+          && hasNoDuplicates(data.tags)
+          && isIdList(data.photoIds, 5)
+          && hasNoDuplicates(data.photoIds)
+          && isIdList(data.editIds, 20)
+          && isEpochMs(data.updatedAt)
+          && isOnOwnTransaction(data, transactionId);
+      }
+
+      function getPhotoPath(photoId) {
+        return /databases/$(database)/documents/photos/$(photoId);
+      }
+
+      function isPhotoOfTransaction(photoId) {
+        let photo = getAfter(getPhotoPath(photoId)).data;
+        return photo.userId == request.auth.uid && photo.transactionId == transactionId;
+      }
+
+      // One write adds at most one photo and removes at most one.
+      function isValidPhotoChange(previousIds) {
+        let addedIds = request.resource.data.photoIds.removeAll(previousIds);
+        let removedIds = previousIds.removeAll(request.resource.data.photoIds);
+        return (addedIds.size() == 0 || (addedIds.size() == 1 && isPhotoOfTransaction(addedIds[0])))
+          && (removedIds.size() == 0 || (removedIds.size() == 1 && !existsAfter(getPhotoPath(removedIds[0]))));
+      }
+
+      allow get: if isOwnerOrAbsent();
+      allow list: if isOwner();
+      allow create: if hasLiveSession()
+        && isValidAnnotation(request.resource.data)
+        && isValidPhotoChange([]);
+      allow update: if isOwner()
+        && isValidAnnotation(request.resource.data)
+        && isValidPhotoChange(resource.data.photoIds);
+    }
+
+    match /photos/{photoId} {
+      // The key length equals MAX_STORAGE_KEY_LENGTH in domain/photos.ts.
+      function isValidPhoto(data) {
+        return hasExactFields(data, ['id', 'userId', 'accountId', 'transactionId', 'storageKey', 'kind', 'createdAt'])
+          && data.id == photoId
+          && data.kind in ['receipt', 'other']
+          && data.storageKey is string
+          && data.storageKey.size() > 0
+          && data.storageKey.size() <= 1024
+          && isEpochMs(data.createdAt)
+          && isIdList([data.transactionId], 1)
+          && isOnOwnTransaction(data, data.transactionId);
+      }
+
+      function isListedAfterWrite(transactionId) {
+        return photoId in getAfter(/databases/$(database)/documents/annotations/$(transactionId)).data.photoIds;
+      }
+
+      allow get: if isOwnerOrAbsent();
+      allow list: if isOwner();
+      allow create: if hasLiveSession()
+        && isValidPhoto(request.resource.data)
+        && isListedAfterWrite(request.resource.data.transactionId);
+      allow delete: if isOwner()
+        && resource.data.kind != 'check'
+        && !isListedAfterWrite(resource.data.transactionId);
+    }
   }
 }

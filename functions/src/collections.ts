@@ -4,10 +4,14 @@ import type {
   Firestore,
 } from 'firebase-admin/firestore';
 import type { Account } from '../../domain/accounts';
+import type { Annotation } from '../../domain/history/annotations';
+import type { Digest } from '../../domain/history/digest';
 import type { Institution } from '../../domain/institutions';
+import type { Photo } from '../../domain/photos';
 import type { Transaction } from '../../domain/transactions';
 import type { UserRecord } from './bank/customers';
 import type { AuditRecord, OperationRecord } from './bank/operation';
+import type { DigestAliases } from './history/digestParts';
 import type { SignInAttempts } from './session/attempts';
 import type { StoredCredential } from './session/credentials';
 import type { Session } from './session/sessions';
@@ -27,6 +31,10 @@ export function getCollections(firestore: Firestore) {
     institutions: getCollection<Institution>('institutions'),
     accounts: getCollection<Account>('accounts'),
     transactions: getCollection<Transaction>('transactions'),
+    digests: getCollection<Digest>('digests'),
+    digestAliases: getCollection<DigestAliases>('digestAliases'),
+    annotations: getCollection<Annotation>('annotations'),
+    photos: getCollection<Photo>('photos'),
     credentials: getCollection<StoredCredential>('credentials'),
     signInAttempts: getCollection<SignInAttempts>('signInAttempts'),
     bankOperations: getCollection<OperationRecord>('bankOperations'),

@@ -32,6 +32,10 @@ const COLLECTIONS = [
   { name: 'institutions', ownerOperations: READ_ONLY },
   { name: 'accounts', ownerOperations: READ_ONLY },
   { name: 'transactions', ownerOperations: READ_ONLY },
+  { name: 'digests', ownerOperations: READ_ONLY },
+  // annotations.test.ts covers the valid writes to these two.
+  { name: 'annotations', ownerOperations: READ_ONLY },
+  { name: 'photos', ownerOperations: READ_ONLY },
   // The owner's other sessions. sessions.test.ts covers the token's own.
   {
     name: 'sessions',
@@ -43,6 +47,7 @@ const COLLECTIONS = [
   { name: 'bankOperations', ownerOperations: NONE },
   { name: 'auditRecords', ownerOperations: NONE },
   { name: 'providerLinks', ownerOperations: NONE },
+  { name: 'digestAliases', ownerOperations: NONE },
   { name: 'linkSessions', ownerOperations: NONE },
   { name: 'undeclaredCollection', ownerOperations: NONE },
 ];

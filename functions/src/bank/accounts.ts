@@ -4,7 +4,7 @@ import { type MinorUnits, toMinorUnits } from '../../../domain/money';
 import { Refusal } from '../../../domain/refusals';
 import { getCollections } from '../collections';
 import type { CallableHandler } from '../context';
-import { postToAccount } from '../ledger/postToAccount';
+import { postToAccounts } from '../ledger/postToAccounts';
 import { readCustomer } from './customers';
 import { runOperation } from './operation';
 
@@ -72,9 +72,8 @@ export const postTransactions: CallableHandler<'postTransactions'> = (
       if (!account) {
         throw new Refusal('notFound', `No account has id "${accountId}".`);
       }
-      const { transactionIds } = postToAccount(firestore, transaction, {
-        account,
-        postings,
+      const transactionIds = await postToAccounts(firestore, transaction, {
+        postings: postings.map(posting => ({ ...posting, account })),
         postedAt: now,
       });
       return { transactionIds };

@@ -6,6 +6,7 @@ import {
   unenrollCustomer,
   unlockCustomer,
 } from '../bank/enrollment';
+import { getBankDay } from '../bankDay';
 import type { CallableHandlers } from '../context';
 import { endSession } from '../session/sessions';
 import { signIn } from '../session/signIn';
@@ -14,6 +15,7 @@ import { signIn } from '../session/signIn';
 export const handlers: CallableHandlers = {
   signIn,
   endSession,
+  getBankDay,
   enrollCustomer,
   unenrollCustomer,
   changePassword,

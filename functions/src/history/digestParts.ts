@@ -1,0 +1,80 @@
+import chunk from 'lodash/chunk';
+import sortBy from 'lodash/sortBy';
+import type { CalendarDate } from '../../../domain/calendar';
+import {
+  decodeDigestRows,
+  type Digest,
+  encodeDigestRows,
+  type HistoryRow,
+} from '../../../domain/history/digest';
+
+export const MAX_PART_ROW_COUNT = 500;
+const ALIAS_SEPARATOR = ',';
+
+export type AccountMonth = Pick<Digest, 'userId' | 'accountId' | 'month'>;
+
+export interface StoredRow extends HistoryRow {
+  /** A hash of the provider's id for the row; null at this bank. */
+  alias: string | null;
+}
+
+/** The server-only index of one linked digest, under the same id. */
+export interface DigestAliases extends AccountMonth {
+  id: string;
+  /** The alias of each row of the digest, in the same order. */
+  aliases: string;
+}
+
+export interface DigestPart {
+  digest: Digest;
+  /** As in `DigestAliases`; null at this bank. */
+  aliases: string | null;
+}
+
+/** Returns `YYYY-MM`. */
+export function getMonth(date: CalendarDate): string {
+  return date.slice(0, 7);
+}
+
+export function getDigestId(
+  { accountId, month }: AccountMonth,
+  partIndex: number,
+): string {
+  return `${accountId}_${month}_${partIndex}`;
+}
+
+export function decodeAliases(aliases: string | null): string[] {
+  return aliases?.split(ALIAS_SEPARATOR) ?? [];
+}
+
+/** Returns the part's rows, oldest first. */
+export function decodePart(part: DigestPart): StoredRow[] {
+  const aliases = decodeAliases(part.aliases);
+  return decodeDigestRows(part.digest)
+    .map((row, index) => ({ ...row, alias: aliases[index] ?? null }))
+    .reverse();
+}
+
+/**
+ * Splits a month oldest first, so every part but the last is full. Within one
+ * date, `rows` must be in order of arrival.
+ */
+export function encodeParts(
+  accountMonth: AccountMonth,
+  rows: readonly StoredRow[],
+): DigestPart[] {
+  const chunks = chunk(sortBy(rows, 'date'), MAX_PART_ROW_COUNT);
+  return chunks.map((partRows, partIndex) => {
+    const newestFirst = partRows.toReversed();
+    const aliases = newestFirst.map(row => row.alias);
+    return {
+      digest: {
+        ...accountMonth,
+        id: getDigestId(accountMonth, partIndex),
+        partIndex,
+        rows: encodeDigestRows(newestFirst),
+      },
+      aliases: aliases.some(Boolean) ? aliases.join(ALIAS_SEPARATOR) : null,
+    };
+  });
+}

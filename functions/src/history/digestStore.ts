@@ -1,0 +1,97 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { getCollections } from '../collections';
+import {
+  type AccountMonth,
+  decodePart,
+  type DigestPart,
+  encodeParts,
+  getDigestId,
+  MAX_PART_ROW_COUNT,
+  type StoredRow,
+} from './digestParts';
+
+export interface StoredMonth {
+  accountMonth: AccountMonth;
+  parts: DigestPart[];
+  /** Oldest first. */
+  rows: StoredRow[];
+}
+
+/** Reads and writes whole months by document id; it runs no query. */
+export function createDigestStore(
+  firestore: Firestore,
+  transaction: Transaction,
+  { hasAliases }: { hasAliases: boolean },
+) {
+  const { digests, digestAliases } = getCollections(firestore);
+
+  async function readParts(ids: string[]): Promise<(DigestPart | null)[]> {
+    const [digestSnapshots, aliasSnapshots] = await Promise.all([
+      transaction.getAll(...ids.map(id => digests.doc(id))),
+      hasAliases
+        ? transaction.getAll(...ids.map(id => digestAliases.doc(id)))
+        : [],
+    ]);
+    return digestSnapshots.map((snapshot, index) => {
+      const digest = snapshot.data();
+      const aliases = aliasSnapshots[index]?.data()?.aliases ?? null;
+      return digest ? { digest, aliases } : null;
+    });
+  }
+
+  async function readMonths(
+    accountMonths: readonly AccountMonth[],
+  ): Promise<StoredMonth[]> {
+    const months = accountMonths.map((accountMonth): StoredMonth => ({
+      accountMonth,
+      parts: [],
+      rows: [],
+    }));
+    let remainingMonths = months;
+    for (let partIndex = 0; remainingMonths.length > 0; partIndex++) {
+      const parts = await readParts(
+        remainingMonths.map(month =>
+          getDigestId(month.accountMonth, partIndex),
+        ),
+      );
+      for (const [index, month] of remainingMonths.entries()) {
+        const part = parts[index];
+        if (part) {
+          month.parts.push(part);
+          month.rows.push(...decodePart(part));
+        }
+      }
+      // Only a full part can have a successor.
+      remainingMonths = remainingMonths.filter(
+        ({ rows }) => rows.length === (partIndex + 1) * MAX_PART_ROW_COUNT,
+      );
+    }
+    return months;
+  }
+
+  /** Writes only the parts that differ from the stored ones. */
+  function saveMonth(stored: StoredMonth, rows: readonly StoredRow[]): void {
+    const { accountMonth } = stored;
+    const parts = encodeParts(accountMonth, rows);
+    for (const { digest, aliases } of parts) {
+      const { id, partIndex } = digest;
+      const storedPart = stored.parts[partIndex];
+      if (digest.rows !== storedPart?.digest.rows) {
+        transaction.set(digests.doc(id), digest);
+      }
+      if (aliases !== null && aliases !== storedPart?.aliases) {
+        transaction.set(digestAliases.doc(id), {
+          ...accountMonth,
+          id,
+          aliases,
+        });
+      }
+    }
+    for (const { digest } of stored.parts.slice(parts.length)) {
+      transaction.delete(digests.doc(digest.id));
+      transaction.delete(digestAliases.doc(digest.id));
+    }
+  }
+
+  return { readMonths, saveMonth };
+}
