@@ -33,11 +33,17 @@ const FIREBASE_IMPORTS = {
 };
 const NATIVE_IMPORTS = {
   group: [
+    '@dr.pogodin/react-native-fs',
     '@react-native-async-storage/*',
     '@react-native-community/*',
     'react-native-get-random-values',
+    'react-native-image-picker',
     'react-native-keychain',
+    'react-native-modal-datetime-picker',
+    'react-native-nitro-*',
     'react-native-sensitive-info',
+    'react-native-share',
+    'react-native-vision-camera',
     'react-native-webview',
   ],
   message: 'Only src/services/device imports phone-only libraries.',

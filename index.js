@@ -13,6 +13,9 @@ const clients = createFirebaseClients(firebaseConfig, keychainAuthPersistence);
 const services = {
   ...createDeviceServices(),
   backend: createFirebaseBackend(clients),
+  // The bank's MediaStore (src/services/mediaStore.ts) goes here. While this
+  // is null, the features that store files say that they are unavailable.
+  mediaStore: null,
 };
 
 function ReleaseApp() {

@@ -9,6 +9,7 @@ import { keychainAuthPersistence } from '../../src/services/device/keychainAuthP
 import { createFirebaseBackend } from '../../src/services/firebase/firebaseBackend';
 import { createEmulatorClients } from '../emulatorClients';
 import { DEV_PORT_BASE, getPorts, LOOPBACK_HOST } from '../emulators/addresses';
+import { fileMediaStore } from './fileMediaStore';
 
 const ports = getPorts(DEV_PORT_BASE);
 const clients = createEmulatorClients(ports, keychainAuthPersistence);
@@ -16,6 +17,7 @@ const deviceServices = createDeviceServices();
 const services: Services = {
   ...deviceServices,
   backend: createFirebaseBackend(clients),
+  mediaStore: fileMediaStore,
   webViewUrlPrefixes: [
     ...deviceServices.webViewUrlPrefixes,
     `http://${LOOPBACK_HOST}:${ports.provider}/`,

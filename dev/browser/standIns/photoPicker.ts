@@ -1,6 +1,6 @@
 import {
   JPEG_QUALITY,
-  MAX_PHOTO_SIDE_PX,
+  limitPhotoSize,
 } from '../../../src/services/device/photoEncoding';
 import type { PhotoPicker } from '../../../src/services/deviceServices';
 import { requestPermission } from '../permissions';
@@ -22,15 +22,9 @@ function chooseImageFile(): Promise<File | null> {
 
 async function encodeJpeg(file: File): Promise<Uint8Array> {
   const image = await createImageBitmap(file);
-  const scale = Math.min(
-    1,
-    MAX_PHOTO_SIDE_PX / Math.max(image.width, image.height),
-  );
-  const canvas = new OffscreenCanvas(
-    Math.ceil(image.width * scale),
-    Math.ceil(image.height * scale),
-  );
-  canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
+  const { width, height } = limitPhotoSize(image);
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
   image.close();
   const jpeg = await canvas.convertToBlob({
     type: 'image/jpeg',

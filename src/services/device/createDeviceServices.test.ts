@@ -1,10 +1,13 @@
+import './fileSystem.test.mocks';
 import './nativeModules.test.mocks';
 import { Linking, Platform } from 'react-native';
 import { androidBiometrics } from './biometrics/androidBiometrics';
 import { iosBiometrics } from './biometrics/iosBiometrics';
 import { createDeviceServices } from './createDeviceServices';
 
+jest.mock('react-native-nitro-image', () => ({}));
 jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('react-native-vision-camera', () => ({}));
 
 test('allows only HTTPS in the web view', () => {
   expect(createDeviceServices().webViewUrlPrefixes).toEqual(['https://']);
@@ -23,6 +26,12 @@ test('opens a URL in another app', async () => {
   await createDeviceServices().externalApps.openUrl('tel:5550100');
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:5550100');
+});
+
+test('opens the settings of the app', async () => {
+  await createDeviceServices().externalApps.openSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalled();
 });
 
 test('rejects when no app handles the URL', async () => {

@@ -4,10 +4,13 @@ import { appStateLifecycle } from './appStateLifecycle';
 import { asyncStorageStore } from './asyncStorageStore';
 import { androidBiometrics } from './biometrics/androidBiometrics';
 import { iosBiometrics } from './biometrics/iosBiometrics';
+import { DatePicker } from './DatePicker';
 import { keychainSecretStore } from './keychainSecretStore';
 import { createNetInfoNetwork } from './netInfoNetwork';
 import { ProviderWebView } from './ProviderWebView';
 import { systemClock } from './systemClock';
+import { systemFileSharer } from './systemFileSharer';
+import { systemPhotoPicker } from './systemPhotoPicker';
 
 export function createDeviceServices(): DeviceServices {
   return {
@@ -17,7 +20,13 @@ export function createDeviceServices(): DeviceServices {
     lifecycle: appStateLifecycle,
     network: createNetInfoNetwork(),
     clock: systemClock,
-    externalApps: { openUrl: url => Linking.openURL(url) },
+    externalApps: {
+      openUrl: url => Linking.openURL(url),
+      openSettings: () => Linking.openSettings(),
+    },
+    photoPicker: systemPhotoPicker,
+    fileSharer: systemFileSharer,
+    DatePicker,
     ProviderWebView,
     webViewUrlPrefixes: ['https://'],
   };

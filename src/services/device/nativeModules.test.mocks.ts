@@ -25,12 +25,24 @@ export const nativeAsyncStorage = { setValues: jest.fn() };
 
 export const nativeWebView = { shouldStartLoadWithLockIdentifier: jest.fn() };
 
+export const nativeImagePicker = {
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+};
+
+export const nativeShare = {
+  getConstants: jest.fn(() => ({})),
+  open: jest.fn(),
+};
+
 const modules = {
   RNKeychainManager: nativeKeychain,
   EnrollmentKeyAndroid: nativeEnrollmentKey,
   RNCNetInfo: nativeNetInfo,
   RNAsyncStorage: nativeAsyncStorage,
   RNCWebViewModule: nativeWebView,
+  ImagePicker: nativeImagePicker,
+  RNShare: nativeShare,
 };
 Object.assign(NativeModules, modules);
 

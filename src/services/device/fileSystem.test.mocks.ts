@@ -1,0 +1,34 @@
+// Replaces react-native-fs with Node's file system, in a temporary directory.
+// Import this before the adapter.
+import fs from 'node:fs';
+import os from 'node:os';
+
+const rootDirectory = fs.mkdtempSync(`${os.tmpdir()}/tributary-`);
+
+export const mockFileSystem = {
+  CachesDirectoryPath: `${rootDirectory}/caches`,
+  DocumentDirectoryPath: `${rootDirectory}/documents`,
+  exists: async path => fs.existsSync(path),
+  mkdir: path => fs.promises.mkdir(path, { recursive: true }),
+  readDir: async path =>
+    fs.readdirSync(path).map(name => ({ name, path: `${path}/${name}` })),
+  readFile: fs.promises.readFile,
+  unlink: path => fs.promises.rm(path, { recursive: true }),
+  writeFile: jest.fn(fs.promises.writeFile),
+};
+
+jest.mock('@dr.pogodin/react-native-fs', () => mockFileSystem);
+
+export function listFileNames() {
+  return fs
+    .readdirSync(rootDirectory, { recursive: true, withFileTypes: true })
+    .filter(entry => entry.isFile())
+    .map(entry => entry.name);
+}
+
+beforeEach(async () => {
+  await mockFileSystem.mkdir(mockFileSystem.CachesDirectoryPath);
+  await mockFileSystem.mkdir(mockFileSystem.DocumentDirectoryPath);
+});
+
+afterEach(() => mockFileSystem.unlink(rootDirectory));

@@ -1,0 +1,115 @@
+import {
+  CachesDirectoryPath,
+  readDir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import { Buffer } from 'buffer';
+import {
+  type Asset,
+  type ImagePickerResponse,
+  launchCamera,
+  launchImageLibrary,
+  type OptionsCommon,
+} from 'react-native-image-picker';
+import { Images } from 'react-native-nitro-image';
+import { VisionCamera } from 'react-native-vision-camera';
+import type { PhotoPicker, PickedPhoto } from '../deviceServices';
+import {
+  JPEG_QUALITY,
+  limitPhotoSize,
+  MAX_PHOTO_SIDE_PX,
+} from './photoEncoding';
+
+// A `quality` below 1 makes the library re-encode even a small photo, which
+// drops all of its metadata except the orientation.
+const PICKER_OPTIONS: OptionsCommon = {
+  mediaType: 'photo',
+  maxWidth: MAX_PHOTO_SIDE_PX,
+  maxHeight: MAX_PHOTO_SIDE_PX,
+  quality: JPEG_QUALITY,
+  includeBase64: true,
+};
+const ANDROID_TEMPORARY_FILE_PREFIX = 'rn_image_picker_lib_temp_';
+const JPEG_SIGNATURE_HEX = 'ffd8ff';
+
+function getAssetPath({ uri = '' }: Asset): string {
+  return decodeURIComponent(uri.replace('file://', ''));
+}
+
+async function encodeJpeg(path: string): Promise<Uint8Array> {
+  const image = await Images.loadFromFileAsync(path);
+  const { width, height } = limitPhotoSize(image);
+  const resizedImage = await image.resizeAsync(width, height);
+  const { buffer } = await resizedImage.toEncodedImageDataAsync(
+    'jpg',
+    JPEG_QUALITY * 100,
+  );
+  return new Uint8Array(buffer);
+}
+
+/**
+ * The library keeps the format of a PNG or GIF, and returns the original if
+ * resizing fails. Only those are encoded again, because `encodeJpeg` ignores
+ * the orientation tag on Android.
+ */
+async function readJpeg(asset: Asset): Promise<Uint8Array> {
+  const { base64 = '', width = 0, height = 0 } = asset;
+  const bytes = Buffer.from(base64, 'base64');
+  const isReencodedJpeg =
+    bytes.toString('hex', 0, 3) === JPEG_SIGNATURE_HEX &&
+    Math.max(width, height) <= MAX_PHOTO_SIDE_PX;
+  return isReencodedJpeg
+    ? new Uint8Array(bytes)
+    : encodeJpeg(getAssetPath(asset));
+}
+
+async function readResponse(
+  response: ImagePickerResponse,
+): Promise<PickedPhoto> {
+  const { assets, didCancel, errorCode, errorMessage } = response;
+  if (assets?.[0]) {
+    return { status: 'picked', jpeg: await readJpeg(assets[0]) };
+  }
+  if (didCancel) {
+    return { status: 'cancelled' };
+  }
+  if (errorCode === 'camera_unavailable') {
+    return { status: 'cameraUnavailable' };
+  }
+  throw new Error(
+    `Image picker failed with errorCode "${errorCode}": ${errorMessage}`,
+  );
+}
+
+async function deletePickerFiles({
+  assets = [],
+}: ImagePickerResponse): Promise<void> {
+  await Promise.all(assets.map(asset => unlink(getAssetPath(asset))));
+  // Android also leaves a copy of the original, which the response omits.
+  const cachedFiles = await readDir(CachesDirectoryPath);
+  await Promise.all(
+    cachedFiles
+      .filter(file => file.name.startsWith(ANDROID_TEMPORARY_FILE_PREFIX))
+      .map(file => unlink(file.path)),
+  );
+}
+
+export const systemPhotoPicker: PhotoPicker = {
+  async pickPhoto(source) {
+    // The picker reports a denial as `others` on Android, and not at all on iOS.
+    if (
+      source === 'camera' &&
+      !(await VisionCamera.requestCameraPermission())
+    ) {
+      return { status: 'cameraDenied' };
+    }
+    const launchPicker =
+      source === 'camera' ? launchCamera : launchImageLibrary;
+    const response = await launchPicker(PICKER_OPTIONS);
+    try {
+      return await readResponse(response);
+    } finally {
+      await deletePickerFiles(response);
+    }
+  },
+};
