@@ -40,7 +40,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'unit',
-      roots: ['domain', 'functions/src', 'dev', 'scripts'],
+      roots: ['domain', 'functions/src', 'dev', 'scripts', 'bench'],
     },
     { ...nodeProject, displayName: 'rules', roots: ['test/rules'] },
     { ...nodeProject, displayName: 'functions', roots: ['test/functions'] },
