@@ -4,7 +4,9 @@ import { MINUTE_MS } from '../../domain/time';
 import { startFakeProviderServer } from '../../test/fakes/provider/server';
 import { PROVIDER_LOGIN } from '../logins';
 import { ports } from '../ports';
+import { generateLinkedHistory } from '../seed/linkedHistories';
 import { runJobs } from './controls';
+import { getFunctionUrl } from './environment';
 import { startFirebaseCli } from './firebaseCli';
 import { buildDevFunctions } from './functionsBuild';
 import { startMetadataSink } from './metadataSink';
@@ -64,6 +66,8 @@ export async function startEmulators({
       startFakeProviderServer({
         port: ports.provider,
         logins: [PROVIDER_LOGIN],
+        generateHistory: generateLinkedHistory,
+        webhookUrl: getFunctionUrl('receiveProviderWebhook'),
         stateFile: getDataPath('provider.json'),
       }),
     );

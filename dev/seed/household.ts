@@ -2,7 +2,6 @@ import type { AccountType } from '../../domain/accounts';
 import {
   addDays,
   type CalendarDate,
-  getDayOfMonth,
   getWeekday,
   toEpochDay,
 } from '../../domain/calendar';
@@ -17,13 +16,17 @@ import {
   SAVINGS_INTEREST,
   SAVINGS_TRANSFER,
 } from './householdBudget';
+import {
+  filterByDayOfMonth,
+  generateBills,
+  generateCardPayments,
+  generatePurchases,
+  HISTORY_DAY_COUNT,
+  listHistoryDates,
+  type SamplePosting,
+  sortByDate,
+} from './postings';
 import { createRandomSource, type DrawInteger } from './random';
-
-interface SamplePosting {
-  date: CalendarDate;
-  description: string;
-  amount: number;
-}
 
 export interface SampleAccount {
   name: string;
@@ -33,7 +36,6 @@ export interface SampleAccount {
   postings: SamplePosting[];
 }
 
-const HISTORY_DAY_COUNT = 549;
 const RANDOM_SEED = 4821;
 const FRIDAY = 5;
 const CHECKING_NAME = 'Everyday Checking';
@@ -43,19 +45,6 @@ const SAVINGS_NAME = 'Rainy Day Savings';
 function isPayday(date: CalendarDate, today: CalendarDate): boolean {
   const weeksAgo = Math.floor((toEpochDay(today) - toEpochDay(date)) / 7);
   return getWeekday(date) === FRIDAY && weeksAgo % 2 === 1;
-}
-
-function filterByDayOfMonth(
-  dates: CalendarDate[],
-  dayOfMonth: number,
-): CalendarDate[] {
-  return dates.filter(date => getDayOfMonth(date) === dayOfMonth);
-}
-
-function sortByDate(postings: SamplePosting[]): SamplePosting[] {
-  return postings.toSorted((left, right) =>
-    left.date.localeCompare(right.date),
-  );
 }
 
 function generatePay(
@@ -71,19 +60,6 @@ function generatePay(
     }));
 }
 
-function generateBills(
-  dates: CalendarDate[],
-  drawInteger: DrawInteger,
-): SamplePosting[] {
-  return MONTHLY_BILLS.flatMap(({ description, dayOfMonth, cost }) =>
-    filterByDayOfMonth(dates, dayOfMonth).map(date => ({
-      date,
-      description,
-      amount: -drawInteger(cost),
-    })),
-  );
-}
-
 function generateRepricedSubscription(
   dates: CalendarDate[],
   today: CalendarDate,
@@ -96,17 +72,6 @@ function generateRepricedSubscription(
     description,
     amount: date < increaseDate ? -previousCost : -currentCost,
   }));
-}
-
-function generatePurchases(
-  dates: CalendarDate[],
-  drawInteger: DrawInteger,
-): SamplePosting[] {
-  return MERCHANTS.flatMap(({ description, dailyPercent, cost }) =>
-    dates
-      .filter(() => drawInteger([1, 100]) <= dailyPercent)
-      .map(date => ({ date, description, amount: -drawInteger(cost) })),
-  );
 }
 
 function generateTransfers(
@@ -179,16 +144,15 @@ export function generateHouseholdAccounts(
 ): SampleAccount[] {
   const drawInteger = createRandomSource(RANDOM_SEED);
   const openingDate = addDays(today, -HISTORY_DAY_COUNT);
-  const dates = Array.from({ length: HISTORY_DAY_COUNT }, (_, index) =>
-    addDays(openingDate, index + 1),
-  );
+  const dates = listHistoryDates(today);
 
   const checkingPostings = sortByDate([
     ...generatePay(dates, today),
     ...generateTransfers(dates, `To ${SAVINGS_NAME}`, -SAVINGS_TRANSFER.amount),
-    ...generateBills(dates, drawInteger),
+    ...generateBills(MONTHLY_BILLS, dates, drawInteger),
+    ...generateCardPayments(dates, 'Summit Card'),
     ...generateRepricedSubscription(dates, today),
-    ...generatePurchases(dates, drawInteger),
+    ...generatePurchases(MERCHANTS, dates, drawInteger),
   ]);
   const savingsPostings = sortByDate([
     ...generateTransfers(

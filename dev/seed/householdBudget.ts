@@ -2,13 +2,13 @@ import type { IntegerRange } from './random';
 
 // Every amount in this file is in cents.
 
-interface MonthlyBill {
+export interface MonthlyBill {
   description: string;
   dayOfMonth: number;
   cost: IntegerRange;
 }
 
-interface Merchant {
+export interface Merchant {
   description: string;
   /** The chance of a purchase on any one day. */
   dailyPercent: number;
@@ -19,6 +19,10 @@ export const CLOSING_BALANCES = { checking: 1842_09, savings: 9450_00 };
 export const MINIMUM_CHECKING_BALANCE = 250_00;
 export const PAY_AMOUNT = 2150_00;
 export const SAVINGS_TRANSFER = { dayOfMonth: 5, amount: 200_00 };
+export const CARD_PAYMENT = {
+  dayOfMonth: 27,
+  cost: [720_00, 1080_00],
+} as const;
 export const SAVINGS_INTEREST = {
   dayOfMonth: 28,
   firstAmount: 4_80,
@@ -42,7 +46,6 @@ export const MONTHLY_BILLS: MonthlyBill[] = [
   { description: 'Harbor Insurance', dayOfMonth: 18, cost: [120_00, 120_00] },
   { description: 'Tunewell Music', dayOfMonth: 21, cost: [10_99, 10_99] },
   { description: 'Kestrel Wireless', dayOfMonth: 24, cost: [84_00, 88_00] },
-  { description: 'Summit Card', dayOfMonth: 27, cost: [720_00, 1080_00] },
 ];
 
 export const MERCHANTS: Merchant[] = [

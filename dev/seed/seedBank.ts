@@ -1,6 +1,6 @@
-import type { CalendarDate } from '../../domain/calendar';
 import { getBankDate } from '../../functions/src/clock';
 import { getCollections } from '../../functions/src/collections';
+import { getMonth } from '../../functions/src/history/digestParts';
 import { createBankClient } from '../bankClient';
 import { getAdminFirestore, resetClock } from '../emulators/controls';
 import { getClockReference } from '../functions/offsetClock';
@@ -16,11 +16,6 @@ interface AccountHistory {
 }
 
 const bank = createBankClient();
-
-/** Returns `YYYY-MM`. */
-function getMonth(date: CalendarDate): string {
-  return date.slice(0, 7);
-}
 
 /** Uses noon UTC, which falls on the same date in every US time zone. */
 async function setClockToMonthEnd(month: string): Promise<void> {

@@ -1,11 +1,15 @@
 import { type CallableName, callables } from '../../domain/callables';
+import { createWebhookFunction } from './aggregation/webhook';
 import { createCallable } from './callables/createCallable';
 import type { ServerContext } from './context';
 
 /** Returns the functions that every entry point exports, by deployed name. */
 export function createFunctions(context: ServerContext) {
   const names = Object.keys(callables) as CallableName[];
-  return Object.fromEntries(
-    names.map(name => [name, createCallable(context, name)]),
-  );
+  return {
+    ...Object.fromEntries(
+      names.map(name => [name, createCallable(context, name)]),
+    ),
+    receiveProviderWebhook: createWebhookFunction(context),
+  };
 }

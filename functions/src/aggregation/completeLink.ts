@@ -14,6 +14,7 @@ import {
   tryRevokeAccess,
 } from './providerClient';
 import { getLinkSessions, type LinkSession } from './records';
+import { syncInstitution } from './sync';
 
 async function fetchConnectionReport(
   context: ServerContext,
@@ -83,6 +84,7 @@ async function completeSession(
     // If this fails, the session's cleanup retries it.
     await tryRevokeAccess(requireProvider(context), redundantAccessToken);
   }
+  await syncInstitution(context, institutionId, 'link');
   return institutionId;
 }
 

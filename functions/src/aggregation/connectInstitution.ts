@@ -1,10 +1,10 @@
 import { isTransientFailure } from '../../../domain/institutions';
-import { applyReport, type LinkState } from './linkState';
+import { applyReport, applySuccess, type LinkState } from './linkState';
 import type { LinkStore } from './linkStore';
 import { includesAllAccounts, matchAccounts } from './matchAccounts';
 import type { ProviderAccount, ProviderConnection } from './provider';
 import type { LinkSession } from './records';
-import { scheduleRegularSync } from './syncSchedule';
+import { scheduleImmediateSync, scheduleRegularSync } from './syncSchedule';
 
 /** A connection that the customer has just signed in to, with its accounts. */
 export interface ConnectionReport extends ProviderConnection {
@@ -54,7 +54,10 @@ function createState(
       id,
       userId,
       accessToken: report.accessToken,
+      connectionId: report.connectionId,
       aliases: {},
+      checkpoints: {},
+      isSyncRequested: false,
       reportedAccounts: [],
       lease: null,
       ...scheduleRegularSync(report.fetchedAt),
@@ -75,15 +78,22 @@ function applyConnection(
   );
   const needsAccountSelection =
     institution.needsAccountSelection || isAmbiguous;
-  return applyReport(
+  const { accessToken, connectionId, fetchedAt } = report;
+  const reportedState = applyReport(
     {
       institution: { ...institution, needsAccountSelection },
-      link: { ...link, accessToken: report.accessToken, aliases },
+      // Signing in again may invalidate cursors and transaction ids.
+      link: { ...link, accessToken, connectionId, aliases, checkpoints: {} },
       accounts,
     },
     report.accounts,
-    report.fetchedAt,
+    fetchedAt,
   );
+  const state = applySuccess(reportedState, fetchedAt);
+  return {
+    ...state,
+    link: { ...state.link, ...scheduleImmediateSync(fetchedAt) },
+  };
 }
 
 /** Returns the state to save, and any token that the link makes redundant. */

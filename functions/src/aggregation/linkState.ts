@@ -51,20 +51,21 @@ export function applyReport(
   reportedAccounts: ProviderAccount[],
   now: number,
 ): LinkState {
-  const link = {
-    ...state.link,
-    ...scheduleRegularSync(now),
-    reportedAccounts,
-    lease: null,
-  };
   return {
-    ...applyLink(state, link),
+    ...applyLink(state, { ...state.link, reportedAccounts }),
+    institution: { ...state.institution, lastSyncAt: now },
+  };
+}
+
+export function applySuccess(state: LinkState, now: number): LinkState {
+  return {
+    ...state,
     institution: {
       ...state.institution,
       linkStatus: 'active',
       syncFailure: null,
-      lastSyncAt: now,
     },
+    link: { ...state.link, ...scheduleRegularSync(now), lease: null },
   };
 }
 

@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import { z } from 'zod';
 import {
   accountSummarySchema,
@@ -7,6 +8,10 @@ import type { InstitutionListing } from '../../../domain/callables/linking';
 import { providerIdSchema } from '../../../domain/ids';
 import type { SyncFailure } from '../../../domain/institutions';
 import { epochMsSchema } from '../../../domain/time';
+import type {
+  TransactionPageRequest,
+  TransactionPageResponse,
+} from './providerTransactions';
 
 /** Balances are in minor units, and debt is negative. */
 export const providerAccountSchema = accountSummarySchema.extend({
@@ -34,7 +39,21 @@ export type StartLinkRequest = ProviderLinkTarget & {
 
 export interface ProviderConnection {
   accessToken: string;
+  /** Names the connection in webhook events. It is not a secret. */
+  connectionId: string;
   institution: InstitutionListing;
+}
+
+export interface WebhookRequest {
+  /** The exact bytes that the provider signed. */
+  rawBody: Buffer;
+  /** Names are in lower case. */
+  headers: IncomingHttpHeaders;
+}
+
+/** The data or the status of a connection has changed. */
+export interface ProviderEvent {
+  connectionId: string;
 }
 
 /** The adapter to an aggregator. Its methods reject with `ProviderError`. */
@@ -62,6 +81,17 @@ export interface AggregationProvider {
     accessToken: string;
     cursor: string | null;
   }): Promise<{ accounts: ProviderAccountInput[]; nextCursor: string | null }>;
+
+  /** Answers in cursor form or window form; an account keeps to one form. */
+  listTransactions(
+    request: TransactionPageRequest,
+  ): Promise<TransactionPageResponse>;
+
+  /**
+   * Returns null unless the provider signed `request`, and an empty list for an
+   * authentic webhook that needs no sync.
+   */
+  verifyWebhook(request: WebhookRequest): Promise<ProviderEvent[] | null>;
 
   /** Ends one connection. Also succeeds if it has ended or needs a login. */
   revokeAccess(request: { accessToken: string }): Promise<void>;

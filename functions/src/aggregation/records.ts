@@ -1,15 +1,29 @@
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import type { CalendarDate } from '../../../domain/calendar';
 import type { LinkTarget } from '../../../domain/callables/linking';
 import type { AccountAliases } from './matchAccounts';
 import type { ProviderAccount } from './provider';
 import type { SyncSchedule } from './syncSchedule';
+
+/** Where an account's last complete update ended. */
+export interface SyncCheckpoint {
+  providerAccountId: string;
+  /** Null in window form. */
+  cursor: string | null;
+  syncedOn: CalendarDate;
+}
 
 /** The server-only part of an external institution, under the same id. */
 export interface ProviderLink extends SyncSchedule {
   id: string;
   userId: string;
   accessToken: string;
+  connectionId: string;
   aliases: AccountAliases;
+  /** By our account id. Without one, a sync fetches the whole history. */
+  checkpoints: Record<string, SyncCheckpoint | null>;
+  /** True from a request for a sync until the start of the next sync. */
+  isSyncRequested: boolean;
   /** Every account in the provider's last report, linked or not. */
   reportedAccounts: ProviderAccount[];
   /** Held by the running sync. Clearing it discards that sync's result. */

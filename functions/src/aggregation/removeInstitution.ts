@@ -12,12 +12,22 @@ async function deleteInstitution(
   firestore: Firestore,
   institutionId: string,
 ): Promise<void> {
-  const { institutions, accounts, transactions } = getCollections(firestore);
+  const { institutions, accounts, ...collections } = getCollections(firestore);
+  // Once the transactions are deleted, the rules accept no annotation or photo.
+  const childCollections = [
+    collections.digests,
+    collections.digestAliases,
+    collections.transactions,
+    collections.annotations,
+    collections.photos,
+  ];
   const { docs } = await accounts
     .where('institutionId', '==', institutionId)
     .get();
   for (const account of docs) {
-    await deleteDocuments(transactions.where('accountId', '==', account.id));
+    for (const collection of childCollections) {
+      await deleteDocuments(collection.where('accountId', '==', account.id));
+    }
     await account.ref.delete();
   }
   await firestore

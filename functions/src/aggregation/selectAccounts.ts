@@ -13,6 +13,8 @@ import { createLinkStore } from './linkStore';
 import type { ProviderAccount } from './provider';
 import { requireProvider } from './providerClient';
 import type { ProviderLink } from './records';
+import { syncInstitution } from './sync';
+import { scheduleImmediateSync } from './syncSchedule';
 
 function hasDuplicates(values: string[]): boolean {
   return new Set(values).size < values.length;
@@ -106,6 +108,7 @@ export const selectAccounts: CallableHandler<'selectAccounts'> = async (
 ) => {
   requireProvider(context);
   assertDistinct(selections);
+  const now = await context.clock.getEpochMs();
   await context.firestore.runTransaction(async transaction => {
     const store = createLinkStore(context.firestore, transaction);
     const state = await store.getOwnedState(userId, institutionId);
@@ -114,7 +117,11 @@ export const selectAccounts: CallableHandler<'selectAccounts'> = async (
     if (nextState.accounts.length === 0) {
       throw new Refusal('invalidRequest', 'Choose at least one new account.');
     }
-    store.saveState(nextState);
+    store.saveState({
+      ...nextState,
+      link: { ...nextState.link, ...scheduleImmediateSync(now) },
+    });
   });
+  await syncInstitution(context, institutionId, 'link');
   return {};
 };

@@ -1,82 +1,126 @@
-import { randomUUID } from 'node:crypto';
 import type { CallableHandler, ServerContext } from '../context';
-import { applyFailure, applyReport } from './linkState';
+import {
+  applyFailure,
+  applyReport,
+  applySuccess,
+  type LinkState,
+} from './linkState';
 import { createLinkStore } from './linkStore';
 import { processDocuments } from './processDocuments';
-import { ProviderError } from './provider';
+import type { ProviderAccount, ProviderError } from './provider';
 import {
   fetchAccounts,
-  PROVIDER_TIMEOUT_MS,
   requireProvider,
   toProviderError,
 } from './providerClient';
-import { getProviderLinks, type ProviderLink } from './records';
+import { getProviderLinks } from './records';
+import { acquireLease, LeaseLostError, type SyncLease } from './syncLease';
+import { scheduleRetry } from './syncSchedule';
+import { type LinkedAccount, syncAccount } from './transactions/syncAccount';
 
-export const LEASE_DURATION_MS = 4 * PROVIDER_TIMEOUT_MS;
+/** `refresh` runs even if not due. `link` reuses the balances just fetched. */
+type SyncTrigger = 'link' | 'refresh' | 'schedule' | 'webhook';
 
-/** A refresh skips the backoff; neither trigger skips a retry-after. */
-type SyncTrigger = 'refresh' | 'schedule';
-
-function canStartSync(
-  link: ProviderLink,
-  trigger: SyncTrigger,
-  now: number,
-): boolean {
-  const isLeased = link.lease !== null && link.lease.expiresAt > now;
-  const isThrottled = link.throttleEndsAt !== null && link.throttleEndsAt > now;
-  const isDue = link.nextSyncAt !== null && link.nextSyncAt <= now;
-  return !isLeased && !isThrottled && (isDue || trigger === 'refresh');
+interface SyncOutcome {
+  /** Null if this sync fetched no balances. */
+  reportedAccounts: ProviderAccount[] | null;
+  failure: ProviderError | null;
+  /** False if some account's transactions need another attempt. */
+  isComplete: boolean;
 }
 
-async function acquireLease(
-  { firestore, clock }: ServerContext,
-  institutionId: string,
+function listLinkedAccounts(
+  { accounts, link }: LinkState,
+  reportedAccounts: ProviderAccount[],
+): LinkedAccount[] {
+  return reportedAccounts.flatMap(({ providerAccountId }) =>
+    accounts
+      .filter(account => link.aliases[account.id] === providerAccountId)
+      .map(account => ({ account, providerAccountId })),
+  );
+}
+
+async function runSync(
+  context: ServerContext,
+  lease: SyncLease,
   trigger: SyncTrigger,
-) {
-  const now = await clock.getEpochMs();
-  return firestore.runTransaction(async transaction => {
-    const state = await createLinkStore(firestore, transaction).findState(
-      institutionId,
-    );
-    if (!state || !canStartSync(state.link, trigger, now)) {
-      return null;
+): Promise<SyncOutcome> {
+  const { state } = lease;
+  const outcome: SyncOutcome = {
+    reportedAccounts: null,
+    failure: null,
+    isComplete: true,
+  };
+  if (trigger !== 'link') {
+    try {
+      outcome.reportedAccounts = await fetchAccounts(
+        requireProvider(context),
+        state.link.accessToken,
+      );
+    } catch (error) {
+      return { ...outcome, failure: toProviderError(error) };
     }
-    const lease = { id: randomUUID(), expiresAt: now + LEASE_DURATION_MS };
-    transaction.update(getProviderLinks(firestore).doc(institutionId), {
-      lease,
-    });
-    return { leaseId: lease.id, accessToken: state.link.accessToken };
-  });
+  }
+  const report = outcome.reportedAccounts ?? state.link.reportedAccounts;
+  for (const linkedAccount of listLinkedAccounts(state, report)) {
+    try {
+      const { isComplete } = await syncAccount(context, lease, linkedAccount);
+      outcome.isComplete &&= isComplete;
+    } catch (error) {
+      if (error instanceof LeaseLostError) {
+        break;
+      }
+      outcome.failure = toProviderError(error);
+      // Every other failure applies to the whole connection.
+      if (outcome.failure.code !== 'outage') {
+        break;
+      }
+    }
+  }
+  return outcome;
 }
 
-/** Updates one link's balances. A provider failure is recorded, not thrown. */
+function applyOutcome(
+  state: LinkState,
+  { reportedAccounts, failure, isComplete }: SyncOutcome,
+  now: number,
+): LinkState {
+  const reportedState = reportedAccounts
+    ? applyReport(state, reportedAccounts, now)
+    : state;
+  if (failure) {
+    return applyFailure(reportedState, failure, now);
+  }
+  const nextState = applySuccess(reportedState, now);
+  if (state.link.isSyncRequested) {
+    return { ...nextState, link: { ...nextState.link, nextSyncAt: now } };
+  }
+  const retry = isComplete ? {} : scheduleRetry(state.link, null, now);
+  return { ...nextState, link: { ...nextState.link, ...retry } };
+}
+
+/** Updates one link's balances and transactions. A failure is recorded on it. */
 export async function syncInstitution(
   context: ServerContext,
   institutionId: string,
   trigger: SyncTrigger,
 ): Promise<void> {
   const { firestore, clock } = context;
-  const provider = requireProvider(context);
-  const acquired = await acquireLease(context, institutionId, trigger);
-  if (!acquired) {
+  const lease = await acquireLease(context, institutionId, {
+    isForced: trigger === 'refresh',
+  });
+  if (!lease) {
     return;
   }
-  const outcome = await fetchAccounts(provider, acquired.accessToken).catch(
-    toProviderError,
-  );
+  const outcome = await runSync(context, lease, trigger);
   const now = await clock.getEpochMs();
   await firestore.runTransaction(async transaction => {
     const store = createLinkStore(firestore, transaction);
     const state = await store.findState(institutionId);
     // A removal, a reconnect or a later sync may have ended the lease.
-    if (state?.link.lease?.id !== acquired.leaseId) {
-      return;
+    if (state?.link.lease?.id === lease.id) {
+      store.saveState(applyOutcome(state, outcome, now));
     }
-    store.saveState(
-      outcome instanceof ProviderError
-        ? applyFailure(state, outcome, now)
-        : applyReport(state, outcome, now),
-    );
   });
 }
 

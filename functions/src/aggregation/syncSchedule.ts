@@ -21,6 +21,11 @@ export function scheduleRegularSync(now: number): SyncSchedule {
   };
 }
 
+/** Makes the link due now, and again after any sync that is already running. */
+export function scheduleImmediateSync(now: number) {
+  return { nextSyncAt: now, isSyncRequested: true };
+}
+
 /** Backs off exponentially, and for no less than `retryAfterMs`. */
 export function scheduleRetry(
   { consecutiveFailureCount }: SyncSchedule,

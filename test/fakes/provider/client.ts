@@ -3,6 +3,7 @@ import {
   ProviderError,
 } from '../../../functions/src/aggregation/provider';
 import type { FakeProviderControls } from './controls';
+import { verifyWebhook } from './webhooks';
 
 /** The HTTP status of a response whose body is a `ProviderError`. */
 export const PROVIDER_ERROR_STATUS = 422;
@@ -32,6 +33,8 @@ export function createFakeProviderClient(baseUrl: string): AggregationProvider {
     startLink: createRemoteMethod(baseUrl, 'startLink'),
     completeLink: createRemoteMethod(baseUrl, 'completeLink'),
     listAccounts: createRemoteMethod(baseUrl, 'listAccounts'),
+    listTransactions: createRemoteMethod(baseUrl, 'listTransactions'),
+    verifyWebhook,
     revokeAccess: createRemoteMethod(baseUrl, 'revokeAccess'),
   };
 }
@@ -45,5 +48,13 @@ export function createFakeProviderControls(
     closeAccount: createRemoteMethod(baseUrl, 'closeAccount'),
     reissueIds: createRemoteMethod(baseUrl, 'reissueIds'),
     expireLinkPages: createRemoteMethod(baseUrl, 'expireLinkPages'),
+    setHistoryReady: createRemoteMethod(baseUrl, 'setHistoryReady'),
+    sendWebhook: createRemoteMethod(baseUrl, 'sendWebhook'),
+    getTransactions: createRemoteMethod(baseUrl, 'getTransactions'),
+    addTransaction: createRemoteMethod(baseUrl, 'addTransaction'),
+    postTransaction: createRemoteMethod(baseUrl, 'postTransaction'),
+    editTransaction: createRemoteMethod(baseUrl, 'editTransaction'),
+    removeTransaction: createRemoteMethod(baseUrl, 'removeTransaction'),
+    replaceTransactions: createRemoteMethod(baseUrl, 'replaceTransactions'),
   };
 }

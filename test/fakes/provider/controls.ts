@@ -1,15 +1,18 @@
 import type { SyncFailure } from '../../../domain/institutions';
+import type { FakeHistory } from './history';
+import { createHistoryControls, type HistoryControls } from './historyControls';
 import {
+  type AccountScope,
   type Balances,
   type CustomerScope,
   type FakeProviderState,
+  getConnectionId,
   getOverrides,
 } from './state';
-
-type AccountScope = CustomerScope & { accountName: string };
+import { type SignedWebhook, signWebhook } from './webhooks';
 
 /** Each control affects one customer, so parallel tests do not collide. */
-export interface FakeProviderControls {
+export interface FakeProviderControls extends HistoryControls {
   /** Signing in again clears `loginRequired` and `revoked`. */
   setFailure(
     request: CustomerScope & { failure: SyncFailure | null },
@@ -18,13 +21,34 @@ export interface FakeProviderControls {
   setBalance(request: AccountScope & Balances): Promise<void>;
   /** Stops reporting the account. */
   closeAccount(request: AccountScope): Promise<void>;
-  /** Gives the accounts new ids on the next reconnect. */
+  /** Gives the accounts and their transactions new ids on the next reconnect. */
   reissueIds(request: CustomerScope): Promise<void>;
   expireLinkPages(request: { userId: string }): Promise<void>;
+  setHistoryReady(request: CustomerScope & { isReady: boolean }): Promise<void>;
+  /** Resolves when the receiver has answered, which is after its sync. */
+  sendWebhook(request: CustomerScope): Promise<void>;
 }
 
-export function createControls(state: FakeProviderState): FakeProviderControls {
+export function createControls(
+  state: FakeProviderState,
+  getHistory: (scope: AccountScope) => FakeHistory,
+  deliverWebhook: (webhook: SignedWebhook) => Promise<unknown>,
+): FakeProviderControls {
   return {
+    ...createHistoryControls(getHistory),
+    async setHistoryReady({ isReady, ...scope }) {
+      getOverrides(state, scope).isHistoryReady = isReady;
+    },
+    async sendWebhook(scope) {
+      const events = state.connections
+        .filter(
+          ({ userId, providerInstitutionId }) =>
+            userId === scope.userId &&
+            providerInstitutionId === scope.providerInstitutionId,
+        )
+        .map(connection => ({ connectionId: getConnectionId(connection) }));
+      await deliverWebhook(signWebhook(events));
+    },
     async setFailure({ failure, ...scope }) {
       getOverrides(state, scope).failure = failure;
     },

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { CalendarDate } from '../../../domain/calendar';
 import { isTransientFailure } from '../../../domain/institutions';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import {
@@ -6,37 +7,60 @@ import {
   ProviderError,
   type StartLinkRequest,
 } from '../../../functions/src/aggregation/provider';
+import type {
+  TransactionPageRequest,
+  TransactionPageResponse,
+} from '../../../functions/src/aggregation/providerTransactions';
+import { getBankDate } from '../../../functions/src/clock';
 import { createControls, type FakeProviderControls } from './controls';
+import {
+  createHistory,
+  type FakeHistory,
+  type FakeTransaction,
+  getCursorPage,
+  getWindowPage,
+} from './history';
 import {
   FAKE_INSTITUTIONS,
   type FakeAccount,
   type FakeInstitution,
 } from './institutions';
 import {
+  type AccountScope,
   type Connection,
   createEmptyState,
   type CustomerScope,
   type FakeProviderState,
+  getConnectionId,
   getOverrides,
   type LinkPage,
 } from './state';
+import { type SignedWebhook, verifyWebhook } from './webhooks';
 
 const LINK_PAGE_LIFETIME_MS = 20 * MINUTE_MS;
 const RATE_LIMIT_RETRY_AFTER_MS = 5 * SECOND_MS;
 const ACCOUNT_PAGE_SIZE = 3;
+const TRANSACTION_PAGE_SIZE = 500;
 
 export interface ProviderLogin {
   username: string;
   password: string;
 }
 
-interface FakeProviderOptions {
+export interface FakeProviderOptions {
   /** The first login sees the accounts exactly as `institutions` has them. */
   logins: readonly ProviderLogin[];
   institutions?: FakeInstitution[];
   baseUrl?: string;
   state?: FakeProviderState;
   getTime?: () => number;
+  transactionPageSize?: number;
+  /** Gives an account its initial rows. Without it, accounts start empty. */
+  generateHistory?: (
+    accountName: string,
+    today: CalendarDate,
+  ) => FakeTransaction[];
+  deliverWebhook?: (webhook: SignedWebhook) => Promise<unknown>;
 }
 
 function getMask({ mask, isJoint }: FakeAccount, loginIndex: number) {
@@ -49,11 +73,14 @@ function getMask({ mask, isJoint }: FakeAccount, loginIndex: number) {
 /** An in-memory aggregator. Every connection gets account ids of its own. */
 export class FakeProvider implements AggregationProvider {
   readonly controls: FakeProviderControls;
+  readonly verifyWebhook = verifyWebhook;
   private readonly logins: readonly ProviderLogin[];
   private readonly institutions: FakeInstitution[];
   private readonly baseUrl: string;
   private readonly state: FakeProviderState;
   private readonly getTime: () => number;
+  private readonly transactionPageSize: number;
+  private readonly generateHistory: FakeProviderOptions['generateHistory'];
 
   constructor(options: FakeProviderOptions) {
     this.logins = options.logins;
@@ -61,7 +88,14 @@ export class FakeProvider implements AggregationProvider {
     this.baseUrl = options.baseUrl ?? 'https://provider.invalid';
     this.state = options.state ?? createEmptyState();
     this.getTime = options.getTime ?? Date.now;
-    this.controls = createControls(this.state);
+    this.transactionPageSize =
+      options.transactionPageSize ?? TRANSACTION_PAGE_SIZE;
+    this.generateHistory = options.generateHistory;
+    this.controls = createControls(
+      this.state,
+      scope => this.getHistory(scope),
+      async webhook => options.deliverWebhook?.(webhook),
+    );
   }
 
   async searchInstitutions({ query }: { query: string }) {
@@ -116,6 +150,7 @@ export class FakeProvider implements AggregationProvider {
     );
     return {
       accessToken: page.accessToken,
+      connectionId: getConnectionId(page),
       institution: { providerInstitutionId, name },
     };
   }
@@ -127,19 +162,42 @@ export class FakeProvider implements AggregationProvider {
     accessToken: string;
     cursor: string | null;
   }) {
-    const connection = this.getConnection(accessToken);
-    this.assertReachable(connection);
-    const { failure } = getOverrides(this.state, connection);
-    if (failure) {
-      throw new ProviderError(failure);
-    }
-    const accounts = this.getAccounts(connection);
+    const accounts = this.getAccounts(this.getWorkingConnection(accessToken));
     const startIndex = Number(cursor ?? 0);
     const endIndex = startIndex + ACCOUNT_PAGE_SIZE;
     return {
       accounts: accounts.slice(startIndex, endIndex),
       nextCursor: endIndex < accounts.length ? String(endIndex) : null,
     };
+  }
+
+  async listTransactions(
+    request: TransactionPageRequest,
+  ): Promise<TransactionPageResponse> {
+    const connection = this.getWorkingConnection(request.accessToken);
+    const account = this.getAccounts(connection).find(
+      ({ providerAccountId }) =>
+        providerAccountId === request.providerAccountId,
+    );
+    if (!account) {
+      throw new ProviderError('outage');
+    }
+    if (!getOverrides(this.state, connection).isHistoryReady) {
+      return { type: 'notReady' };
+    }
+    const { transactionForm } = this.getInstitution(
+      connection.providerInstitutionId,
+    );
+    const getPage =
+      transactionForm === 'cursor' ? getCursorPage : getWindowPage;
+    return getPage(
+      this.getHistory({ ...connection, accountName: account.name }),
+      request,
+      {
+        idPrefix: `${connection.accountIdPrefix}/`,
+        pageSize: this.transactionPageSize,
+      },
+    );
   }
 
   async revokeAccess({ accessToken }: { accessToken: string }) {
@@ -228,6 +286,25 @@ export class FakeProvider implements AggregationProvider {
         balanceUpdatedAt: this.getTime(),
       }))
       .filter(({ name }) => !overrides.closedAccountNames.includes(name));
+  }
+
+  private getHistory(scope: AccountScope): FakeHistory {
+    const { accountName } = scope;
+    const { historiesByAccountName } = getOverrides(this.state, scope);
+    historiesByAccountName[accountName] ??= createHistory(
+      this.generateHistory?.(accountName, getBankDate(this.getTime())) ?? [],
+    );
+    return historiesByAccountName[accountName];
+  }
+
+  private getWorkingConnection(accessToken: string): Connection {
+    const connection = this.getConnection(accessToken);
+    this.assertReachable(connection);
+    const { failure } = getOverrides(this.state, connection);
+    if (failure) {
+      throw new ProviderError(failure);
+    }
+    return connection;
   }
 
   private findConnection(token: string): Connection | undefined {

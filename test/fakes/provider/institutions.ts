@@ -12,6 +12,7 @@ export interface FakeInstitution {
   providerInstitutionId: string;
   name: string;
   brandColor: string;
+  transactionForm: 'cursor' | 'window';
   accounts: FakeAccount[];
 }
 
@@ -20,6 +21,7 @@ export const FAKE_INSTITUTIONS: FakeInstitution[] = [
     providerInstitutionId: 'summit-card',
     name: 'Summit Card',
     brandColor: '#3d3a94',
+    transactionForm: 'cursor',
     accounts: [
       {
         name: 'Rewards Card',
@@ -35,6 +37,7 @@ export const FAKE_INSTITUTIONS: FakeInstitution[] = [
     providerInstitutionId: 'lakeshore-credit-union',
     name: 'Lakeshore Credit Union',
     brandColor: '#0b5c8a',
+    transactionForm: 'window',
     accounts: [
       {
         name: 'Share Savings',
@@ -58,6 +61,7 @@ export const FAKE_INSTITUTIONS: FakeInstitution[] = [
     providerInstitutionId: 'alderwick-investments',
     name: 'Alderwick Investments',
     brandColor: '#22603a',
+    transactionForm: 'window',
     accounts: [
       {
         name: 'Brokerage',
@@ -81,6 +85,7 @@ export const FAKE_INSTITUTIONS: FakeInstitution[] = [
     providerInstitutionId: 'copperfield-bank',
     name: 'Copperfield Bank',
     brandColor: '#94431a',
+    transactionForm: 'cursor',
     accounts: [
       {
         name: 'Joint Checking',
@@ -105,6 +110,7 @@ export const FAKE_INSTITUTIONS: FakeInstitution[] = [
     providerInstitutionId: 'hearthmoor-mortgage',
     name: 'Hearthmoor Mortgage',
     brandColor: '#7d2340',
+    transactionForm: 'window',
     accounts: [
       {
         name: 'Home Loan',
@@ -120,6 +126,7 @@ export const FAKE_INSTITUTIONS: FakeInstitution[] = [
     providerInstitutionId: 'farharbor-international',
     name: 'Farharbor International Bank & Trust',
     brandColor: '#33475b',
+    transactionForm: 'cursor',
     accounts: [
       {
         name: 'Yen Savings',

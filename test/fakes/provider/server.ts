@@ -5,16 +5,22 @@ import cors from 'cors';
 import express, { type RequestHandler, Router } from 'express';
 import { ProviderError } from '../../../functions/src/aggregation/provider';
 import { PROVIDER_ERROR_STATUS } from './client';
-import { FakeProvider, type ProviderLogin } from './fakeProvider';
+import { FakeProvider, type FakeProviderOptions } from './fakeProvider';
 import { createLinkPageRouter } from './linkPageRouter';
 import { createEmptyState, type FakeProviderState } from './state';
+import { postWebhook } from './webhooks';
 
 const HOST = '127.0.0.1';
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(127\.0\.0\.1|localhost):\d+$/;
+// `replaceTransactions` carries a whole history.
+const MAX_BODY_SIZE = '50mb';
 
-interface FakeProviderServerOptions {
+interface FakeProviderServerOptions extends Pick<
+  FakeProviderOptions,
+  'logins' | 'generateHistory'
+> {
   port: number;
-  logins: readonly ProviderLogin[];
+  webhookUrl: string;
   /** A JSON file that keeps the connections between runs. */
   stateFile?: string;
 }
@@ -60,13 +66,14 @@ function createApiRouter(provider: FakeProvider): Router {
     startLink: provider.startLink.bind(provider),
     completeLink: provider.completeLink.bind(provider),
     listAccounts: provider.listAccounts.bind(provider),
+    listTransactions: provider.listTransactions.bind(provider),
     revokeAccess: provider.revokeAccess.bind(provider),
     ...provider.controls,
   };
   // The bank desk calls the controls from the preview's origin.
   const router = Router().use(
     cors({ origin: LOOPBACK_ORIGIN_PATTERN }),
-    express.json(),
+    express.json({ limit: MAX_BODY_SIZE }),
   );
   for (const [name, method] of Object.entries(methods)) {
     router.post(`/${name}`, serveMethod<never>(method));
@@ -77,11 +84,19 @@ function createApiRouter(provider: FakeProvider): Router {
 export async function startFakeProviderServer({
   port,
   logins,
+  generateHistory,
+  webhookUrl,
   stateFile,
 }: FakeProviderServerOptions): Promise<{ stop(): Promise<void> }> {
   const state = loadState(stateFile);
   const baseUrl = `http://${HOST}:${port}`;
-  const provider = new FakeProvider({ logins, state, baseUrl });
+  const provider = new FakeProvider({
+    logins,
+    state,
+    baseUrl,
+    generateHistory,
+    deliverWebhook: webhook => postWebhook(webhookUrl, webhook),
+  });
 
   const app = express();
   if (stateFile) {

@@ -1,10 +1,14 @@
 import type { SyncFailure } from '../../../domain/institutions';
+import { computeSha256 } from '../../../functions/src/sha256';
+import type { FakeHistory } from './history';
 
 /** One customer at one institution. */
 export interface CustomerScope {
   userId: string;
   providerInstitutionId: string;
 }
+
+export type AccountScope = CustomerScope & { accountName: string };
 
 export interface Balances {
   availableBalance: number | null;
@@ -33,6 +37,8 @@ interface Overrides {
   shouldReissueIds: boolean;
   balancesByAccountName: Record<string, Balances>;
   closedAccountNames: string[];
+  isHistoryReady: boolean;
+  historiesByAccountName: Record<string, FakeHistory>;
 }
 
 /** Plain JSON, so that the server can keep it in a file. */
@@ -46,6 +52,12 @@ export function createEmptyState(): FakeProviderState {
   return { linkPages: [], connections: [], overridesByScope: {} };
 }
 
+export function getConnectionId({
+  accessToken,
+}: Connection | LinkPage): string {
+  return computeSha256(accessToken);
+}
+
 export function getOverrides(
   state: FakeProviderState,
   { userId, providerInstitutionId }: CustomerScope,
@@ -56,6 +68,8 @@ export function getOverrides(
     shouldReissueIds: false,
     balancesByAccountName: {},
     closedAccountNames: [],
+    isHistoryReady: true,
+    historiesByAccountName: {},
   };
   return state.overridesByScope[key];
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { linkingCallables } from '../../../domain/callables/linking';
 import { aggregationHandlers } from '../../../functions/src/aggregation/handlers';
 import { syncDueInstitutions } from '../../../functions/src/aggregation/syncJob';
+import { handleWebhook } from '../../../functions/src/aggregation/webhook';
 import { deleteDocuments } from '../../../functions/src/deleteDocuments';
 import { FakeProvider } from '../../fakes/provider/fakeProvider';
 import { FAKE_INSTITUTIONS } from '../../fakes/provider/institutions';
@@ -25,6 +26,7 @@ const ambiguousBank = {
   providerInstitutionId: AMBIGUOUS_BANK,
   name: 'Ambiguous Bank',
   brandColor: '#000',
+  transactionForm: 'cursor',
   accounts: [100, 200].map(balance => ({
     name: 'Savings',
     type: 'savings',
@@ -43,7 +45,7 @@ export function selectAsNew(accounts) {
 }
 
 /** A new customer with a provider and a clock of their own. */
-export function createFixture() {
+export function createFixture(providerOptions = {}) {
   const userId = randomUUID();
   let now = START_TIME;
   const providerState = createEmptyState();
@@ -52,6 +54,8 @@ export function createFixture() {
     institutions: [...FAKE_INSTITUTIONS, ambiguousBank],
     state: providerState,
     getTime: () => now,
+    deliverWebhook: webhook => handleWebhook(context, webhook),
+    ...providerOptions,
   });
   const context = createTestContext({ aggregationProvider: provider });
   context.clock.setEpochMs(now);

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { ProviderError } from '../../../functions/src/aggregation/provider';
-import { LEASE_DURATION_MS } from '../../../functions/src/aggregation/sync';
+import { LEASE_DURATION_MS } from '../../../functions/src/aggregation/syncLease';
 import { SYNC_INTERVAL_MS } from '../../../functions/src/aggregation/syncSchedule';
 import { COPPERFIELD, createFixture, LAKESHORE, SUMMIT } from './fixture';
 

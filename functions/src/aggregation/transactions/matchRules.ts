@@ -1,0 +1,129 @@
+import groupBy from 'lodash/groupBy';
+import intersection from 'lodash/intersection';
+import { toEpochDay } from '../../../../domain/calendar';
+import { foldForSearch } from '../../../../domain/text';
+import type { StoredRow } from '../../history/digestParts';
+import type { ReportedRow, RowContent } from './update';
+
+export const MAX_POSTING_DELAY_DAYS = 10;
+// Time zones can date a posted row one day before its authorization.
+const MIN_POSTING_DELAY_DAYS = -1;
+// Allows for a tip or a currency conversion.
+const MAX_AMOUNT_CHANGE_PERCENT = 35;
+const GENERIC_WORDS = new Set(
+  'ach authorized card checkcard debit on pending pos purchase sq the tst'.split(
+    ' ',
+  ),
+);
+
+type Match = [StoredRow, ReportedRow];
+
+/** Returns matches in which no row occurs twice. */
+export type MatchRule = (
+  storedRows: readonly StoredRow[],
+  reportedRows: readonly ReportedRow[],
+) => Match[];
+
+/** Rows with equal keys are interchangeable, so they are paired in order. */
+function createKeyRule(
+  getStoredKey: (row: StoredRow) => string | null,
+  getReportedKey: (row: ReportedRow) => string | null,
+): MatchRule {
+  return (storedRows, reportedRows) => {
+    const storedRowsByKey = groupBy(storedRows, getStoredKey);
+    return reportedRows.flatMap((reported): Match[] => {
+      const key = getReportedKey(reported);
+      const stored = key === null ? null : storedRowsByKey[key]?.shift();
+      return stored ? [[stored, reported]] : [];
+    });
+  };
+}
+
+/** Pairs two rows only if each is the other's only plausible match. */
+function createUniqueRule(
+  storedStatus: StoredRow['status'],
+  isPlausible: (stored: RowContent, reported: RowContent) => boolean,
+): MatchRule {
+  return (storedRows, reportedRows) => {
+    const candidates = storedRows.filter(row => row.status === storedStatus);
+    return candidates.flatMap((stored): Match[] => {
+      const [reported, ...otherRows] = reportedRows.filter(row =>
+        isPlausible(stored, row),
+      );
+      const isUnique =
+        reported &&
+        otherRows.length === 0 &&
+        candidates.filter(row => isPlausible(row, reported)).length === 1;
+      return isUnique ? [[stored, reported]] : [];
+    });
+  };
+}
+
+function getContentKey(row: RowContent): string {
+  return `${row.date} ${row.amount} ${row.description.toLowerCase()}`;
+}
+
+function getContentAndStatusKey(row: RowContent): string {
+  return `${row.status} ${getContentKey(row)}`;
+}
+
+function listMerchantWords({ description }: RowContent): string[] {
+  const words = foldForSearch(description).match(/\p{L}{2,}/gu);
+  return [...new Set(words)].filter(word => !GENERIC_WORDS.has(word));
+}
+
+/** True if the rows share most words of the shorter description. */
+function hasSameMerchant(first: RowContent, second: RowContent): boolean {
+  const firstWords = listMerchantWords(first);
+  const secondWords = listMerchantWords(second);
+  const sharedCount = intersection(firstWords, secondWords).length;
+  return sharedCount * 2 > Math.min(firstWords.length, secondWords.length);
+}
+
+function isSuccessor(pending: RowContent, posted: RowContent): boolean {
+  const delayDays = toEpochDay(posted.date) - toEpochDay(pending.date);
+  const amountChange = Math.abs(posted.amount - pending.amount);
+  return (
+    posted.status === 'posted' &&
+    delayDays >= MIN_POSTING_DELAY_DAYS &&
+    delayDays <= MAX_POSTING_DELAY_DAYS &&
+    amountChange * 100 <=
+      Math.abs(pending.amount) * MAX_AMOUNT_CHANGE_PERCENT &&
+    hasSameMerchant(pending, posted)
+  );
+}
+
+function isSuccessorWithSameAmount(
+  pending: RowContent,
+  posted: RowContent,
+): boolean {
+  return pending.amount === posted.amount && isSuccessor(pending, posted);
+}
+
+function hasSameDateAndAmount(first: RowContent, second: RowContent): boolean {
+  return first.amount === second.amount && first.date === second.date;
+}
+
+/** The provider's own evidence, which applies to any stored row. */
+export const ID_RULES: MatchRule[] = [
+  createKeyRule(
+    row => row.alias,
+    row => row.alias,
+  ),
+  createKeyRule(
+    row => row.alias,
+    row => row.replacedAlias,
+  ),
+];
+
+/** For rows that the provider no longer lists, strongest evidence first. */
+export const CONTENT_RULES: MatchRule[] = [
+  createKeyRule(getContentAndStatusKey, getContentAndStatusKey),
+  createUniqueRule('pending', isSuccessorWithSameAmount),
+  createKeyRule(getContentKey, getContentKey),
+  createUniqueRule('pending', isSuccessor),
+  // A new connection can describe the same row in other words.
+  createUniqueRule('posted', hasSameDateAndAmount),
+  // A pending row can disappear one update before its successor arrives.
+  createUniqueRule('removed', isSuccessorWithSameAmount),
+];

@@ -1,0 +1,75 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Account } from '../../../../domain/accounts';
+import { addDays } from '../../../../domain/calendar';
+import { getCollections } from '../../collections';
+import {
+  decodeAliases,
+  decodePart,
+  type DigestAliases,
+  getMonth,
+  type StoredRow,
+} from '../../history/digestParts';
+import { MAX_POSTING_DELAY_DAYS } from './matchRules';
+import type { Update } from './update';
+
+function filterAffectedParts(
+  parts: DigestAliases[],
+  { rows, removedAliases, completeRange }: Update,
+): DigestAliases[] {
+  const namedAliases = new Set([
+    ...removedAliases,
+    ...rows.flatMap(row => [row.alias, row.replacedAlias]),
+  ]);
+  // These months can hold a tombstone that a reported row restores.
+  const nearbyMonths = new Set(
+    rows
+      .flatMap(({ date }) => [date, addDays(date, -MAX_POSTING_DELAY_DAYS)])
+      .map(getMonth),
+  );
+  const isInCompleteRange = (month: string) =>
+    completeRange !== null &&
+    month >= getMonth(completeRange.startDate) &&
+    month <= getMonth(completeRange.endDate);
+
+  return parts.filter(
+    ({ month, aliases }) =>
+      nearbyMonths.has(month) ||
+      isInCompleteRange(month) ||
+      decodeAliases(aliases).some(alias => namedAliases.has(alias)),
+  );
+}
+
+/**
+ * Returns the stored rows that `update` can affect, from the alias index and
+ * the digests. The caller must hold the lease, so that neither changes.
+ */
+export async function readAffectedRows(
+  firestore: Firestore,
+  account: Account,
+  update: Update,
+): Promise<StoredRow[]> {
+  const { rows, removedAliases, completeRange } = update;
+  if (rows.length === 0 && removedAliases.size === 0 && !completeRange) {
+    return [];
+  }
+  const { digests, digestAliases } = getCollections(firestore);
+  const { docs } = await digestAliases
+    .where('accountId', '==', account.id)
+    .get();
+  const parts = filterAffectedParts(
+    docs.map(document => document.data()),
+    update,
+  );
+  if (parts.length === 0) {
+    return [];
+  }
+  const snapshots = await firestore.runTransaction(
+    transaction =>
+      transaction.getAll(...parts.map(({ id }) => digests.doc(id))),
+    { readOnly: true },
+  );
+  return parts.flatMap(({ aliases }, index) => {
+    const digest = snapshots[index]?.data();
+    return digest ? decodePart({ digest, aliases }) : [];
+  });
+}

@@ -1,0 +1,145 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import chunk from 'lodash/chunk';
+import groupBy from 'lodash/groupBy';
+import orderBy from 'lodash/orderBy';
+import type { Account } from '../../../../domain/accounts';
+import { addDays, type CalendarDate } from '../../../../domain/calendar';
+import { getBankDate } from '../../clock';
+import { getCollections } from '../../collections';
+import type { ServerContext } from '../../context';
+import { type RowWrite, writeRows } from '../../history/writeRows';
+import { requireProvider } from '../providerClient';
+import type { TransactionPageRequest } from '../providerTransactions';
+import type { SyncCheckpoint } from '../records';
+import type { SyncLease } from '../syncLease';
+import { fetchPages } from './fetchPages';
+import { readAffectedRows } from './readAffectedRows';
+import { type Reconciliation, reconcileRows } from './reconcile';
+import { mergePages } from './update';
+
+const INITIAL_WINDOW_DAYS = 730;
+// Institutions post, correct and backdate rows for weeks.
+const WINDOW_OVERLAP_DAYS = 60;
+// Institutions date weekend and foreign rows ahead of the bank's date.
+const WINDOW_LOOKAHEAD_DAYS = 7;
+const MAX_BATCH_ROW_COUNT = 500;
+
+export interface LinkedAccount {
+  account: Account;
+  providerAccountId: string;
+}
+
+function createRequest(
+  { state: { link } }: SyncLease,
+  { account, providerAccountId }: LinkedAccount,
+  today: CalendarDate,
+): TransactionPageRequest {
+  const stored = link.checkpoints[account.id];
+  const checkpoint =
+    stored?.providerAccountId === providerAccountId ? stored : null;
+  return {
+    accessToken: link.accessToken,
+    providerAccountId,
+    cursor: checkpoint?.cursor ?? null,
+    startDate: checkpoint
+      ? addDays(checkpoint.syncedOn, -WINDOW_OVERLAP_DAYS)
+      : addDays(today, -INITIAL_WINDOW_DAYS),
+    endDate: addDays(today, WINDOW_LOOKAHEAD_DAYS),
+  };
+}
+
+/**
+ * The newest rows come first, since the customer sees those first. A batch
+ * stays within one year, which bounds the size of the digests that it rewrites.
+ */
+function splitIntoBatches(writes: RowWrite[]): RowWrite[][] {
+  const newestFirst = orderBy(writes, ({ row }) => row.date, 'desc');
+  const writesByYear = groupBy(newestFirst, ({ row }) => row.date.slice(0, 4));
+  return orderBy(
+    Object.entries(writesByYear),
+    ([year]) => year,
+    'desc',
+  ).flatMap(([, yearWrites]) => chunk(yearWrites, MAX_BATCH_ROW_COUNT));
+}
+
+function createBatches(
+  firestore: Firestore,
+  { id: accountId, userId }: Account,
+  { changed, added, removed }: Reconciliation,
+): RowWrite[][] {
+  const { transactions } = getCollections(firestore);
+  const updates = [...changed, ...removed].map(change => ({
+    ...change,
+    userId,
+  }));
+  const inserts = added.map(
+    ({ alias, date, description, amount, status }): RowWrite => ({
+      userId,
+      previous: null,
+      row: {
+        id: transactions.doc().id,
+        accountId,
+        kind: 'other',
+        alias,
+        date,
+        description,
+        amount,
+        status,
+      },
+    }),
+  );
+  return splitIntoBatches([...updates, ...inserts]);
+}
+
+/** Fetches one update of an account's transactions and stores it. */
+export async function syncAccount(
+  context: ServerContext,
+  lease: SyncLease,
+  linkedAccount: LinkedAccount,
+): Promise<{ isComplete: boolean }> {
+  const { firestore, clock } = context;
+  const { account, providerAccountId } = linkedAccount;
+  const now = await clock.getEpochMs();
+  const today = getBankDate(now);
+
+  function commitBatch(writes: RowWrite[], checkpoint: SyncCheckpoint | null) {
+    return lease.runTransaction(async (transaction, { checkpoints }) => {
+      await writeRows(firestore, transaction, writes, now);
+      return { checkpoints: { ...checkpoints, [account.id]: checkpoint } };
+    });
+  }
+
+  const request = createRequest(lease, linkedAccount, today);
+  const pages = await fetchPages(
+    requireProvider(context),
+    request,
+    lease.renewIfExpiring,
+  );
+  if (pages === 'cursorExpired') {
+    await commitBatch([], null);
+    return { isComplete: false };
+  }
+  if (pages === 'notReady') {
+    return { isComplete: false };
+  }
+
+  const update = mergePages(request, pages);
+  const storedRows = await readAffectedRows(firestore, account, update);
+  const batches = createBatches(
+    firestore,
+    account,
+    reconcileRows(storedRows, update),
+  );
+  // The old cursor does not describe a partly applied update, so it is cleared:
+  // the retry after a crash then compares the whole history.
+  for (const batch of batches.slice(0, -1)) {
+    await commitBatch(batch, null);
+  }
+  const lastPage = pages.at(-1);
+  await commitBatch(batches.at(-1) ?? [], {
+    providerAccountId,
+    cursor: lastPage?.type === 'cursor' ? lastPage.nextCursor : null,
+    syncedOn: today,
+  });
+  return { isComplete: true };
+}

@@ -1,0 +1,123 @@
+import * as logger from 'firebase-functions/logger';
+import minBy from 'lodash/minBy';
+import {
+  type CalendarDate,
+  calendarDateSchema,
+} from '../../../../domain/calendar';
+import type { HistoryRow } from '../../../../domain/history/digest';
+import { computeSha256 } from '../../sha256';
+import {
+  providerTransactionSchema,
+  type TransactionPage,
+  type TransactionPageRequest,
+} from '../providerTransactions';
+
+// 80 bits make a collision within one account negligible.
+const ALIAS_LENGTH = 20;
+const MAX_DATE = calendarDateSchema.parse('9999-12-31');
+
+const identifiedRowSchema = providerTransactionSchema.pick({
+  providerTransactionId: true,
+});
+
+export type RowContent = Pick<
+  HistoryRow,
+  'date' | 'description' | 'amount' | 'status'
+>;
+
+export interface ReportedRow extends RowContent {
+  alias: string;
+  replacedAlias: string | null;
+}
+
+/** The net effect of all pages of one update. */
+export interface Update {
+  rows: ReportedRow[];
+  removedAliases: ReadonlySet<string>;
+  /** Rows that failed validation. Their stored versions stay as they are. */
+  malformedAliases: ReadonlySet<string>;
+  /** The inclusive dates that were fetched whole, where absence removes a row. */
+  completeRange: { startDate: CalendarDate; endDate: CalendarDate } | null;
+}
+
+function toAlias(providerTransactionId: string): string {
+  return computeSha256(providerTransactionId).slice(0, ALIAS_LENGTH);
+}
+
+function parseRow(input: unknown): ReportedRow | null {
+  const { data, error } = providerTransactionSchema.safeParse(input);
+  if (error) {
+    logger.warn('Skipped a malformed provider transaction', {
+      fields: error.issues.map(issue => issue.path.join('.')),
+    });
+    return null;
+  }
+  const { providerTransactionId, replacesId, isPending, ...content } = data;
+  return {
+    ...content,
+    status: isPending ? 'pending' : 'posted',
+    alias: toAlias(providerTransactionId),
+    replacedAlias:
+      replacesId && replacesId !== providerTransactionId
+        ? toAlias(replacesId)
+        : null,
+  };
+}
+
+function getCompleteRange(
+  request: TransactionPageRequest,
+  page: TransactionPage | undefined,
+  rows: ReportedRow[],
+): Update['completeRange'] {
+  const historyStartDate =
+    calendarDateSchema.safeParse(page?.historyStartDate).data ??
+    minBy(rows, 'date')?.date;
+  if (!page || !historyStartDate) {
+    return null;
+  }
+  if (page.type === 'cursor') {
+    return request.cursor === null
+      ? { startDate: historyStartDate, endDate: MAX_DATE }
+      : null;
+  }
+  const { startDate, endDate } = request;
+  return {
+    startDate: historyStartDate > startDate ? historyStartDate : startDate,
+    endDate,
+  };
+}
+
+/** Validates the rows of `pages`. A later page overrides an earlier one. */
+export function mergePages(
+  request: TransactionPageRequest,
+  pages: readonly TransactionPage[],
+): Update {
+  const rowsByAlias = new Map<string, ReportedRow>();
+  const removedAliases = new Set<string>();
+  const malformedAliases = new Set<string>();
+
+  function addRow(input: unknown): void {
+    const row = parseRow(input);
+    if (row) {
+      rowsByAlias.set(row.alias, row);
+      removedAliases.delete(row.alias);
+      return;
+    }
+    const { data } = identifiedRowSchema.safeParse(input);
+    if (data) {
+      malformedAliases.add(toAlias(data.providerTransactionId));
+    }
+  }
+
+  for (const page of pages) {
+    page.transactions.forEach(addRow);
+    const removedIds = page.type === 'cursor' ? page.removedIds : [];
+    for (const alias of removedIds.map(toAlias)) {
+      rowsByAlias.delete(alias);
+      removedAliases.add(alias);
+    }
+  }
+  const rows = [...rowsByAlias.values()];
+  const completeRange = getCompleteRange(request, pages.at(-1), rows);
+  return { rows, removedAliases, malformedAliases, completeRange };
+}
