@@ -5,6 +5,8 @@ const ESM_PACKAGES = [
   '@react-navigation',
   '@noble',
   '@reduxjs',
+  '@shopify',
+  'csv-stringify',
   'immer',
   'lucide-react-native',
   'p-limit',

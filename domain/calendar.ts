@@ -28,3 +28,22 @@ export function getWeekday(date: CalendarDate): number {
 export function getDayOfMonth(date: CalendarDate): number {
   return Number(date.slice(8));
 }
+
+/** Returns `YYYY-MM`. */
+export function getMonth(date: CalendarDate): string {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month: string, monthCount: number): string {
+  const firstDay = new Date(getFirstDayOfMonth(month));
+  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return firstDay.toISOString().slice(0, 7);
+}
+
+export function getFirstDayOfMonth(month: string): CalendarDate {
+  return `${month}-01` as CalendarDate;
+}
+
+export function getLastDayOfMonth(month: string): CalendarDate {
+  return addDays(getFirstDayOfMonth(addMonths(month, 1)), -1);
+}

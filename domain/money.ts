@@ -44,13 +44,29 @@ function getDecimalCount(currency: string): number {
   return THREE_DECIMAL_CURRENCIES.has(currency) ? 3 : 2;
 }
 
-/** Formats as "−$1,234.50". Works on digits, so no float is ever rounded. */
-export function formatMoney(amount: MinorUnits, currency: string): string {
+/** Formats as "-1234.50". Works on digits, so no float is ever rounded. */
+export function formatDecimal(amount: MinorUnits, currency: string): string {
   const decimalCount = getDecimalCount(currency);
   const digits = String(Math.abs(amount)).padStart(decimalCount + 1, '0');
   const pointIndex = digits.length - decimalCount;
-  const whole = digits.slice(0, pointIndex).replace(/\B(?=(\d{3})+$)/g, ',');
   const fraction = decimalCount > 0 ? `.${digits.slice(pointIndex)}` : '';
+  return `${amount < 0 ? '-' : ''}${digits.slice(0, pointIndex)}${fraction}`;
+}
+
+/** Formats as "−$1,234.50". `currency` defaults to the bank's own. */
+export function formatMoney(amount: MinorUnits, currency = 'USD'): string {
+  const groupedDigits = formatDecimal(
+    toMinorUnits(Math.abs(amount)),
+    currency,
+  ).replace(/\B(?=(\d{3})+(?!\d))/g, ',');
   const symbol = CURRENCY_SYMBOLS[currency] ?? `${currency}\u00a0`;
-  return `${amount < 0 ? '−' : ''}${symbol}${whole}${fraction}`;
+  return `${amount < 0 ? '−' : ''}${symbol}${groupedDigits}`;
+}
+
+/** Marks money in with a plus sign. */
+export function formatSignedMoney(
+  amount: MinorUnits,
+  currency?: string,
+): string {
+  return `${amount > 0 ? '+' : ''}${formatMoney(amount, currency)}`;
 }

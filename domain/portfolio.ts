@@ -19,6 +19,7 @@ export interface InstitutionGroup {
 export interface Portfolio {
   groups: InstitutionGroup[];
   accounts: Account[];
+  accountsById: ReadonlyMap<string, Account>;
   totals: CurrencyTotal[];
   staleAccounts: Account[];
   /** Accounts with no known balance, which `totals` leaves out. */
@@ -62,6 +63,7 @@ export function buildPortfolio(
   return {
     groups,
     accounts,
+    accountsById: new Map(accounts.map(account => [account.id, account])),
     totals: calculateTotals(accounts),
     staleAccounts: groups.flatMap(group =>
       group.accounts.filter(account =>

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../ids';
+import { Refusal } from '../refusals';
 import { collapseWhitespace, countCharacters } from '../text';
 import { epochMsSchema } from '../time';
 
@@ -9,6 +10,11 @@ export const MAX_TAG_LENGTH = 30;
 export const MAX_TAG_COUNT = 10;
 export const MAX_PHOTO_COUNT = 5;
 export const MAX_EDIT_ID_COUNT = 20;
+
+export interface TransactionReference {
+  transactionId: string;
+  accountId: string;
+}
 
 /** Its `id` is the id of the transaction that it annotates. */
 export const annotationSchema = z.object({
@@ -93,4 +99,23 @@ export function listTagsByUse(annotations: AnnotationIndex): string[] {
         secondCount - firstCount || firstTag.localeCompare(secondTag),
     )
     .map(([tag]) => tag);
+}
+
+/** Applies an edit at most once. Refuses tags past the limit after a merge. */
+export function applyEdit(
+  annotation: Annotation,
+  edit: { id: string; change: AnnotationChange },
+): Annotation {
+  if (annotation.editIds.includes(edit.id)) {
+    return annotation;
+  }
+  const changed = applyAnnotationChange(annotation, edit.change);
+  const errorMessage = validateTags(changed.tags);
+  if (errorMessage) {
+    throw new Refusal('invalidRequest', errorMessage);
+  }
+  return {
+    ...changed,
+    editIds: [...annotation.editIds, edit.id].slice(-MAX_EDIT_ID_COUNT),
+  };
 }

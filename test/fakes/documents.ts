@@ -1,3 +1,6 @@
+import groupBy from 'lodash/groupBy';
+import { encodeDigestRows } from '../../domain/history/digest';
+
 export const USER_ID = 'customer-1';
 
 export function buildInstitution(overrides = {}) {
@@ -33,4 +36,33 @@ export function buildAccount(overrides = {}) {
     isUnreported: false,
     ...overrides,
   };
+}
+
+export function buildRow(overrides = {}) {
+  return {
+    id: 'cafe',
+    accountId: 'checking',
+    date: '2027-01-05',
+    description: 'CAFÉ LUNA',
+    amount: -48_00,
+    status: 'posted',
+    kind: 'other',
+    ...overrides,
+  };
+}
+
+/** Returns one digest per account and month. `rows` must be newest first. */
+export function buildDigests(rows) {
+  const groups = groupBy(
+    rows,
+    row => `${row.accountId}_${row.date.slice(0, 7)}`,
+  );
+  return Object.entries(groups).map(([id, groupRows]) => ({
+    id,
+    userId: USER_ID,
+    accountId: groupRows[0].accountId,
+    month: id.slice(-7),
+    partIndex: 0,
+    rows: encodeDigestRows(groupRows),
+  }));
 }

@@ -27,3 +27,20 @@ export function createMemoryKeyValueStore() {
     },
   };
 }
+
+export function createMemoryMediaStore() {
+  const values = new Map();
+  let putCount = 0;
+  return {
+    values,
+    get: async storageKey => values.get(storageKey) ?? null,
+    async put(bytes, kind) {
+      const storageKey = `${kind}/${++putCount}`;
+      values.set(storageKey, bytes);
+      return storageKey;
+    },
+    async delete(storageKey) {
+      values.delete(storageKey);
+    },
+  };
+}

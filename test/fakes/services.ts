@@ -1,6 +1,7 @@
 import { buildAccount, buildInstitution, USER_ID } from './documents';
 import {
   createMemoryKeyValueStore,
+  createMemoryMediaStore,
   createMemorySecretStore,
 } from './memoryStores';
 
@@ -17,7 +18,24 @@ function createFakeBackend() {
       username,
       sessionId: `session-${++sessionCount}`,
     })),
+    getBankDay: jest.fn(async () => ({
+      today: '2027-01-08',
+      remainingMs: 36_000_000,
+    })),
     endSession: jest.fn(async () => ({})),
+  };
+  const transaction = {
+    get: async (collection, id) =>
+      documents[collection]?.find(document => document.id === id),
+    delete(collection, id) {
+      documents[collection] = (documents[collection] ?? []).filter(
+        document => document.id !== id,
+      );
+    },
+    set(collection, id, document) {
+      transaction.delete(collection, id);
+      documents[collection].push(document);
+    },
   };
   return {
     documents,
@@ -30,6 +48,7 @@ function createFakeBackend() {
     fetchDocuments: jest.fn(
       async ({ collection }) => documents[collection] ?? [],
     ),
+    runTransaction: jest.fn(update => update(transaction)),
     watchDocuments: jest.fn(() => () => {}),
   };
 }
@@ -58,6 +77,18 @@ export function createFakeServices() {
       getMonotonicMs: () => time.monotonicMs,
     },
     externalApps: { openUrl: jest.fn(async () => {}) },
+    mediaStore: createMemoryMediaStore(),
+    photoPicker: {
+      pickPhoto: jest.fn(async () => ({
+        status: 'picked',
+        jpeg: Uint8Array.of(1, 2, 3),
+      })),
+    },
+    fileSharer: {
+      shareFile: jest.fn(async () => {}),
+      deleteTemporaryFiles: jest.fn(async () => {}),
+    },
+    DatePicker: () => null,
     ProviderWebView: () => null,
     webViewUrlPrefixes: ['https://'],
   };

@@ -1,0 +1,36 @@
+import {
+  applyEdit,
+  EMPTY_ANNOTATION,
+  MAX_TAG_COUNT,
+  normalizeTag,
+} from './annotations';
+
+const EMPTY = { ...EMPTY_ANNOTATION, editIds: [] };
+
+function buildTagEdit(text) {
+  return {
+    id: `add ${text}`,
+    change: { type: 'addTag', tag: normalizeTag(text) },
+  };
+}
+
+function buildNoteEdit(note) {
+  return { id: note, change: { type: 'setNote', note } };
+}
+
+test('tags that differ in case or spacing are one tag', () => {
+  const edits = ['Groceries', ' groceries '].map(buildTagEdit);
+  expect(edits.reduce(applyEdit, EMPTY).tags).toEqual(['groceries']);
+});
+
+test('a resent edit does not undo a later one', () => {
+  const edits = ['first', 'second', 'first'].map(buildNoteEdit);
+  expect(edits.reduce(applyEdit, EMPTY).note).toBe('second');
+});
+
+test('refuses a tag past the limit', () => {
+  const edits = Array.from({ length: MAX_TAG_COUNT + 1 }, (_, index) =>
+    buildTagEdit(`tag ${index}`),
+  );
+  expect(() => edits.reduce(applyEdit, EMPTY)).toThrow('at most 10 tags');
+});

@@ -1,0 +1,113 @@
+import {
+  buildAccount,
+  buildDigests,
+  buildRow,
+} from '../../test/fakes/documents';
+import { EMPTY_ANNOTATION } from './annotations';
+import { sortRowsNewestFirst, sumRowsByCurrency } from './rows';
+import { EMPTY_FILTER, searchHistory } from './search';
+
+const DIGESTS = buildDigests([
+  buildRow({ id: 'cafe' }),
+  buildRow({
+    id: 'market',
+    date: '2026-12-31',
+    description: "Trader Jo's",
+    amount: -1480_25,
+  }),
+  buildRow({
+    id: 'kept',
+    date: '2026-12-02',
+    description: 'Hotel',
+    amount: -7_00,
+    status: 'removed',
+  }),
+  buildRow({
+    id: 'hidden',
+    date: '2026-12-01',
+    description: 'Hotel',
+    status: 'removed',
+  }),
+]);
+const ANNOTATIONS = new Map([
+  [
+    'market',
+    { ...EMPTY_ANNOTATION, tags: ['groceries'], note: 'Crème for the party' },
+  ],
+  ['kept', { ...EMPTY_ANNOTATION, note: 'deposit' }],
+]);
+
+function searchIds(filter) {
+  return searchHistory(DIGESTS, ANNOTATIONS, {
+    ...EMPTY_FILTER,
+    ...filter,
+  }).map(row => row.id);
+}
+
+test.each([
+  'cafe',
+  ' LUNA  café ',
+  '48',
+  '$48.00',
+  '-48',
+  '$ 48',
+  '48.0',
+  'luna 48',
+])('%j finds CAFÉ LUNA', text => {
+  expect(searchIds({ text })).toEqual(['cafe']);
+});
+
+test.each(['jo’s', 'jos', 'creme', 'grocer', '1,480', '$1480.25'])(
+  '%j finds the market',
+  text => {
+    expect(searchIds({ text })).toEqual(['market']);
+  },
+);
+
+test.each(['48.01', 'cafe party', '.*'])('%j finds nothing', text => {
+  expect(searchIds({ text })).toEqual([]);
+});
+
+test('filters by tag', () => {
+  expect(searchIds({ tag: 'groceries' })).toEqual(['market']);
+});
+
+test('a date range includes both ends', () => {
+  expect(searchIds({ from: '2026-12-31', to: '2027-01-05' })).toEqual([
+    'cafe',
+    'market',
+  ]);
+});
+
+test('lists a removed row only if it is annotated', () => {
+  expect(searchIds({ text: 'hotel' })).toEqual(['kept']);
+});
+
+test('totals each currency apart and leaves out removed rows', () => {
+  const accounts = new Map([
+    ['checking', buildAccount()],
+    ['yen', buildAccount({ currency: 'JPY' })],
+  ]);
+  const rows = [
+    buildRow(),
+    buildRow({ status: 'removed' }),
+    buildRow({ accountId: 'yen', amount: 500 }),
+  ];
+  expect(Object.fromEntries(sumRowsByCurrency(rows, accounts))).toEqual({
+    USD: -48_00,
+    JPY: 500,
+  });
+});
+
+test('sorting keeps the order of rows within a date', () => {
+  const rows = [
+    buildRow({ id: 'b' }),
+    buildRow({ id: 'newest', date: '2027-01-06' }),
+    buildRow({ id: 'a' }),
+  ];
+  expect(sortRowsNewestFirst(rows).map(row => row.id)).toEqual([
+    'newest',
+    'b',
+    'a',
+  ]);
+});
