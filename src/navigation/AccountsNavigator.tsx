@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountsScreen } from '../screens/accounts/AccountsScreen';
+import { AccountDetailScreen } from '../screens/history/AccountDetailScreen';
+import { TransactionSearchScreen } from '../screens/history/TransactionSearchScreen';
 import { InstitutionDetailScreen } from '../screens/linking/InstitutionDetailScreen';
 import type { AccountsRoutes } from '../types/routes';
 import { SCREEN_OPTIONS } from './screenOptions';
@@ -13,6 +15,11 @@ export function AccountsNavigator() {
       <Stack.Screen
         name="InstitutionDetail"
         component={InstitutionDetailScreen}
+      />
+      <Stack.Screen name="AccountDetail" component={AccountDetailScreen} />
+      <Stack.Screen
+        name="TransactionSearch"
+        component={TransactionSearchScreen}
       />
     </Stack.Navigator>
   );

@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { TransactionDetailScreen } from '../screens/history/TransactionDetailScreen';
 import { AccountSelectionScreen } from '../screens/linking/AccountSelectionScreen';
 import { InstitutionSearchScreen } from '../screens/linking/InstitutionSearchScreen';
 import { ProviderSignInScreen } from '../screens/linking/ProviderSignInScreen';
+import { PhotoViewerScreen } from '../screens/media/PhotoViewerScreen';
 import { ChangePasscodeScreen } from '../screens/more/ChangePasscodeScreen';
 import type { CustomerRoutes } from '../types/routes';
 import { MainTabs } from './MainTabs';
@@ -23,6 +25,11 @@ export function CustomerNavigator() {
         component={AccountSelectionScreen}
       />
       <Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />
+      <Stack.Screen
+        name="TransactionDetail"
+        component={TransactionDetailScreen}
+      />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
     </Stack.Navigator>
   );
 }

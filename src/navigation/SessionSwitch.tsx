@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { FatalError } from '../components/common/FatalError';
+import { BackgroundTasks } from '../components/session/BackgroundTasks';
 import { LockGate } from '../components/session/LockGate';
 import { BrandCover } from '../components/session/PrivacyCover';
 import { BiometricOfferScreen } from '../screens/session/BiometricOfferScreen';
@@ -50,6 +51,7 @@ export function SessionSwitch() {
               <CustomerNavigator />
             </ThemedNavigationContainer>
           </LockGate>
+          <BackgroundTasks />
         </CustomerScopeProvider>
       );
   }

@@ -9,6 +9,18 @@ import type { Unsubscribe } from '../types/subscription';
 export interface DocumentQuery {
   collection: string;
   userId: string;
+  filters?: [field: string, operator: '==' | '>=' | '<', value: unknown][];
+  /** Field names; each sorts in descending order. */
+  orderByDescending?: string[];
+  limit?: number;
+}
+
+/** All reads must come before the first write. */
+export interface DocumentTransaction {
+  /** Resolves to undefined if the document does not exist. */
+  get(collection: string, id: string): Promise<unknown>;
+  set(collection: string, id: string, document: object): void;
+  delete(collection: string, id: string): void;
 }
 
 export type SessionStatus = 'live' | 'ended' | 'unreachable';
@@ -37,6 +49,10 @@ export interface Backend {
     onStatus: (status: SessionStatus) => void,
   ): Unsubscribe;
 
+  /** Unlike a plain write, a transaction is never queued by the SDK. */
+  runTransaction<Result>(
+    update: (transaction: DocumentTransaction) => Promise<Result>,
+  ): Promise<Result>;
   fetchDocuments(query: DocumentQuery): Promise<unknown[]>;
   /** Reports only results that the server has confirmed. */
   watchDocuments(

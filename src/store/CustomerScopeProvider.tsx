@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useStoreDispatch } from '.';
 import { createCustomerScope, CustomerScopeContext } from './customerScope';
-import { persistLiveQueries } from './queries/liveQuery';
+import { persistLiveQueries } from './queries/persistLiveQueries';
 
 export function CustomerScopeProvider({ children }: PropsWithChildren) {
   const dispatch = useStoreDispatch();

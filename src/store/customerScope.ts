@@ -11,6 +11,7 @@ import { getSecurity } from './thunks/security';
 export interface CustomerScope {
   userId: string;
   queryClient: QueryClient;
+  outbox: RecordStore;
   readCache: RecordStore['read'];
   writeCache(name: string, value: unknown): void;
 }
@@ -38,6 +39,7 @@ export function createCustomerScope(): Thunk<CustomerScope> {
     return {
       userId,
       queryClient: createQueryClient(),
+      outbox: storage.getOutbox(userId),
       readCache: cache.read,
       writeCache(name, value) {
         // A response that arrives after sign-out must not refill the cache.

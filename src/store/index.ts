@@ -11,10 +11,16 @@ import {
   type DeviceStorage,
 } from '../services/storage/deviceStorage';
 import { connectionSlice } from './slices/connection';
+import { historySlice } from './slices/history';
 import { lockSlice } from './slices/lock';
 import { sessionSlice } from './slices/session';
 
-const reducer = combineSlices(sessionSlice, lockSlice, connectionSlice);
+const reducer = combineSlices(
+  sessionSlice,
+  lockSlice,
+  connectionSlice,
+  historySlice,
+);
 
 type ClientState = ReturnType<typeof reducer>;
 type ThunkDependencies = Services & { storage: DeviceStorage };

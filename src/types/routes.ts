@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LinkTarget } from '../../domain/callables/linking';
+import type { TransactionReference } from '../../domain/history/annotations';
+import type { HistoryRow } from '../../domain/history/digest';
 
 export type VisitorRoutes = {
   SignIn: undefined;
@@ -8,6 +10,8 @@ export type VisitorRoutes = {
 
 export type AccountsRoutes = {
   Accounts: undefined;
+  AccountDetail: { accountId: string };
+  TransactionSearch: undefined;
   InstitutionDetail: { institutionId: string };
 };
 
@@ -28,6 +32,13 @@ export type CustomerRoutes = {
   ProviderSignIn: { institutionName: string; target: LinkTarget };
   AccountSelection: { institutionId: string; institutionName: string };
   ChangePasscode: undefined;
+  TransactionDetail: { row: HistoryRow };
+  /** Only a photo that is attached to a transaction can be deleted. */
+  PhotoViewer: {
+    title: string;
+    photoId: string;
+    attachedTo?: TransactionReference;
+  };
 };
 
 type AllRoutes = VisitorRoutes & CustomerRoutes & AccountsRoutes & MoreRoutes;

@@ -52,3 +52,12 @@ export function describeBalance(account: AccountSummary): BalanceText {
         : balance.basis,
   };
 }
+
+/** Returns null unless the current balance differs from the one in the total. */
+export function describeCurrentBalance(account: AccountSummary): string | null {
+  const { currentBalance, currency } = account;
+  return currentBalance === null ||
+    currentBalance === getCountedBalance(account)?.amount
+    ? null
+    : `${formatMoney(currentBalance, currency)} current`;
+}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { Account } from '../../../domain/accounts';
 import { isBalanceStale } from '../../../domain/netTotal';
@@ -12,6 +13,7 @@ import {
 } from '../../utils/accountText';
 import { AppText } from '../common/AppText';
 import { Surface } from '../common/Surface';
+import { Touchable } from '../common/Touchable';
 
 interface Props {
   account: Account;
@@ -20,6 +22,7 @@ interface Props {
 }
 
 export function AccountCard({ account, group, syncedAt }: Props) {
+  const navigation = useNavigation();
   const formatInstant = useInstantFormatter();
   const balance = describeBalance(account);
   const isStale = isBalanceStale(account, group.institution);
@@ -32,38 +35,42 @@ export function AccountCard({ account, group, syncedAt }: Props) {
   ]);
 
   return (
-    <Surface
-      accessible
-      role="group"
+    <Touchable
       aria-label={toSpokenText(
         joinDetails([account.name, balance.amount, balance.caption, detail]),
       )}
-      style={[
-        styles.card,
-        { borderLeftColor: stripeColors[group.index % stripeColors.length] },
-      ]}
+      onPress={() =>
+        navigation.navigate('AccountDetail', { accountId: account.id })
+      }
     >
-      <View style={styles.line}>
-        <AppText variant="amount" style={styles.start}>
-          {account.name}
-        </AppText>
-        <AppText variant="amount" isNumeric>
-          {balance.amount}
-        </AppText>
-      </View>
-      <View style={styles.line}>
-        <AppText
-          variant="small"
-          color={isStale ? 'warning' : 'textMuted'}
-          style={styles.start}
-        >
-          {detail}
-        </AppText>
-        <AppText variant="small" color="textMuted">
-          {balance.caption}
-        </AppText>
-      </View>
-    </Surface>
+      <Surface
+        style={[
+          styles.card,
+          { borderLeftColor: stripeColors[group.index % stripeColors.length] },
+        ]}
+      >
+        <View style={styles.line}>
+          <AppText variant="amount" style={styles.start}>
+            {account.name}
+          </AppText>
+          <AppText variant="amount" isNumeric>
+            {balance.amount}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText
+            variant="small"
+            color={isStale ? 'warning' : 'textMuted'}
+            style={styles.start}
+          >
+            {detail}
+          </AppText>
+          <AppText variant="small" color="textMuted">
+            {balance.caption}
+          </AppText>
+        </View>
+      </Surface>
+    </Touchable>
   );
 }
 

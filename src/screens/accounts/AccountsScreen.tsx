@@ -1,5 +1,6 @@
 import Link from 'lucide-react-native/icons/link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Search from 'lucide-react-native/icons/search';
 import { InstitutionSection } from '../../components/accounts/InstitutionSection';
 import { NetTotal } from '../../components/accounts/NetTotal';
 import { QuickActions } from '../../components/accounts/QuickActions';
@@ -13,6 +14,7 @@ import {
   ScreenContent,
   ScreenLayout,
 } from '../../components/common/ScreenLayout';
+import { RefusedEdits } from '../../components/history/RefusedEdits';
 import { usePortfolio } from '../../hooks/accounts/usePortfolio';
 import { useRefresh } from '../../hooks/accounts/useRefresh';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -29,13 +31,20 @@ export function AccountsScreen({ navigation }: RouteProps<'Accounts'>) {
       <ScreenHeader
         title={<Wordmark />}
         actions={
-          <IconButton
-            icon={RefreshCw}
-            label="Refresh"
-            isBusy={refresh.isRefreshing}
-            isDisabled={isDisabled}
-            onPress={refresh.startRefresh}
-          />
+          <>
+            <IconButton
+              icon={Search}
+              label="Search transactions"
+              onPress={() => navigation.navigate('TransactionSearch')}
+            />
+            <IconButton
+              icon={RefreshCw}
+              label="Refresh"
+              isBusy={refresh.isRefreshing}
+              isDisabled={isDisabled}
+              onPress={refresh.startRefresh}
+            />
+          </>
         }
       >
         {portfolio.data && <NetTotal portfolio={portfolio.data} />}
@@ -52,6 +61,7 @@ export function AccountsScreen({ navigation }: RouteProps<'Accounts'>) {
       </ScreenHeader>
       <OfflineNotice />
       <ScreenContent refresh={refresh}>
+        <RefusedEdits />
         <LoadableContent source={portfolio} subject="your accounts">
           {({ groups }) => (
             <>

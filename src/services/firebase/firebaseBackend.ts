@@ -1,35 +1,19 @@
 import { signInWithCustomToken, signOut } from 'firebase/auth';
 import {
-  collection,
   doc,
-  type Firestore,
-  getDocsFromServer,
   onSnapshot,
-  query,
-  type QuerySnapshot,
   serverTimestamp,
   updateDoc,
-  where,
 } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { type CallableResult, callables } from '../../../domain/callables';
 import { MINUTE_MS } from '../../../domain/time';
-import type { Backend, DocumentQuery } from '../backend';
+import type { Backend } from '../backend';
 import type { FirebaseClients } from './clients';
-import { awaitResponse, isPermissionDenied, translateError } from './errors';
+import { createDocumentAccess } from './documents';
+import { awaitResponse, isPermissionDenied } from './errors';
 
 const CALLABLE_TIMEOUT_MS = MINUTE_MS;
-
-function buildQuery(firestore: Firestore, documentQuery: DocumentQuery) {
-  return query(
-    collection(firestore, documentQuery.collection),
-    where('userId', '==', documentQuery.userId),
-  );
-}
-
-function readDocuments(snapshot: QuerySnapshot): unknown[] {
-  return snapshot.docs.map(document => document.data());
-}
 
 export function createFirebaseBackend({
   auth,
@@ -75,25 +59,6 @@ export function createFirebaseBackend({
         error => onStatus(isPermissionDenied(error) ? 'ended' : 'unreachable'),
       ),
 
-    async fetchDocuments(documentQuery) {
-      const snapshot = await awaitResponse(
-        documentQuery.collection,
-        getDocsFromServer(buildQuery(firestore, documentQuery)),
-      );
-      return readDocuments(snapshot);
-    },
-
-    watchDocuments: (documentQuery, onDocuments, onError) =>
-      onSnapshot(
-        buildQuery(firestore, documentQuery),
-        { includeMetadataChanges: true },
-        snapshot => {
-          // Offline, the SDK reports an empty result marked `fromCache`.
-          if (!snapshot.metadata.fromCache) {
-            onDocuments(readDocuments(snapshot));
-          }
-        },
-        error => onError(translateError(documentQuery.collection, error)),
-      ),
+    ...createDocumentAccess(firestore),
   };
 }

@@ -34,6 +34,9 @@ export function createDeviceStorage({
     /** Copies of server data, which are safe to delete. */
     getCache: (userId: string) => getRecordStore(userId, 'cache'),
 
+    /** Work that has not reached the server. No sign-out deletes it. */
+    getOutbox: (userId: string) => getRecordStore(userId, 'outbox'),
+
     /** An uninstall deletes AsyncStorage, but on iOS it keeps the keychain. */
     async isFreshInstall(): Promise<boolean> {
       const values = await keyValueStore.getMany([INSTALL_MARKER_KEY]);

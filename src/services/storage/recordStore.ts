@@ -12,6 +12,12 @@ export interface RecordStore {
   /** Resolves to null if the record is missing, corrupt or fails `schema`. */
   read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null>;
   write(name: string, value: unknown): Promise<void>;
+  /** Reads, transforms and writes with no other operation in between. */
+  update<Value>(
+    name: string,
+    schema: z.ZodType<Value>,
+    transform: (value: Value | null) => Value,
+  ): Promise<Value>;
   clear(): Promise<void>;
 }
 
@@ -85,6 +91,12 @@ export function createRecordStore(
       runSerially(() => readRecord(keyPrefix + name, schema)),
     write: (name, value) =>
       runSerially(() => writeRecord(keyPrefix + name, value)),
+    update: (name, schema, transform) =>
+      runSerially(async () => {
+        const value = transform(await readRecord(keyPrefix + name, schema));
+        await writeRecord(keyPrefix + name, value);
+        return value;
+      }),
     clear: () => runSerially(removeAllRecords),
   };
 }

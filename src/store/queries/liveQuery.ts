@@ -5,36 +5,25 @@ import { epochMsSchema } from '../../../domain/time';
 import type { DocumentQuery } from '../../services/backend';
 import { useServices } from '../../services/ServicesContext';
 import type { Loadable } from '../../types/loadable';
-import type { Unsubscribe } from '../../types/subscription';
-import { type CustomerScope, useCustomerScope } from '../customerScope';
+import { useCustomerScope } from '../customerScope';
 
-export interface LiveResource<Document> {
+interface LiveQueryOptions<Document> {
   /** Identifies `query` in memory and in the encrypted cache. */
   name: string;
   query: Omit<DocumentQuery, 'userId'>;
   schema: z.ZodType<Document>;
+  isEnabled?: boolean;
+  isCached?: boolean;
 }
 
-export interface LiveResult<Document> extends Loadable<Document[]> {
-  /** When the server last confirmed `data`. */
-  syncedAt: number | undefined;
+export interface LiveSnapshot<Document> {
+  documents: Document[];
+  /** When the server last confirmed `documents`. */
+  syncedAt: number;
 }
 
-/** Writes each server result to the cache once, however many hooks read it. */
-export function persistLiveQueries({
-  queryClient,
-  writeCache,
-}: CustomerScope): Unsubscribe {
-  return queryClient.getQueryCache().subscribe(event => {
-    const [kind, name] = event.query.queryKey;
-    if (
-      kind === 'live' &&
-      event.type === 'updated' &&
-      event.action.type === 'success'
-    ) {
-      writeCache(name, event.query.state.data);
-    }
-  });
+export function getLiveQueryKey(name: string) {
+  return ['live', name];
 }
 
 /**
@@ -45,15 +34,18 @@ export function useLiveQuery<Document>({
   name,
   query,
   schema,
-}: LiveResource<Document>): LiveResult<Document> {
+  isEnabled = true,
+  isCached = true,
+}: LiveQueryOptions<Document>): Loadable<Document[]> & {
+  syncedAt: number | undefined;
+} {
   const { backend, clock } = useServices();
   const { userId, queryClient, readCache } = useCustomerScope();
   const [listenerError, setListenerError] = useState<Error | null>(null);
 
-  const createSnapshot = (documents: Document[]) => ({
-    documents,
-    syncedAt: clock.getEpochMs(),
-  });
+  function createSnapshot(documents: Document[]): LiveSnapshot<Document> {
+    return { documents, syncedAt: clock.getEpochMs() };
+  }
 
   const cached = useQuery({
     queryKey: ['cached', name],
@@ -62,18 +54,21 @@ export function useLiveQuery<Document>({
         name,
         z.object({ documents: z.array(schema), syncedAt: epochMsSchema }),
       ),
+    enabled: isEnabled && isCached,
     networkMode: 'always',
     staleTime: Infinity,
   });
 
   const live = useQuery({
-    queryKey: ['live', name],
+    queryKey: getLiveQueryKey(name),
     queryFn: async () =>
       createSnapshot(
         z
           .array(schema)
           .parse(await backend.fetchDocuments({ ...query, userId })),
       ),
+    enabled: isEnabled,
+    meta: { cacheName: isCached ? name : null },
     // The listener below keeps it current.
     staleTime: Infinity,
   });
@@ -84,7 +79,10 @@ export function useLiveQuery<Document>({
       documents => {
         const result = z.array(schema).safeParse(documents);
         if (result.success) {
-          queryClient.setQueryData(['live', name], createSnapshot(result.data));
+          queryClient.setQueryData(
+            getLiveQueryKey(name),
+            createSnapshot(result.data),
+          );
         } else {
           setListenerError(result.error);
         }
@@ -94,9 +92,10 @@ export function useLiveQuery<Document>({
   );
 
   // Firestore closes a failed listener; clearing the error opens a new one.
+  const shouldListen = isEnabled && !listenerError;
   useEffect(
-    () => (listenerError ? undefined : openListener()),
-    [name, listenerError],
+    () => (shouldListen ? openListener() : undefined),
+    [name, shouldListen],
   );
 
   const snapshot = live.data ?? cached.data;
@@ -104,7 +103,7 @@ export function useLiveQuery<Document>({
     data: snapshot?.documents,
     syncedAt: snapshot?.syncedAt,
     error: listenerError ?? live.error,
-    isPaused: !snapshot && !cached.isPending && live.isPaused,
+    isPaused: !snapshot && !cached.isLoading && live.isPaused,
     refetch() {
       setListenerError(null);
       return live.refetch();

@@ -5,6 +5,7 @@ import {
 import { runInBackground } from '../../utils/errors';
 import type { Thunk } from '..';
 import { type ExitReason, returnToSignIn } from '../slices/session';
+import { clearLocalCopies } from './clearLocalCopies';
 import { getSecurity, updateSecurity } from './security';
 
 const SECURITY_CHANGES: Record<ExitReason, Partial<DeviceSecurity>> = {
@@ -16,7 +17,7 @@ const SECURITY_CHANGES: Record<ExitReason, Partial<DeviceSecurity>> = {
 
 /** The steps are independent, so that one failure skips none of the others. */
 export function exitSession(reason: ExitReason): Thunk<void> {
-  return (dispatch, _getState, { backend, storage }) => {
+  return (dispatch, _getState, { backend }) => {
     const { userId, sessionId } = dispatch(getSecurity());
     if (sessionId === null) {
       return;
@@ -30,7 +31,7 @@ export function exitSession(reason: ExitReason): Thunk<void> {
     );
     dispatch(returnToSignIn(reason));
     if (reason !== 'sessionEnded') {
-      runInBackground('clearCache', storage.getCache(userId).clear());
+      runInBackground('clearLocalCopies', dispatch(clearLocalCopies(userId)));
     }
     // If this fails offline, the idle timeout ends the session on the server.
     runInBackground('endSession', backend.call('endSession', { sessionId }));

@@ -6,6 +6,7 @@ import {
 import type { Thunk } from '..';
 import { unlockApp } from '../slices/lock';
 import { selectSecurity, setPhase, setSecurity } from '../slices/session';
+import { clearLocalCopies } from './clearLocalCopies';
 
 export function signIn(credentials: Credentials): Thunk {
   return async (dispatch, getState, { backend, clock, storage }) => {
@@ -16,7 +17,7 @@ export function signIn(credentials: Credentials): Thunk {
     const previous = selectSecurity(getState());
     const isSameCustomer = previous?.userId === identity.userId;
     if (previous && !isSameCustomer) {
-      await storage.getCache(previous.userId).clear();
+      await dispatch(clearLocalCopies(previous.userId));
     }
     await backend.signInWithToken(customToken);
 

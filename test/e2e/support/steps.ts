@@ -77,11 +77,9 @@ export async function signOut(page) {
   await pressSheetButton(page, 'Sign out');
 }
 
-export async function listSessionIds({ userId }) {
-  const sessions = await collections.sessions
-    .where('userId', '==', userId)
-    .get();
-  return sessions.docs.map(session => session.id);
+export async function listSessionIds(customer) {
+  const sessions = await listDocuments('sessions', customer);
+  return sessions.map(session => session.id);
 }
 
 export async function endServerSessions(customer) {
@@ -111,4 +109,32 @@ export async function linkInstitution(page, institutionName) {
   await expect(
     page.getByRole('region', { name: institutionName }),
   ).toContainText('Updated');
+}
+
+export async function restartAndUnlock(page, device) {
+  await device.restart();
+  await enterPasscode(page);
+}
+
+export async function openTransaction(page, description) {
+  await pressButton(page, /^Everyday Checking/);
+  await pressButton(page, new RegExp(`^${description}`));
+}
+
+export async function saveNote(page, note) {
+  await getField(page, 'Note').fill(note);
+  await pressButton(page, 'Save note');
+}
+
+export async function addTag(page, tag) {
+  await getField(page, 'Add a tag').fill(tag);
+  await pressButton(page, 'Add tag');
+  await expect(getField(page, 'Add a tag')).toBeEmpty();
+}
+
+export async function listDocuments(collectionName, { userId }) {
+  const snapshot = await collections[collectionName]
+    .where('userId', '==', userId)
+    .get();
+  return snapshot.docs.map(document => document.data());
 }

@@ -1,0 +1,45 @@
+import {
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { ConfirmSheet } from './ConfirmSheet';
+
+interface Props {
+  hasUnsavedInput: boolean;
+}
+
+/** Asks before any way of going back discards what the customer typed. */
+export function DiscardGuard({ hasUnsavedInput }: Props) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+  usePreventRemove(hasUnsavedInput, event =>
+    setBlockedAction(event.data.action),
+  );
+
+  function handleDiscard(action: NavigationAction) {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+
+  return (
+    blockedAction && (
+      <ConfirmSheet
+        icon={Pencil}
+        isDestructive
+        title="Discard what you typed?"
+        message="It hasn’t been saved."
+        confirm={{
+          label: 'Discard',
+          onPress: () => handleDiscard(blockedAction),
+        }}
+        cancelLabel="Keep editing"
+        onClose={() => setBlockedAction(null)}
+      />
+    )
+  );
+}

@@ -1,0 +1,122 @@
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import { type ReactElement, type Ref, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { formatDayHeading } from '../../../domain/calendarText';
+import { EMPTY_ANNOTATION } from '../../../domain/history/annotations';
+import type { HistoryRow } from '../../../domain/history/digest';
+import { cornerRadius, PAGE_PADDING } from '../../constants/theme';
+import { useRefresh } from '../../hooks/accounts/useRefresh';
+import type { TransactionResults } from '../../hooks/history/useTransactionSearch';
+import { createStylesHook } from '../../hooks/useTheme';
+import { useToday } from '../../hooks/useToday';
+import { useEditQueue } from '../../store/queries/editQueue';
+import { SectionCaption } from '../common/SectionCaption';
+import { TransactionRow } from './TransactionRow';
+
+interface Props {
+  results: TransactionResults;
+  showsAccounts: boolean;
+  footer?: ReactElement;
+  onEndReached?(): void;
+  ref?: Ref<FlashListRef<HistoryRow>>;
+}
+
+/** FlashList lays out every item that it is given, so rows arrive in pages. */
+const PAGE_SIZE = 300;
+
+export function TransactionList({
+  results,
+  showsAccounts,
+  footer,
+  onEndReached,
+  ref,
+}: Props) {
+  const { rows, accounts, annotations } = results;
+  const styles = useStyles();
+  const today = useToday();
+  const refresh = useRefresh();
+  const { edits = [] } = useEditQueue();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const visibleRows = useMemo(
+    () => rows.slice(0, visibleCount),
+    [rows, visibleCount],
+  );
+
+  function handleEndReached() {
+    setVisibleCount(visibleRows.length + PAGE_SIZE);
+    if (visibleRows.length === rows.length) {
+      onEndReached?.();
+    }
+  }
+
+  function renderRow({ item: row, index }: ListRenderItemInfo<HistoryRow>) {
+    const account = accounts.get(row.accountId);
+    const isFirstOfDay = rows[index - 1]?.date !== row.date;
+    const isLastOfDay = rows[index + 1]?.date !== row.date;
+    return (
+      <View style={styles.item}>
+        {isFirstOfDay && (
+          <View style={styles.dayHeading}>
+            <SectionCaption title={formatDayHeading(row.date, today)} />
+          </View>
+        )}
+        <View
+          style={[
+            styles.card,
+            isFirstOfDay && styles.cardTop,
+            isLastOfDay && styles.cardBottom,
+          ]}
+        >
+          {!isFirstOfDay && <View style={styles.divider} />}
+          {account && (
+            <TransactionRow
+              row={row}
+              account={account}
+              annotation={annotations.get(row.id) ?? EMPTY_ANNOTATION}
+              showsAccount={showsAccounts}
+              hasQueuedEdit={edits.some(edit => edit.transactionId === row.id)}
+            />
+          )}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={ref}
+      data={visibleRows}
+      renderItem={renderRow}
+      keyExtractor={row => row.id}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      onEndReached={handleEndReached}
+      onEndReachedThreshold={2}
+      refreshing={refresh.isRefreshing}
+      onRefresh={refresh.startRefresh}
+      // New rows must appear at the top instead of scrolling out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  item: { paddingHorizontal: PAGE_PADDING },
+  dayHeading: { paddingTop: 14, paddingBottom: 8 },
+  card: { backgroundColor: palette.card },
+  cardTop: {
+    borderTopLeftRadius: cornerRadius.card,
+    borderTopRightRadius: cornerRadius.card,
+  },
+  cardBottom: {
+    borderBottomLeftRadius: cornerRadius.card,
+    borderBottomRightRadius: cornerRadius.card,
+  },
+  divider: { height: 1, marginLeft: 68, backgroundColor: palette.divider },
+  footer: { padding: PAGE_PADDING },
+}));

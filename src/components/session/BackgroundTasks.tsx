@@ -1,0 +1,22 @@
+import { useEditSender } from '../../hooks/history/useEditSender';
+import { useStartupOrphanCleanup } from '../../hooks/media/useOrphanCleanup';
+import { useAnnotationsQuery } from '../../store/queries/annotations';
+import { useBankDayQuery } from '../../store/queries/bankDay';
+import { useAllDigestsQuery } from '../../store/queries/digests';
+import { usePhotosQuery } from '../../store/queries/photos';
+import { useProfileQuery } from '../../store/queries/profile';
+
+/** Work that lasts for the whole session, whichever screen is open. */
+export function BackgroundTasks() {
+  useEditSender();
+  useStartupOrphanCleanup();
+
+  // Open listeners make screens show at once and keep the offline cache full.
+  useBankDayQuery();
+  useProfileQuery();
+  useAllDigestsQuery();
+  useAnnotationsQuery();
+  usePhotosQuery();
+
+  return null;
+}

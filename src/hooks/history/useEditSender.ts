@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { applyEdit } from '../../../domain/history/annotations';
+import { Refusal } from '../../../domain/refusals';
+import { SECOND_MS } from '../../../domain/time';
+import { useServices } from '../../services/ServicesContext';
+import { useCustomerScope } from '../../store/customerScope';
+import { useUpdateAnnotation } from '../../store/queries/annotations';
+import { type QueuedEdit, useEditQueue } from '../../store/queries/editQueue';
+import { useIsOnline } from '../useIsOnline';
+
+const RETRY_DELAY_MS = 5 * SECOND_MS;
+
+/** Sends the queued edits one at a time, in order, while the app is online. */
+export function useEditSender(): void {
+  const { backend } = useServices();
+  const { userId } = useCustomerScope();
+  const { edits, removeEdit, setRefusalMessage } = useEditQueue();
+  const updateAnnotation = useUpdateAnnotation();
+  const isOnline = useIsOnline();
+  const nextEdit = edits?.find(edit => edit.refusalMessage === null);
+
+  // The rules refuse this read only if the session has ended.
+  const assertSessionLive = () =>
+    backend.fetchDocuments({ collection: 'users', userId, limit: 1 });
+
+  async function sendEdit(edit: QueuedEdit) {
+    try {
+      await updateAnnotation(edit, annotation => applyEdit(annotation, edit));
+      await removeEdit(edit.id);
+    } catch (error) {
+      if (!(error instanceof Refusal)) {
+        throw error;
+      }
+      await assertSessionLive();
+      await setRefusalMessage(edit.id, error.message);
+    }
+  }
+
+  const { mutate, status, submittedAt } = useMutation({ mutationFn: sendEdit });
+
+  useEffect(() => {
+    if (!nextEdit || !isOnline || status === 'pending') {
+      return;
+    }
+    const timeout = setTimeout(
+      () => mutate(nextEdit),
+      status === 'error' ? RETRY_DELAY_MS : 0,
+    );
+    return () => clearTimeout(timeout);
+  }, [nextEdit, isOnline, status, submittedAt, mutate]);
+}

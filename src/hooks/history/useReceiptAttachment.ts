@@ -1,0 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
+import {
+  MAX_PHOTO_COUNT,
+  type TransactionReference,
+} from '../../../domain/history/annotations';
+import type { Photo } from '../../../domain/photos';
+import { Refusal } from '../../../domain/refusals';
+import type { PhotoSource } from '../../services/deviceServices';
+import type { MediaStore } from '../../services/mediaStore';
+import { useServices } from '../../services/ServicesContext';
+import { useCustomerScope } from '../../store/customerScope';
+import { useUpdateAnnotation } from '../../store/queries/annotations';
+import { generateId } from '../../utils/generateId';
+import { showErrorToast } from '../../utils/toasts';
+import { useWithOrphanCleanup } from '../media/useOrphanCleanup';
+
+interface NewPhoto {
+  /** Stays the same on a retry, so a lost response cannot attach it twice. */
+  id: string;
+  jpeg: Uint8Array;
+}
+
+export function useReceiptAttachment(
+  reference: TransactionReference,
+  mediaStore: MediaStore,
+) {
+  const { clock, photoPicker } = useServices();
+  const { userId } = useCustomerScope();
+  const updateAnnotation = useUpdateAnnotation();
+  const runWithOrphanCleanup = useWithOrphanCleanup();
+
+  function createRecord(photo: Photo) {
+    return updateAnnotation(reference, (annotation, transaction) => {
+      if (annotation.photoIds.includes(photo.id)) {
+        return annotation;
+      }
+      if (annotation.photoIds.length >= MAX_PHOTO_COUNT) {
+        throw new Refusal(
+          'invalidRequest',
+          `A transaction has at most ${MAX_PHOTO_COUNT} photos.`,
+        );
+      }
+      transaction.set('photos', photo.id, photo);
+      return { ...annotation, photoIds: [...annotation.photoIds, photo.id] };
+    });
+  }
+
+  const attachment = useMutation({
+    async mutationFn({ id, jpeg }: NewPhoto) {
+      const storageKey = await mediaStore.put(jpeg, 'receipt');
+      const photo: Photo = {
+        ...reference,
+        id,
+        userId,
+        storageKey,
+        kind: 'receipt',
+        createdAt: clock.getEpochMs(),
+      };
+      await runWithOrphanCleanup([storageKey], () => createRecord(photo));
+    },
+  });
+
+  const picking = useMutation({
+    mutationFn: (source: PhotoSource) => photoPicker.pickPhoto(source),
+    onSuccess: result =>
+      result.status === 'picked' &&
+      attachment.mutate({ id: generateId(), jpeg: result.jpeg }),
+    onError: showErrorToast,
+  });
+
+  return { picking, attachment };
+}

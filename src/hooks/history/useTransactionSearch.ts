@@ -1,0 +1,90 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { AnnotationIndex } from '../../../domain/history/annotations';
+import type { Digest, HistoryRow } from '../../../domain/history/digest';
+import {
+  type AccountIndex,
+  sortRowsNewestFirst,
+} from '../../../domain/history/rows';
+import {
+  EMPTY_FILTER,
+  type HistoryFilter,
+  isFilterActive,
+  searchHistory,
+} from '../../../domain/history/search';
+import { useStoreDispatch } from '../../store';
+import {
+  useAllDigestsQuery,
+  useRecentDigestsQuery,
+} from '../../store/queries/digests';
+import { requestFullHistory } from '../../store/slices/history';
+import { deriveLoadable } from '../../utils/loadable';
+import { usePortfolio } from '../accounts/usePortfolio';
+import { useAnnotations } from './useAnnotations';
+
+/** Rows, newest first, with what is needed to show or export them. */
+export interface TransactionResults {
+  rows: readonly HistoryRow[];
+  accounts: AccountIndex;
+  annotations: AnnotationIndex;
+}
+
+/** Searches one account, or every account if `accountId` is undefined. */
+export function useTransactionSearch(accountId: string | undefined) {
+  const dispatch = useStoreDispatch();
+  const portfolio = usePortfolio();
+  const annotationsQuery = useAnnotations();
+  const recentHistory = useRecentDigestsQuery();
+  const fullHistory = useAllDigestsQuery();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
+
+  const isFiltered = isFilterActive(filter);
+  const hasNoRecentRows =
+    accountId !== undefined &&
+    recentHistory.data?.every(digest => digest.accountId !== accountId);
+  const needsFullHistory =
+    isFiltered || hasReachedEnd || hasNoRecentRows === true;
+  const digests = (needsFullHistory && fullHistory.data) || recentHistory.data;
+  const accounts = portfolio.data?.accountsById;
+  const annotations = annotationsQuery.data;
+
+  useEffect(() => {
+    if (needsFullHistory) {
+      dispatch(requestFullHistory());
+    }
+  }, [needsFullHistory, dispatch]);
+
+  const results = useMemo((): TransactionResults | undefined => {
+    if (!digests || !accounts || !annotations) {
+      return undefined;
+    }
+    const isInScope = (digest: Digest) =>
+      accounts.has(digest.accountId) &&
+      (accountId === undefined || digest.accountId === accountId);
+    const matches = searchHistory(
+      digests.filter(isInScope),
+      annotations,
+      filter,
+    );
+    return { rows: sortRowsNewestFirst(matches), accounts, annotations };
+  }, [digests, accounts, annotations, accountId, filter]);
+
+  return {
+    filter,
+    isFiltered,
+    updateFilter: (changes: Partial<HistoryFilter>) =>
+      setFilter(current => ({ ...current, ...changes })),
+    results: deriveLoadable(results, [
+      portfolio,
+      annotationsQuery,
+      recentHistory,
+    ]),
+    fullHistory,
+    /** False while `results` cover only the recent history. */
+    isComplete: digests !== undefined && digests === fullHistory.data,
+    prefetchFullHistory: () => dispatch(requestFullHistory()),
+    includeOlderRows: () => setHasReachedEnd(true),
+  };
+}
+
+export type TransactionSearch = ReturnType<typeof useTransactionSearch>;

@@ -1,0 +1,99 @@
+import { formatDateWithWeekday } from '../../../domain/calendarText';
+import { formatSignedMoney } from '../../../domain/money';
+import { Banner } from '../../components/common/Banner';
+import { DetailRow } from '../../components/common/DetailRow';
+import { DiscardGuard } from '../../components/common/DiscardGuard';
+import { HeaderTotal } from '../../components/common/HeaderTotal';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
+import { RowGroup } from '../../components/common/RowGroup';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import {
+  ScreenContent,
+  ScreenLayout,
+} from '../../components/common/ScreenLayout';
+import {
+  NoteEditor,
+  SaveNoteFooter,
+} from '../../components/history/NoteEditor';
+import { ReceiptPhotos } from '../../components/history/ReceiptPhotos';
+import { RefusedEdits } from '../../components/history/RefusedEdits';
+import { TagEditor } from '../../components/history/TagEditor';
+import { useNoteInput } from '../../hooks/history/useNoteInput';
+import { useTagInput } from '../../hooks/history/useTagInput';
+import { useTransactionDetail } from '../../hooks/history/useTransactionDetail';
+import { useServices } from '../../services/ServicesContext';
+import type { RouteProps } from '../../types/routes';
+import { formatAccountName } from '../../utils/accountText';
+import { STATUS_LABELS } from '../../utils/transactionDisplay';
+
+export function TransactionDetailScreen({
+  navigation,
+  route,
+}: RouteProps<'TransactionDetail'>) {
+  const { mediaStore } = useServices();
+  const {
+    reference,
+    row,
+    account,
+    annotation,
+    knownTags,
+    queuedEdits,
+    saveChange,
+  } = useTransactionDetail(route.params.row);
+  const tagInput = useTagInput({
+    tags: annotation.tags,
+    knownTags,
+    saveChange,
+  });
+  const noteInput = useNoteInput(annotation.note, saveChange);
+
+  return (
+    <ScreenLayout>
+      <ScreenHeader title="Transaction" onBack={navigation.goBack}>
+        {account && (
+          <HeaderTotal text={formatSignedMoney(row.amount, account.currency)} />
+        )}
+      </ScreenHeader>
+      <OfflineNotice />
+      <ScreenContent>
+        {row.status === 'removed' && (
+          <Banner
+            tone="neutral"
+            message="The institution withdrew this transaction. It’s left out of totals and kept for your tags, note and photos."
+          />
+        )}
+        <RefusedEdits transactionId={row.id} />
+        <RowGroup>
+          <DetailRow label="Description" value={row.description} />
+          <DetailRow label="Date" value={formatDateWithWeekday(row.date)} />
+          {account && (
+            <DetailRow label="Account" value={formatAccountName(account)} />
+          )}
+          <DetailRow label="Status" value={STATUS_LABELS[row.status]} />
+        </RowGroup>
+        <TagEditor
+          input={tagInput}
+          isQueued={queuedEdits.some(edit => edit.change.type !== 'setNote')}
+        />
+        <NoteEditor
+          input={noteInput}
+          isQueued={queuedEdits.some(edit => edit.change.type === 'setNote')}
+        />
+        {mediaStore ? (
+          <ReceiptPhotos
+            reference={reference}
+            photoIds={annotation.photoIds}
+            mediaStore={mediaStore}
+          />
+        ) : (
+          <Banner
+            tone="neutral"
+            message="Receipt photos aren’t available in this version of the app."
+          />
+        )}
+      </ScreenContent>
+      <SaveNoteFooter input={noteInput} />
+      <DiscardGuard hasUnsavedInput={noteInput.isDirty || tagInput.isDirty} />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import {
+  type AnnotationChange,
+  annotationChangeSchema,
+  type TransactionReference,
+} from '../../../domain/history/annotations';
+import { idSchema } from '../../../domain/ids';
+import { generateId } from '../../utils/generateId';
+import { useOutboxList } from './outboxList';
+
+const queuedEditSchema = z.object({
+  id: idSchema,
+  transactionId: idSchema,
+  accountId: idSchema,
+  change: annotationChangeSchema,
+  /** Set when a live session was refused; the edit then waits for the customer. */
+  refusalMessage: z.string().nullable(),
+});
+export type QueuedEdit = z.infer<typeof queuedEditSchema>;
+
+const queueSchema = z.array(queuedEditSchema);
+
+function getEditTarget({ transactionId, change }: QueuedEdit): string {
+  return change.type === 'setNote'
+    ? `${transactionId}/note`
+    : `${transactionId}/tags/${change.tag}`;
+}
+
+/** Every tag and note edit passes through this queue, online too. */
+export function useEditQueue() {
+  const { items, updateItems } = useOutboxList('edits', queueSchema);
+  return {
+    edits: items,
+
+    /** Replaces a queued edit of the same target, which a retry could otherwise restore. */
+    enqueueEdit(reference: TransactionReference, change: AnnotationChange) {
+      const edit = {
+        ...reference,
+        id: generateId(),
+        change,
+        refusalMessage: null,
+      };
+      return updateItems(edits => [
+        ...edits.filter(
+          queued => getEditTarget(queued) !== getEditTarget(edit),
+        ),
+        edit,
+      ]);
+    },
+
+    removeEdit: (editId: string) =>
+      updateItems(edits => edits.filter(edit => edit.id !== editId)),
+
+    setRefusalMessage: (editId: string, refusalMessage: string | null) =>
+      updateItems(edits =>
+        edits.map(edit =>
+          edit.id === editId ? { ...edit, refusalMessage } : edit,
+        ),
+      ),
+  };
+}
