@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import type { CalendarDate } from '../../domain/calendar';
 import type { User } from '../../domain/users';
 import type { DeviceControls } from '../browser/deviceControls';
 import { SelectField } from './components/SelectField';
@@ -8,6 +9,7 @@ import { AccessPanel } from './panels/AccessPanel';
 import { AccountsPanel } from './panels/AccountsPanel';
 import { DatePanel } from './panels/DatePanel';
 import { DevicePanel } from './panels/DevicePanel';
+import { LinkedPurchasesPanel } from './panels/LinkedPurchasesPanel';
 import { LinksPanel } from './panels/LinksPanel';
 import { LoginsPanel } from './panels/LoginsPanel';
 import { NewCustomerPanel } from './panels/NewCustomerPanel';
@@ -18,7 +20,12 @@ interface BankDeskProps {
   onRestart(): Promise<void>;
 }
 
-function CustomerPanels({ customer }: { customer: User }) {
+interface CustomerPanelsProps {
+  customer: User;
+  today: CalendarDate;
+}
+
+function CustomerPanels({ customer, today }: CustomerPanelsProps) {
   const { userId } = customer;
   const { data: details, error } = useQuery({
     queryKey: ['customerDetails', userId],
@@ -34,6 +41,7 @@ function CustomerPanels({ customer }: { customer: User }) {
         <TransactionPanel accounts={details.ownAccounts} />
       )}
       <LinksPanel institutions={details.linkedInstitutions} />
+      <LinkedPurchasesPanel accounts={details.linkedAccounts} today={today} />
       <AccessPanel customer={customer} />
     </>
   );
@@ -82,8 +90,12 @@ export function BankDesk({ deviceControls, onRestart }: BankDeskProps) {
           <NewCustomerPanel onEnroll={setSelectedUserId} />
         </div>
         <div className="column">
-          {customer && (
-            <CustomerPanels key={customer.userId} customer={customer} />
+          {customer && overview && (
+            <CustomerPanels
+              key={customer.userId}
+              customer={customer}
+              today={overview.today}
+            />
           )}
         </div>
       </div>

@@ -3,6 +3,9 @@ import type { CalendarDate } from '../../domain/calendar';
 import type { BankCallableName } from '../../domain/callables/bank';
 import type { Institution, SyncFailure } from '../../domain/institutions';
 import type { User } from '../../domain/users';
+import type { FakeTransaction } from '../../test/fakes/provider/history';
+import type { HistoryControls } from '../../test/fakes/provider/historyControls';
+import type { AccountScope } from '../../test/fakes/provider/state';
 import type { BankInput } from '../bankClient';
 
 export const DESK_API_PATH = '/desk-api';
@@ -12,9 +15,28 @@ export interface BankOverview {
   customers: User[];
 }
 
+export interface LinkedAccount extends Account {
+  /** Names the account at the fake provider. */
+  scope: AccountScope;
+}
+
 export interface CustomerDetails {
   ownAccounts: Account[];
   linkedInstitutions: Institution[];
+  /** Only those in the bank's currency, which the desk's amount fields use. */
+  linkedAccounts: LinkedAccount[];
+}
+
+/** Runs a control of the fake provider, then sends the provider's webhook. */
+type HistoryOperation<Name extends keyof HistoryControls> = (
+  request: Parameters<HistoryControls[Name]>[0],
+) => Promise<void>;
+
+export interface LinkedTransactionOperations {
+  listPendingPurchases(request: AccountScope): Promise<FakeTransaction[]>;
+  addLinkedTransaction: HistoryOperation<'addTransaction'>;
+  postLinkedTransaction: HistoryOperation<'postTransaction'>;
+  removeLinkedTransaction: HistoryOperation<'removeTransaction'>;
 }
 
 type BankOperations = {
@@ -22,7 +44,8 @@ type BankOperations = {
 };
 
 /** Each operation is served at `POST {DESK_API_PATH}/{name}`. */
-export interface DeskOperations extends BankOperations {
+export interface DeskOperations
+  extends BankOperations, LinkedTransactionOperations {
   getBankOverview(request: object): Promise<BankOverview>;
   getCustomerDetails(request: { userId: string }): Promise<CustomerDetails>;
   endSessions(request: { userId: string }): Promise<void>;

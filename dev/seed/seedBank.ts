@@ -1,6 +1,6 @@
+import { getMonth } from '../../domain/calendar';
 import { getBankDate } from '../../functions/src/clock';
 import { getCollections } from '../../functions/src/collections';
-import { getMonth } from '../../functions/src/history/digestParts';
 import { createBankClient } from '../bankClient';
 import { getAdminFirestore, resetClock } from '../emulators/controls';
 import { getClockReference } from '../functions/offsetClock';

@@ -1,3 +1,6 @@
+import type { Account } from '../../../domain/accounts';
+import { bankConfig } from '../../../domain/bankConfig';
+import type { Institution } from '../../../domain/institutions';
 import { DAY_MS } from '../../../domain/time';
 import { getBankDate } from '../../../functions/src/clock';
 import { getCollections } from '../../../functions/src/collections';
@@ -11,13 +14,32 @@ import {
   runJobs,
 } from '../../emulators/controls';
 import { createOffsetClock } from '../../functions/offsetClock';
-import type { DeskOperations } from '../contract';
+import type { DeskOperations, LinkedAccount } from '../contract';
+import { linkedTransactionOperations } from './linkedTransactions';
 
 const bank = createBankClient();
 const provider = createFakeProviderControls(PROVIDER_URL);
 const firestore = getAdminFirestore();
 const clock = createOffsetClock(firestore);
 const { users, accounts, institutions, sessions } = getCollections(firestore);
+
+function listLinkedAccounts(
+  { id, userId, providerInstitutionId }: Institution,
+  allAccounts: Account[],
+): LinkedAccount[] {
+  if (providerInstitutionId === null) {
+    return [];
+  }
+  return allAccounts
+    .filter(
+      ({ institutionId, currency }) =>
+        institutionId === id && currency === bankConfig.currency,
+    )
+    .map(account => ({
+      ...account,
+      scope: { userId, providerInstitutionId, accountName: account.name },
+    }));
+}
 
 export const deskOperations: DeskOperations = {
   enrollCustomer: request => bank.call('enrollCustomer', request),
@@ -40,19 +62,25 @@ export const deskOperations: DeskOperations = {
       accounts.where('userId', '==', userId).get(),
       institutions.where('userId', '==', userId).get(),
     ]);
+    const allAccounts = accountSnapshot.docs
+      .map(document => document.data())
+      .sort((left, right) => left.name.localeCompare(right.name));
+    const linkedInstitutions = institutionSnapshot.docs
+      .map(document => document.data())
+      .filter(
+        ({ source, linkStatus }) =>
+          source === 'external' && linkStatus !== 'removed',
+      );
     return {
-      ownAccounts: accountSnapshot.docs
-        .map(document => document.data())
-        .filter(({ source }) => source === 'own')
-        .sort((left, right) => left.name.localeCompare(right.name)),
-      linkedInstitutions: institutionSnapshot.docs
-        .map(document => document.data())
-        .filter(
-          ({ source, linkStatus }) =>
-            source === 'external' && linkStatus !== 'removed',
-        ),
+      ownAccounts: allAccounts.filter(({ source }) => source === 'own'),
+      linkedInstitutions,
+      linkedAccounts: linkedInstitutions.flatMap(institution =>
+        listLinkedAccounts(institution, allAccounts),
+      ),
     };
   },
+
+  ...linkedTransactionOperations,
 
   endSessions: ({ userId }) =>
     deleteDocuments(sessions.where('userId', '==', userId)),

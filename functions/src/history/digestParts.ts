@@ -1,6 +1,5 @@
 import chunk from 'lodash/chunk';
 import sortBy from 'lodash/sortBy';
-import type { CalendarDate } from '../../../domain/calendar';
 import {
   decodeDigestRows,
   type Digest,
@@ -29,11 +28,6 @@ export interface DigestPart {
   digest: Digest;
   /** As in `DigestAliases`; null at this bank. */
   aliases: string | null;
-}
-
-/** Returns `YYYY-MM`. */
-export function getMonth(date: CalendarDate): string {
-  return date.slice(0, 7);
 }
 
 export function getDigestId(

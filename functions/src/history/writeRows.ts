@@ -2,10 +2,11 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
+import { getMonth } from '../../../domain/calendar';
 import type { HistoryRow } from '../../../domain/history/digest';
 import { getBankDate } from '../clock';
 import { getCollections } from '../collections';
-import { type AccountMonth, getMonth, type StoredRow } from './digestParts';
+import { type AccountMonth, type StoredRow } from './digestParts';
 import { createDigestStore, type StoredMonth } from './digestStore';
 
 export interface RowWrite {

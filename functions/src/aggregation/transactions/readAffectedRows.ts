@@ -1,12 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Account } from '../../../../domain/accounts';
-import { addDays } from '../../../../domain/calendar';
+import { addDays, getMonth } from '../../../../domain/calendar';
 import { getCollections } from '../../collections';
 import {
   decodeAliases,
   decodePart,
   type DigestAliases,
-  getMonth,
   type StoredRow,
 } from '../../history/digestParts';
 import { MAX_POSTING_DELAY_DAYS } from './matchRules';

@@ -1,0 +1,228 @@
+import { randomUUID } from 'node:crypto';
+import times from 'lodash/times';
+import { addDays } from '../../domain/calendar';
+import { LINK_REDIRECT_URL } from '../../domain/callables/linking';
+import {
+  providerAccountSchema,
+  ProviderError,
+} from '../../functions/src/aggregation/provider';
+import { providerTransactionSchema } from '../../functions/src/aggregation/providerTransactions';
+import { fetchPages } from '../../functions/src/aggregation/transactions/fetchPages';
+import { getBankDate } from '../../functions/src/clock';
+import type { ProviderSandbox } from './aggregationProviderSandbox';
+
+const TODAY = getBankDate(Date.now());
+const PURCHASE = {
+  date: TODAY,
+  description: 'Contract purchase',
+  amount: -17_99,
+  isPending: false,
+};
+
+async function expectProviderError(promise, code) {
+  await expect(promise).rejects.toBeInstanceOf(ProviderError);
+  await expect(promise).rejects.toMatchObject({ code });
+}
+
+/** Returns a function that applies the next update and returns all rows. */
+async function createRowReader(provider, accessToken) {
+  const { accounts } = await provider.listAccounts({
+    accessToken,
+    cursor: null,
+  });
+  const request = {
+    accessToken,
+    providerAccountId: accounts[0].providerAccountId,
+    cursor: null,
+    startDate: addDays(TODAY, -30),
+    endDate: TODAY,
+  };
+  const rowsById = new Map();
+  return async () => {
+    const pages = await fetchPages(provider, request, async () => {});
+    if (pages[0].type === 'window') {
+      return pages.flatMap(page => page.transactions);
+    }
+    for (const { transactions, removedIds, nextCursor } of pages) {
+      transactions.forEach(row => rowsById.set(row.providerTransactionId, row));
+      removedIds.forEach(id => rowsById.delete(id));
+      request.cursor = nextCursor;
+    }
+    return [...rowsById.values()];
+  };
+}
+
+/** Registers the Jest tests that every `AggregationProvider` must pass. */
+export function describeAggregationProvider(
+  name: string,
+  createSandbox: (userId: string) => Promise<ProviderSandbox>,
+) {
+  describe(`${name} as an AggregationProvider`, () => {
+    let userId, sandbox, provider, institution, page;
+
+    const startLink = target =>
+      provider.startLink({ ...target, userId, redirectUrl: LINK_REDIRECT_URL });
+    const completeLink = ({ linkToken }) =>
+      provider.completeLink({ userId, linkToken });
+    const listAccounts = ({ accessToken }) =>
+      provider.listAccounts({ accessToken, cursor: null });
+
+    beforeEach(async () => {
+      userId = randomUUID();
+      sandbox = await createSandbox(userId);
+      ({ provider } = sandbox);
+      [institution] = await provider.searchInstitutions({
+        query: sandbox.institutionName,
+      });
+      page = await startLink({
+        mode: 'new',
+        providerInstitutionId: institution.providerInstitutionId,
+      });
+    });
+
+    test('lists institutions for an empty query', async () => {
+      expect(await provider.searchInstitutions({ query: '' })).not.toEqual([]);
+    });
+
+    test('starts a link on an HTTPS page that expires later', () => {
+      expect(new URL(page.url).protocol).toBe('https:');
+      expect(page.expiresAt).toBeGreaterThan(Date.now());
+    });
+
+    test('refuses to complete a link before the sign-in', async () => {
+      await expectProviderError(completeLink(page), 'linkIncomplete');
+    });
+
+    describe('once connected', () => {
+      let connection, readRows;
+
+      async function readPurchases() {
+        return (await readRows()).filter(row =>
+          row.description?.startsWith(PURCHASE.description),
+        );
+      }
+
+      beforeEach(async () => {
+        await sandbox.signIn(page.url);
+        connection = await completeLink(page);
+        readRows = await createRowReader(provider, connection.accessToken);
+      });
+
+      test('completes the link again with the same connection', async () => {
+        expect(await completeLink(page)).toEqual({
+          ...connection,
+          institution,
+        });
+      });
+
+      test('refuses to complete the link for another customer', async () => {
+        const request = { userId: randomUUID(), linkToken: page.linkToken };
+        await expect(provider.completeLink(request)).rejects.toBeInstanceOf(
+          ProviderError,
+        );
+      });
+
+      test('lists valid accounts', async () => {
+        const { accounts } = await listAccounts(connection);
+        expect(
+          providerAccountSchema.array().min(1).safeParse(accounts).error,
+        ).toBeUndefined();
+      });
+
+      test('lists valid transactions', async () => {
+        await sandbox.addTransaction(PURCHASE);
+        expect(
+          providerTransactionSchema
+            .array()
+            .min(1)
+            .safeParse(await readRows()).error,
+        ).toBeUndefined();
+      });
+
+      test('reports money out as negative minor units', async () => {
+        await sandbox.addTransaction(PURCHASE);
+        expect(await readPurchases()).toMatchObject([PURCHASE]);
+      });
+
+      test('lists each row once across pages', async () => {
+        const descriptions = times(
+          5,
+          index => `${PURCHASE.description} ${index}`,
+        );
+        for (const description of descriptions) {
+          await sandbox.addTransaction({ ...PURCHASE, description });
+        }
+        expect(
+          (await readPurchases()).map(row => row.description).sort(),
+        ).toEqual(descriptions);
+      });
+
+      test('keeps the id of an unchanged row', async () => {
+        await sandbox.addTransaction(PURCHASE);
+        const [expectedRow] = await readPurchases();
+        expect(await readPurchases()).toEqual([expectedRow]);
+      });
+
+      test('replaces a pending row when it posts', async () => {
+        await sandbox.addTransaction({ ...PURCHASE, isPending: true });
+        expect(await readPurchases()).toMatchObject([{ isPending: true }]);
+        await sandbox.postTransaction(PURCHASE.description);
+        expect(await readPurchases()).toMatchObject([{ isPending: false }]);
+      });
+
+      test('stops listing a removed row', async () => {
+        await sandbox.addTransaction(PURCHASE);
+        await readRows();
+        await sandbox.removeTransaction(PURCHASE.description);
+        expect(await readPurchases()).toEqual([]);
+      });
+
+      test('reports an expired login', async () => {
+        await sandbox.expireLogin();
+        await expectProviderError(listAccounts(connection), 'loginRequired');
+        await expectProviderError(readRows(), 'loginRequired');
+      });
+
+      test('restores access with a reconnect', async () => {
+        await sandbox.expireLogin();
+        const reconnectPage = await startLink({
+          mode: 'reconnect',
+          accessToken: connection.accessToken,
+        });
+        await sandbox.signIn(reconnectPage.url);
+        const { accounts } = await listAccounts(
+          await completeLink(reconnectPage),
+        );
+        expect(accounts).not.toEqual([]);
+      });
+
+      test('revokes access repeatably', async () => {
+        await provider.revokeAccess(connection);
+        await provider.revokeAccess(connection);
+        await expectProviderError(listAccounts(connection), 'revoked');
+      });
+
+      test('names the connection in an authentic webhook', async () => {
+        const events = await provider.verifyWebhook(
+          await sandbox.captureWebhook(),
+        );
+        expect(events).toEqual([{ connectionId: connection.connectionId }]);
+      });
+
+      test('refuses a webhook whose body was changed', async () => {
+        const webhook = await sandbox.captureWebhook();
+        const rawBody = Buffer.concat([webhook.rawBody, Buffer.from(' ')]);
+        expect(
+          await provider.verifyWebhook({ ...webhook, rawBody }),
+        ).toBeNull();
+      });
+
+      test('refuses a webhook with no signature', async () => {
+        const { rawBody } = await sandbox.captureWebhook();
+        expect(
+          await provider.verifyWebhook({ rawBody, headers: {} }),
+        ).toBeNull();
+      });
+    });
+  });
+}
