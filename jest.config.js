@@ -51,6 +51,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       roots: ['src', 'test/screens'],
       setupFiles: ['./test/screens/setup.ts'],
+      fakeTimers: { enableGlobally: true },
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns,
     },

@@ -12,3 +12,11 @@ export interface MediaStore {
   /** Also succeeds if nothing is stored under `storageKey`. */
   delete(storageKey: string): Promise<void>;
 }
+
+/** For code behind a screen that has already handled the missing store. */
+export function requireMediaStore(mediaStore: MediaStore | null): MediaStore {
+  if (!mediaStore) {
+    throw new Error('services.mediaStore is null');
+  }
+  return mediaStore;
+}

@@ -4,7 +4,7 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { Services } from '../services';
 import {
   createDeviceStorage,
@@ -45,7 +45,9 @@ export function createClientStore(services: Services) {
   });
 }
 
-type ClientDispatch = ReturnType<typeof createClientStore>['dispatch'];
+type ClientStore = ReturnType<typeof createClientStore>;
 
-export const useStoreDispatch = useDispatch.withTypes<ClientDispatch>();
+export const useClientStore = useStore.withTypes<ClientStore>();
+export const useStoreDispatch =
+  useDispatch.withTypes<ClientStore['dispatch']>();
 export const useStoreSelector = useSelector.withTypes<ClientState>();

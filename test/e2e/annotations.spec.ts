@@ -159,3 +159,15 @@ test('removing an institution warns of the notes that go with it', async ({
     getText(page, '1 note and 0 photos will be deleted'),
   ).toBeVisible();
 });
+
+test('a typed note survives the end of the session', async ({
+  page,
+  customer,
+}) => {
+  await getField(page, 'Note').fill('Half a thought');
+  await endServerSessions(customer);
+  await submitCredentials(page, customer);
+  await openTransaction(page, 'Opening deposit');
+
+  await expect(getField(page, 'Note')).toHaveValue('Half a thought');
+});

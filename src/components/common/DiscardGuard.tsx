@@ -31,8 +31,8 @@ export function DiscardGuard({ hasUnsavedInput }: Props) {
       <ConfirmSheet
         icon={Pencil}
         isDestructive
-        title="Discard what you typed?"
-        message="It hasn’t been saved."
+        title="Discard your changes?"
+        message="They haven’t been saved."
         confirm={{
           label: 'Discard',
           onPress: () => handleDiscard(blockedAction),

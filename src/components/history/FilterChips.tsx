@@ -1,3 +1,4 @@
+import union from 'lodash/union';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -63,7 +64,7 @@ export function FilterChips({ filter, annotations, onChange }: Props) {
           isChecked={hasDates}
           onPress={() => setIsSheetOpen(true)}
         />
-        {tags.map(tag => (
+        {union(tags, filter.tag === null ? [] : [filter.tag]).map(tag => (
           <Chip
             key={tag}
             label={tag}

@@ -8,26 +8,26 @@ import { SectionCaption } from '../common/SectionCaption';
 import { TextField } from '../common/TextField';
 
 interface Props {
-  input: NoteInput;
+  noteInput: NoteInput;
   isQueued: boolean;
 }
 
-export function NoteEditor({ input, isQueued }: Props) {
-  const hasStatus = !input.isDirty && (isQueued || input.text !== '');
+export function NoteEditor({ noteInput, isQueued }: Props) {
+  const hasStatus = !noteInput.isDirty && (isQueued || noteInput.text !== '');
   return (
     <View style={styles.section}>
       <SectionCaption
         title="Note"
-        trailingText={`${input.characterCount} of ${MAX_NOTE_LENGTH}`}
+        trailingText={`${noteInput.characterCount} of ${MAX_NOTE_LENGTH}`}
       />
       <TextField
         label="Note"
         isLabelHidden
         multiline
         placeholder="What was this for?"
-        value={input.text}
-        error={input.errorMessage}
-        onChangeText={input.changeText}
+        value={noteInput.text}
+        error={noteInput.errorMessage}
+        onChangeText={noteInput.changeText}
       />
       {hasStatus && (
         <AppText testID="note-status" variant="detail" color="textMuted">
@@ -39,18 +39,18 @@ export function NoteEditor({ input, isQueued }: Props) {
 }
 
 /** A footer, so that the button stays above the keyboard. */
-export function SaveNoteFooter({ input }: Pick<Props, 'input'>) {
+export function SaveNoteFooter({ noteInput }: Pick<Props, 'noteInput'>) {
   function handleSave() {
     Keyboard.dismiss();
-    input.saveNote();
+    noteInput.saveNote();
   }
 
   return (
-    input.isDirty && (
+    noteInput.isDirty && (
       <ScreenFooter>
         <ActionButton
           label="Save note"
-          isDisabled={input.isTooLong}
+          isDisabled={noteInput.isTooLong}
           onPress={handleSave}
         />
       </ScreenFooter>

@@ -6,10 +6,9 @@ import {
   MAX_PHOTO_COUNT,
   type TransactionReference,
 } from '../../../domain/history/annotations';
-import { useReceiptAttachment } from '../../hooks/history/useReceiptAttachment';
+import type { ReceiptAttachment } from '../../hooks/history/useReceiptAttachment';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
-import type { MediaStore } from '../../services/mediaStore';
 import { getErrorMessage } from '../../utils/errors';
 import { ActionButton } from '../common/ActionButton';
 import { Banner } from '../common/Banner';
@@ -20,7 +19,7 @@ import { StoredPhoto } from '../media/StoredPhoto';
 interface Props {
   reference: TransactionReference;
   photoIds: string[];
-  mediaStore: MediaStore;
+  receiptAttachment: ReceiptAttachment;
 }
 
 const SOURCES = [
@@ -28,12 +27,16 @@ const SOURCES = [
   { source: 'library', label: 'Choose photo', icon: Images },
 ] as const;
 
-export function ReceiptPhotos({ reference, photoIds, mediaStore }: Props) {
+export function ReceiptPhotos({
+  reference,
+  photoIds,
+  receiptAttachment,
+}: Props) {
   const navigation = useNavigation();
-  const { picking, attachment } = useReceiptAttachment(reference, mediaStore);
+  const { photoSelection, attachment } = receiptAttachment;
   const openSettingsAction = useOpenSettingsAction();
   const isOnline = useIsOnline();
-  const isBusy = picking.isPending || attachment.isPending;
+  const isBusy = photoSelection.isPending || attachment.isPending;
 
   return (
     <View style={styles.section}>
@@ -64,14 +67,14 @@ export function ReceiptPhotos({ reference, photoIds, mediaStore }: Props) {
           })}
         </View>
       )}
-      {picking.data?.status === 'cameraDenied' && (
+      {photoSelection.data?.status === 'cameraDenied' && (
         <Banner
           tone="warning"
           message="Tributary needs camera access to photograph a receipt."
           action={openSettingsAction}
         />
       )}
-      {picking.data?.status === 'cameraUnavailable' && (
+      {photoSelection.data?.status === 'cameraUnavailable' && (
         <Banner
           tone="warning"
           message="No camera is available. Choose a photo instead."
@@ -101,9 +104,9 @@ export function ReceiptPhotos({ reference, photoIds, mediaStore }: Props) {
                 variant="secondary"
                 icon={icon}
                 label={label}
-                isBusy={isBusy && picking.variables === source}
+                isBusy={isBusy && photoSelection.variables === source}
                 isDisabled={isBusy || !isOnline}
-                onPress={() => picking.mutate(source)}
+                onPress={() => photoSelection.mutate(source)}
               />
             </View>
           ))}

@@ -20,42 +20,37 @@ const TITLES: Record<AnnotationChange['type'], string> = {
 };
 
 export function RefusedEdits({ transactionId }: Props) {
-  const { edits = [], removeEdit, setRefusalMessage } = useEditQueue();
-  return edits
+  const { refusedEdits, removeEdit, setRefusalMessage } = useEditQueue();
+  return refusedEdits
     .filter(
       edit =>
         transactionId === undefined || edit.transactionId === transactionId,
     )
-    .map(
-      ({ id, change, refusalMessage }) =>
-        refusalMessage !== null && (
-          <Surface key={id}>
-            <RowContent
-              icon={CircleAlert}
-              tone="error"
-              title={TITLES[change.type]}
-              detail={refusalMessage}
-            />
-            <AppText selectable style={styles.text}>
-              {change.type === 'setNote' ? change.note : change.tag}
-            </AppText>
-            <View style={styles.actions}>
-              <ActionButton
-                variant="text"
-                label="Discard"
-                onPress={() => removeEdit(id).catch(showErrorToast)}
-              />
-              <ActionButton
-                variant="text"
-                label="Retry"
-                onPress={() =>
-                  setRefusalMessage(id, null).catch(showErrorToast)
-                }
-              />
-            </View>
-          </Surface>
-        ),
-    );
+    .map(({ id, change, description, refusalMessage }) => (
+      <Surface key={id}>
+        <RowContent
+          icon={CircleAlert}
+          tone="error"
+          title={TITLES[change.type]}
+          detail={`${description}: ${refusalMessage}`}
+        />
+        <AppText selectable style={styles.text}>
+          {change.type === 'setNote' ? change.note : change.tag}
+        </AppText>
+        <View style={styles.actions}>
+          <ActionButton
+            variant="text"
+            label="Discard"
+            onPress={() => removeEdit(id).catch(showErrorToast)}
+          />
+          <ActionButton
+            variant="text"
+            label="Retry"
+            onPress={() => setRefusalMessage(id, null).catch(showErrorToast)}
+          />
+        </View>
+      </Surface>
+    ));
 }
 
 const styles = StyleSheet.create({

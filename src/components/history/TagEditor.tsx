@@ -7,12 +7,12 @@ import { SectionCaption } from '../common/SectionCaption';
 import { TextField } from '../common/TextField';
 
 interface Props {
-  input: TagInput;
+  tagInput: TagInput;
   isQueued: boolean;
 }
 
-export function TagEditor({ input, isQueued }: Props) {
-  const handleAdd = () => input.addTags(input.text);
+export function TagEditor({ tagInput, isQueued }: Props) {
+  const handleAdd = () => tagInput.addTags(tagInput.text);
   return (
     <View style={styles.section}>
       <SectionCaption
@@ -20,12 +20,21 @@ export function TagEditor({ input, isQueued }: Props) {
         trailingText={isQueued ? 'Saved on this phone' : undefined}
       />
       <ChipGroup>
-        {input.tags.map(tag => (
+        {tagInput.tags.map(tag => (
           <Chip
             key={tag}
             label={tag}
             isRemovable
-            onPress={() => input.removeTag(tag)}
+            onPress={() => tagInput.removeTag(tag)}
+          />
+        ))}
+        {/* Above the field, where the keyboard cannot cover them. */}
+        {tagInput.suggestions.map(tag => (
+          <Chip
+            key={tag}
+            icon={Plus}
+            label={tag}
+            onPress={() => tagInput.addTags(tag)}
           />
         ))}
       </ChipGroup>
@@ -35,12 +44,13 @@ export function TagEditor({ input, isQueued }: Props) {
         placeholder="Add a tag"
         autoCapitalize="none"
         enterKeyHint="done"
-        value={input.text}
-        error={input.errorMessage}
-        onChangeText={input.changeText}
+        submitBehavior={tagInput.isDirty ? 'submit' : 'blurAndSubmit'}
+        value={tagInput.text}
+        error={tagInput.errorMessage}
+        onChangeText={tagInput.changeText}
         onSubmitEditing={handleAdd}
         trailing={
-          input.isDirty && (
+          tagInput.isDirty && (
             <IconButton
               icon={Plus}
               color="highlightText"
@@ -50,16 +60,6 @@ export function TagEditor({ input, isQueued }: Props) {
           )
         }
       />
-      <ChipGroup>
-        {input.suggestions.map(tag => (
-          <Chip
-            key={tag}
-            icon={Plus}
-            label={tag}
-            onPress={() => input.addTags(tag)}
-          />
-        ))}
-      </ChipGroup>
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function TransactionList({
   const styles = useStyles();
   const today = useToday();
   const refresh = useRefresh();
-  const { edits = [] } = useEditQueue();
+  const { pendingEdits } = useEditQueue();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const visibleRows = useMemo(
     () => rows.slice(0, visibleCount),
@@ -78,7 +78,9 @@ export function TransactionList({
               account={account}
               annotation={annotations.get(row.id) ?? EMPTY_ANNOTATION}
               showsAccount={showsAccounts}
-              hasQueuedEdit={edits.some(edit => edit.transactionId === row.id)}
+              hasQueuedEdit={pendingEdits.some(
+                edit => edit.transactionId === row.id,
+              )}
             />
           )}
         </View>

@@ -13,7 +13,7 @@ import { deriveLoadable } from '../../utils/loadable';
 /** The server's annotations with the queued edits applied, by transaction id. */
 export function useAnnotations(): Loadable<AnnotationIndex> {
   const saved = useAnnotationsQuery();
-  const { edits } = useEditQueue();
+  const { pendingEdits } = useEditQueue();
   const annotations = useMemo(() => {
     if (!saved.data) {
       return undefined;
@@ -21,7 +21,7 @@ export function useAnnotations(): Loadable<AnnotationIndex> {
     const index = new Map<string, AnnotationContent>(
       saved.data.map(annotation => [annotation.id, annotation]),
     );
-    for (const { transactionId, change } of edits ?? []) {
+    for (const { transactionId, change } of pendingEdits) {
       index.set(
         transactionId,
         applyAnnotationChange(
@@ -31,6 +31,6 @@ export function useAnnotations(): Loadable<AnnotationIndex> {
       );
     }
     return index;
-  }, [saved.data, edits]);
+  }, [saved.data, pendingEdits]);
   return deriveLoadable(annotations, [saved]);
 }

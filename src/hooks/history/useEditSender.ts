@@ -15,10 +15,10 @@ const RETRY_DELAY_MS = 5 * SECOND_MS;
 export function useEditSender(): void {
   const { backend } = useServices();
   const { userId } = useCustomerScope();
-  const { edits, removeEdit, setRefusalMessage } = useEditQueue();
+  const { pendingEdits, removeEdit, setRefusalMessage } = useEditQueue();
   const updateAnnotation = useUpdateAnnotation();
   const isOnline = useIsOnline();
-  const nextEdit = edits?.find(edit => edit.refusalMessage === null);
+  const [nextEdit] = pendingEdits;
 
   // The rules refuse this read only if the session has ended.
   const assertSessionLive = () =>
@@ -39,6 +39,7 @@ export function useEditSender(): void {
 
   const { mutate, status, submittedAt } = useMutation({ mutationFn: sendEdit });
 
+  // `submittedAt` reruns the effect if two attempts end with the same status.
   useEffect(() => {
     if (!nextEdit || !isOnline || status === 'pending') {
       return;

@@ -5,6 +5,7 @@ import {
 } from '../../../domain/history/annotations';
 import { countCharacters, formatCount } from '../../../domain/text';
 import { getErrorMessage } from '../../utils/errors';
+import { useInterruption } from '../session/useInterruption';
 
 export type NoteInput = ReturnType<typeof useNoteInput>;
 
@@ -21,26 +22,34 @@ export function useNoteInput(
   const characterCount = countCharacters(note);
   const excessCount = characterCount - MAX_NOTE_LENGTH;
 
+  // Drops the draft in the same render that shows it as saved.
   if (savedNote !== previousNote) {
     setPreviousNote(savedNote);
     setDraft(note === savedNote ? null : draft);
   }
 
+  const isDirty = note !== savedNote;
+  const isTooLong = excessCount > 0;
+
+  function saveNote() {
+    setSaveError(null);
+    saveChange({ type: 'setNote', note }).catch(error =>
+      setSaveError(getErrorMessage(error)),
+    );
+  }
+
+  useInterruption(() => isDirty && !isTooLong && saveNote());
+
   return {
     text,
     characterCount,
-    isDirty: note !== savedNote,
-    isTooLong: excessCount > 0,
+    isDirty,
+    isTooLong,
     errorMessage:
       excessCount > 0
         ? `Remove ${formatCount(excessCount, 'character')} to save this note.`
         : saveError,
     changeText: setDraft,
-    saveNote() {
-      setSaveError(null);
-      saveChange({ type: 'setNote', note }).catch(error =>
-        setSaveError(getErrorMessage(error)),
-      );
-    },
+    saveNote,
   };
 }

@@ -6,10 +6,11 @@ import {
 import type { Photo } from '../../../domain/photos';
 import { Refusal } from '../../../domain/refusals';
 import type { PhotoSource } from '../../services/deviceServices';
-import type { MediaStore } from '../../services/mediaStore';
+import { requireMediaStore } from '../../services/mediaStore';
 import { useServices } from '../../services/ServicesContext';
 import { useCustomerScope } from '../../store/customerScope';
 import { useUpdateAnnotation } from '../../store/queries/annotations';
+import { upsertLiveDocument } from '../../store/queries/liveQuery';
 import { generateId } from '../../utils/generateId';
 import { showErrorToast } from '../../utils/toasts';
 import { useWithOrphanCleanup } from '../media/useOrphanCleanup';
@@ -20,12 +21,11 @@ interface NewPhoto {
   jpeg: Uint8Array;
 }
 
-export function useReceiptAttachment(
-  reference: TransactionReference,
-  mediaStore: MediaStore,
-) {
-  const { clock, photoPicker } = useServices();
-  const { userId } = useCustomerScope();
+export type ReceiptAttachment = ReturnType<typeof useReceiptAttachment>;
+
+export function useReceiptAttachment(reference: TransactionReference) {
+  const { clock, mediaStore, photoPicker } = useServices();
+  const { userId, queryClient } = useCustomerScope();
   const updateAnnotation = useUpdateAnnotation();
   const runWithOrphanCleanup = useWithOrphanCleanup();
 
@@ -47,7 +47,10 @@ export function useReceiptAttachment(
 
   const attachment = useMutation({
     async mutationFn({ id, jpeg }: NewPhoto) {
-      const storageKey = await mediaStore.put(jpeg, 'receipt');
+      const storageKey = await requireMediaStore(mediaStore).put(
+        jpeg,
+        'receipt',
+      );
       const photo: Photo = {
         ...reference,
         id,
@@ -57,10 +60,11 @@ export function useReceiptAttachment(
         createdAt: clock.getEpochMs(),
       };
       await runWithOrphanCleanup([storageKey], () => createRecord(photo));
+      upsertLiveDocument(queryClient, 'photos', photo);
     },
   });
 
-  const picking = useMutation({
+  const photoSelection = useMutation({
     mutationFn: (source: PhotoSource) => photoPicker.pickPhoto(source),
     onSuccess: result =>
       result.status === 'picked' &&
@@ -68,5 +72,9 @@ export function useReceiptAttachment(
     onError: showErrorToast,
   });
 
-  return { picking, attachment };
+  return {
+    photoSelection,
+    attachment,
+    hasUnsavedPhoto: attachment.isPending || attachment.isError,
+  };
 }

@@ -18,7 +18,7 @@ export function useTransactionDetail(openedRow: HistoryRow) {
   const recentDigests = useRecentDigestsQuery().data;
   const digests = useAllDigestsQuery().data ?? recentDigests;
   const annotations = useAnnotations().data;
-  const { edits = [], enqueueEdit } = useEditQueue();
+  const { pendingEdits, enqueueEdit } = useEditQueue();
   const reference = {
     transactionId: openedRow.id,
     accountId: openedRow.accountId,
@@ -36,7 +36,9 @@ export function useTransactionDetail(openedRow: HistoryRow) {
       () => (annotations ? listTagsByUse(annotations) : []),
       [annotations],
     ),
-    queuedEdits: edits.filter(edit => edit.transactionId === openedRow.id),
-    saveChange: (change: AnnotationChange) => enqueueEdit(reference, change),
+    queuedEdits: pendingEdits.filter(
+      edit => edit.transactionId === openedRow.id,
+    ),
+    saveChange: (change: AnnotationChange) => enqueueEdit(openedRow, change),
   };
 }

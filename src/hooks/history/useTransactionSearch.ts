@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { getMonth } from '../../../domain/calendar';
 import type { AnnotationIndex } from '../../../domain/history/annotations';
 import type { Digest, HistoryRow } from '../../../domain/history/digest';
 import {
@@ -42,8 +43,14 @@ export function useTransactionSearch(accountId: string | undefined) {
   const hasNoRecentRows =
     accountId !== undefined &&
     recentHistory.data?.every(digest => digest.accountId !== accountId);
+  // The oldest recent month may be partial, so only later months are complete.
+  const oldestRecentMonth = recentHistory.data?.at(-1)?.month;
+  const isRangeRecent =
+    filter.from !== null &&
+    oldestRecentMonth !== undefined &&
+    getMonth(filter.from) > oldestRecentMonth;
   const needsFullHistory =
-    isFiltered || hasReachedEnd || hasNoRecentRows === true;
+    !isRangeRecent && (isFiltered || hasReachedEnd || hasNoRecentRows === true);
   const digests = (needsFullHistory && fullHistory.data) || recentHistory.data;
   const accounts = portfolio.data?.accountsById;
   const annotations = annotationsQuery.data;
@@ -81,7 +88,8 @@ export function useTransactionSearch(accountId: string | undefined) {
     ]),
     fullHistory,
     /** False while `results` cover only the recent history. */
-    isComplete: digests !== undefined && digests === fullHistory.data,
+    isComplete:
+      isRangeRecent || (digests !== undefined && digests === fullHistory.data),
     prefetchFullHistory: () => dispatch(requestFullHistory()),
     includeOlderRows: () => setHasReachedEnd(true),
   };

@@ -4,7 +4,9 @@ import { useServices } from '../../services/ServicesContext';
 import { useStoreDispatch } from '../../store';
 import { setHasNetwork } from '../../store/slices/connection';
 import { setVisibility } from '../../store/slices/lock';
+import { refreshConnection } from '../../store/thunks/connection';
 import { lockAfterBackground } from '../../store/thunks/inactivity';
+import { runInBackground } from '../../utils/errors';
 import { startStopwatch, type Stopwatch } from '../../utils/stopwatch';
 import { useIsOnline } from '../useIsOnline';
 
@@ -33,6 +35,7 @@ export function useDeviceEvents(): void {
         // Locks before the cover is removed, so that no frame shows balances.
         dispatch(lockAfterBackground(backgroundStopwatch.getElapsedTime()));
         backgroundStopwatch = null;
+        runInBackground('refreshConnection', dispatch(refreshConnection()));
       }
       dispatch(setVisibility(visibility));
     });

@@ -9,6 +9,7 @@ import {
   enforceIdleTimeout,
   extendSession,
 } from '../../store/thunks/inactivity';
+import { runInBackground } from '../../utils/errors';
 import { startStopwatch } from '../../utils/stopwatch';
 
 const HEARTBEAT_INTERVAL_MS = MINUTE_MS;
@@ -40,7 +41,11 @@ export function useIdleTimeout(): () => void {
         sendHeartbeat();
       },
       checkTimeout: () =>
-        dispatch(enforceIdleTimeout(stopwatch.getElapsedTime())),
+        runInBackground(
+          'enforceIdleTimeout',
+          dispatch(enforceIdleTimeout(stopwatch.getElapsedTime())),
+        ),
+      flushHeartbeat: sendHeartbeat.flush,
       cancelHeartbeat: sendHeartbeat.cancel,
     };
   }, [clock, dispatch, sessionId]);
@@ -49,6 +54,8 @@ export function useIdleTimeout(): () => void {
 
   useEffect(() => {
     if (!idleTimer || !isForeground) {
+      // A suspended timer would send it on resuming, even if the app is locked.
+      idleTimer?.flushHeartbeat();
       return;
     }
     idleTimer.checkTimeout();

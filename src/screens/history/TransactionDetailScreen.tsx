@@ -19,6 +19,7 @@ import { ReceiptPhotos } from '../../components/history/ReceiptPhotos';
 import { RefusedEdits } from '../../components/history/RefusedEdits';
 import { TagEditor } from '../../components/history/TagEditor';
 import { useNoteInput } from '../../hooks/history/useNoteInput';
+import { useReceiptAttachment } from '../../hooks/history/useReceiptAttachment';
 import { useTagInput } from '../../hooks/history/useTagInput';
 import { useTransactionDetail } from '../../hooks/history/useTransactionDetail';
 import { useServices } from '../../services/ServicesContext';
@@ -45,6 +46,7 @@ export function TransactionDetailScreen({
     knownTags,
     saveChange,
   });
+  const receiptAttachment = useReceiptAttachment(reference);
   const noteInput = useNoteInput(annotation.note, saveChange);
 
   return (
@@ -72,18 +74,18 @@ export function TransactionDetailScreen({
           <DetailRow label="Status" value={STATUS_LABELS[row.status]} />
         </RowGroup>
         <TagEditor
-          input={tagInput}
+          tagInput={tagInput}
           isQueued={queuedEdits.some(edit => edit.change.type !== 'setNote')}
         />
         <NoteEditor
-          input={noteInput}
+          noteInput={noteInput}
           isQueued={queuedEdits.some(edit => edit.change.type === 'setNote')}
         />
         {mediaStore ? (
           <ReceiptPhotos
             reference={reference}
             photoIds={annotation.photoIds}
-            mediaStore={mediaStore}
+            receiptAttachment={receiptAttachment}
           />
         ) : (
           <Banner
@@ -92,8 +94,14 @@ export function TransactionDetailScreen({
           />
         )}
       </ScreenContent>
-      <SaveNoteFooter input={noteInput} />
-      <DiscardGuard hasUnsavedInput={noteInput.isDirty || tagInput.isDirty} />
+      <SaveNoteFooter noteInput={noteInput} />
+      <DiscardGuard
+        hasUnsavedInput={
+          noteInput.isDirty ||
+          tagInput.isDirty ||
+          receiptAttachment.hasUnsavedPhoto
+        }
+      />
     </ScreenLayout>
   );
 }

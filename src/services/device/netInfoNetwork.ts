@@ -10,7 +10,7 @@ export function createNetInfoNetwork(): Network {
   // The default reachability check polls a Google URL.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    isConnected: async () => hasConnection(await NetInfo.fetch()),
+    isConnected: async () => hasConnection(await NetInfo.refresh()),
     watchConnection: onChange =>
       NetInfo.addEventListener(state => onChange(hasConnection(state))),
   };

@@ -14,6 +14,7 @@ import {
 } from 'firebase/firestore';
 import type { Backend, DocumentQuery, DocumentTransaction } from '../backend';
 import { awaitResponse, translateError } from './errors';
+import { listenWithRetry } from './listenWithRetry';
 
 function buildQuery(firestore: Firestore, documentQuery: DocumentQuery) {
   const { filters = [], orderByDescending = [] } = documentQuery;
@@ -47,13 +48,20 @@ export function createDocumentAccess(
   firestore: Firestore,
 ): Pick<Backend, 'runTransaction' | 'fetchDocuments' | 'watchDocuments'> {
   return {
-    runTransaction: update =>
-      awaitResponse(
-        'runTransaction',
-        runTransaction(firestore, transaction =>
-          update(wrapTransaction(firestore, transaction)),
-        ),
-      ),
+    runTransaction(update) {
+      let isSettled = false;
+      const commit = runTransaction(firestore, async transaction => {
+        const result = await update(wrapTransaction(firestore, transaction));
+        // Committing after the timeout could overwrite a newer write.
+        if (isSettled) {
+          throw new Error('Transaction aborted: its timeout has elapsed');
+        }
+        return result;
+      });
+      return awaitResponse('runTransaction', commit).finally(() => {
+        isSettled = true;
+      });
+    },
 
     async fetchDocuments(documentQuery) {
       const snapshot = await awaitResponse(
@@ -64,15 +72,19 @@ export function createDocumentAccess(
     },
 
     watchDocuments: (documentQuery, onDocuments, onError) =>
-      onSnapshot(
-        buildQuery(firestore, documentQuery),
-        { includeMetadataChanges: true },
-        snapshot => {
-          // Offline, the SDK reports an empty result marked `fromCache`.
-          if (!snapshot.metadata.fromCache) {
-            onDocuments(readDocuments(snapshot));
-          }
-        },
+      listenWithRetry(
+        handleError =>
+          onSnapshot(
+            buildQuery(firestore, documentQuery),
+            { includeMetadataChanges: true },
+            snapshot => {
+              // Offline, the SDK reports an empty result marked `fromCache`.
+              if (!snapshot.metadata.fromCache) {
+                onDocuments(readDocuments(snapshot));
+              }
+            },
+            handleError,
+          ),
         error => onError(translateError(documentQuery.collection, error)),
       ),
   };

@@ -12,6 +12,7 @@ import type { Backend } from '../backend';
 import type { FirebaseClients } from './clients';
 import { createDocumentAccess } from './documents';
 import { awaitResponse, isPermissionDenied } from './errors';
+import { listenWithRetry } from './listenWithRetry';
 
 const CALLABLE_TIMEOUT_MS = MINUTE_MS;
 
@@ -49,13 +50,17 @@ export function createFirebaseBackend({
       ),
 
     watchSession: (sessionId, onStatus) =>
-      onSnapshot(
-        doc(firestore, 'sessions', sessionId),
-        { includeMetadataChanges: true },
-        // The rules deny reading an ended session. `exists()` is no signal: it
-        // is false when a heartbeat is acknowledged before the first snapshot.
-        snapshot =>
-          onStatus(snapshot.metadata.fromCache ? 'unreachable' : 'live'),
+      listenWithRetry(
+        handleError =>
+          onSnapshot(
+            doc(firestore, 'sessions', sessionId),
+            { includeMetadataChanges: true },
+            // The rules deny reading an ended session. `exists()` is no signal: it
+            // is false when a heartbeat is acknowledged before the first snapshot.
+            snapshot =>
+              onStatus(snapshot.metadata.fromCache ? 'unreachable' : 'live'),
+            handleError,
+          ),
         error => onStatus(isPermissionDenied(error) ? 'ended' : 'unreachable'),
       ),
 

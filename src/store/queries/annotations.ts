@@ -7,7 +7,7 @@ import {
 import type { DocumentTransaction } from '../../services/backend';
 import { useServices } from '../../services/ServicesContext';
 import { useCustomerScope } from '../customerScope';
-import { getLiveQueryKey, type LiveSnapshot, useLiveQuery } from './liveQuery';
+import { upsertLiveDocument, useLiveQuery } from './liveQuery';
 
 const COLLECTION = 'annotations';
 
@@ -48,17 +48,6 @@ export function useUpdateAnnotation() {
       transaction.set(COLLECTION, id, updated);
       return updated;
     });
-    // The listener lags the commit; without this the edit would briefly vanish.
-    queryClient.setQueryData<LiveSnapshot<Annotation>>(
-      getLiveQueryKey(COLLECTION),
-      snapshot =>
-        snapshot && {
-          ...snapshot,
-          documents: [
-            ...snapshot.documents.filter(annotation => annotation.id !== id),
-            saved,
-          ],
-        },
-    );
+    upsertLiveDocument(queryClient, COLLECTION, saved);
   };
 }

@@ -1,9 +1,10 @@
+import { useMemo } from 'react';
 import { z } from 'zod';
 import {
   type AnnotationChange,
   annotationChangeSchema,
-  type TransactionReference,
 } from '../../../domain/history/annotations';
+import type { HistoryRow } from '../../../domain/history/digest';
 import { idSchema } from '../../../domain/ids';
 import { generateId } from '../../utils/generateId';
 import { useOutboxList } from './outboxList';
@@ -12,6 +13,8 @@ const queuedEditSchema = z.object({
   id: idSchema,
   transactionId: idSchema,
   accountId: idSchema,
+  /** Names the transaction to the customer if the edit is refused. */
+  description: z.string(),
   change: annotationChangeSchema,
   /** Set when a live session was refused; the edit then waits for the customer. */
   refusalMessage: z.string().nullable(),
@@ -30,12 +33,18 @@ function getEditTarget({ transactionId, change }: QueuedEdit): string {
 export function useEditQueue() {
   const { items, updateItems } = useOutboxList('edits', queueSchema);
   return {
-    edits: items,
+    pendingEdits: useMemo(
+      () => items?.filter(edit => edit.refusalMessage === null) ?? [],
+      [items],
+    ),
+    refusedEdits: items?.filter(edit => edit.refusalMessage !== null) ?? [],
 
     /** Replaces a queued edit of the same target, which a retry could otherwise restore. */
-    enqueueEdit(reference: TransactionReference, change: AnnotationChange) {
+    enqueueEdit(row: HistoryRow, change: AnnotationChange) {
       const edit = {
-        ...reference,
+        transactionId: row.id,
+        accountId: row.accountId,
+        description: row.description,
         id: generateId(),
         change,
         refusalMessage: null,

@@ -2,6 +2,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { institutionSchema } from '../../../domain/institutions';
 import { HOUR_MS } from '../../../domain/time';
 import { useServices } from '../../services/ServicesContext';
+import { useStoreSelector } from '..';
+import { selectIsOnline } from '../slices/connection';
 import { useLiveQuery } from './liveQuery';
 
 export function useInstitutionsQuery() {
@@ -14,11 +16,12 @@ export function useInstitutionsQuery() {
 
 export function useInstitutionSearchQuery(query: string) {
   const { backend } = useServices();
+  const isOnline = useStoreSelector(selectIsOnline);
   return useQuery({
     queryKey: ['institutionSearch', query],
     queryFn: () => backend.call('searchInstitutions', { query }),
     select: result => result.institutions,
-    placeholderData: keepPreviousData,
+    placeholderData: isOnline ? keepPreviousData : undefined,
     staleTime: HOUR_MS,
   });
 }

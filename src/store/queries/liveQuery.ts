@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { z } from 'zod';
 import { epochMsSchema } from '../../../domain/time';
@@ -22,8 +22,27 @@ export interface LiveSnapshot<Document> {
   syncedAt: number;
 }
 
-export function getLiveQueryKey(name: string) {
+function getLiveQueryKey(name: string) {
   return ['live', name];
+}
+
+/** Shows a committed write at once, because the listener lags the commit. */
+export function upsertLiveDocument<Document extends { id: string }>(
+  queryClient: QueryClient,
+  name: string,
+  document: Document,
+): void {
+  queryClient.setQueryData<LiveSnapshot<Document>>(
+    getLiveQueryKey(name),
+    snapshot =>
+      snapshot && {
+        ...snapshot,
+        documents: [
+          ...snapshot.documents.filter(({ id }) => id !== document.id),
+          document,
+        ],
+      },
+  );
 }
 
 /**
@@ -91,12 +110,7 @@ export function useLiveQuery<Document>({
     ),
   );
 
-  // Firestore closes a failed listener; clearing the error opens a new one.
-  const shouldListen = isEnabled && !listenerError;
-  useEffect(
-    () => (shouldListen ? openListener() : undefined),
-    [name, shouldListen],
-  );
+  useEffect(() => (isEnabled ? openListener() : undefined), [name, isEnabled]);
 
   const snapshot = live.data ?? cached.data;
   return {

@@ -6,6 +6,7 @@ import type { Thunk } from '..';
 import { selectIsOnline } from '../slices/connection';
 import { lockApp } from '../slices/lock';
 import { selectPhase, selectSessionId } from '../slices/session';
+import { refreshConnection } from './connection';
 import { exitSession } from './exitSession';
 import { updateSecurity } from './security';
 
@@ -36,16 +37,16 @@ export function lockAfterBackground({
 }
 
 /** Offline the app only locks: signing in again would be impossible. */
-export function enforceIdleTimeout({ elapsedMs }: ElapsedTime): Thunk<void> {
-  return (dispatch, getState) => {
+export function enforceIdleTimeout({ elapsedMs }: ElapsedTime): Thunk {
+  return async (dispatch, getState) => {
     if (elapsedMs < SESSION_IDLE_TIMEOUT_MS) {
       return;
     }
-    dispatch(
-      selectIsOnline(getState())
-        ? exitSession('sessionEnded')
-        : lockOrEndSession(),
-    );
+    dispatch(lockOrEndSession());
+    await dispatch(refreshConnection());
+    if (selectIsOnline(getState())) {
+      dispatch(exitSession('sessionEnded'));
+    }
   };
 }
 
