@@ -33,9 +33,7 @@ export const providerTransactionSchema = z.object({
 });
 
 /** A transaction as an adapter returns it, before validation. */
-export type ProviderTransactionInput = z.input<
-  typeof providerTransactionSchema
->;
+type ProviderTransactionInput = z.input<typeof providerTransactionSchema>;
 
 export interface TransactionPageRequest {
   accessToken: string;
@@ -45,7 +43,10 @@ export interface TransactionPageRequest {
    * cursor form, the `nextCursor` that ended the previous update.
    */
   cursor: string | null;
-  /** Both dates are inclusive. The cursor form ignores them. */
+  /**
+   * Both dates are inclusive, and the cursor form ignores them. An adapter that
+   * cannot go back to `startDate` reports its limit as `historyStartDate`.
+   */
   startDate: CalendarDate;
   endDate: CalendarDate;
 }

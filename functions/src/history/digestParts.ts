@@ -22,12 +22,17 @@ export interface DigestAliases extends AccountMonth {
   id: string;
   /** The alias of each row of the digest, in the same order. */
   aliases: string;
+  hasTombstones: boolean;
 }
 
 export interface DigestPart {
   digest: Digest;
   /** As in `DigestAliases`; null at this bank. */
   aliases: string | null;
+}
+
+interface EncodedPart extends DigestPart {
+  hasTombstones: boolean;
 }
 
 export function getDigestId(
@@ -45,7 +50,7 @@ export function decodeAliases(aliases: string | null): string[] {
 export function decodePart(part: DigestPart): StoredRow[] {
   const aliases = decodeAliases(part.aliases);
   return decodeDigestRows(part.digest)
-    .map((row, index) => ({ ...row, alias: aliases[index] ?? null }))
+    .map((row, index) => Object.assign(row, { alias: aliases[index] ?? null }))
     .reverse();
 }
 
@@ -56,7 +61,7 @@ export function decodePart(part: DigestPart): StoredRow[] {
 export function encodeParts(
   accountMonth: AccountMonth,
   rows: readonly StoredRow[],
-): DigestPart[] {
+): EncodedPart[] {
   const chunks = chunk(sortBy(rows, 'date'), MAX_PART_ROW_COUNT);
   return chunks.map((partRows, partIndex) => {
     const newestFirst = partRows.toReversed();
@@ -69,6 +74,7 @@ export function encodeParts(
         rows: encodeDigestRows(newestFirst),
       },
       aliases: aliases.some(Boolean) ? aliases.join(ALIAS_SEPARATOR) : null,
+      hasTombstones: partRows.some(row => row.status === 'removed'),
     };
   });
 }

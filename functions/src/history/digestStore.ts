@@ -73,17 +73,20 @@ export function createDigestStore(
   function saveMonth(stored: StoredMonth, rows: readonly StoredRow[]): void {
     const { accountMonth } = stored;
     const parts = encodeParts(accountMonth, rows);
-    for (const { digest, aliases } of parts) {
+    for (const { digest, aliases, hasTombstones } of parts) {
       const { id, partIndex } = digest;
       const storedPart = stored.parts[partIndex];
-      if (digest.rows !== storedPart?.digest.rows) {
+      const hasChangedRows = digest.rows !== storedPart?.digest.rows;
+      const hasChangedAliases = aliases !== storedPart?.aliases;
+      if (hasChangedRows) {
         transaction.set(digests.doc(id), digest);
       }
-      if (aliases !== null && aliases !== storedPart?.aliases) {
+      if (aliases !== null && (hasChangedRows || hasChangedAliases)) {
         transaction.set(digestAliases.doc(id), {
           ...accountMonth,
           id,
           aliases,
+          hasTombstones,
         });
       }
     }

@@ -19,15 +19,15 @@ export interface FakeTransaction {
 
 interface HistoryEntry {
   transaction: FakeTransaction;
-  /** The history's revision at this entry's last change. */
-  revision: number;
   isRemoved: boolean;
 }
 
-/** One account's transactions, with the removals that a cursor reports. */
+/** One account's transactions. */
 export interface FakeHistory {
-  revision: number;
-  entriesById: Record<string, HistoryEntry>;
+  /** Every change, oldest first. */
+  entries: HistoryEntry[];
+  /** The index of each transaction's latest entry. */
+  entryIndexesById: Record<string, number>;
 }
 
 interface PageOptions {
@@ -41,18 +41,35 @@ export function saveEntry(
   transaction: FakeTransaction,
   { isRemoved = false } = {},
 ): void {
-  history.revision++;
-  history.entriesById[transaction.id] = {
-    transaction,
-    revision: history.revision,
-    isRemoved,
-  };
+  history.entryIndexesById[transaction.id] = history.entries.length;
+  history.entries.push({ transaction, isRemoved });
 }
 
 export function createHistory(transactions: FakeTransaction[]): FakeHistory {
-  const history = { revision: 0, entriesById: {} };
+  const history = { entries: [], entryIndexesById: {} };
   transactions.forEach(transaction => saveEntry(history, transaction));
   return history;
+}
+
+export function findTransaction(
+  history: FakeHistory,
+  id: string,
+): FakeTransaction | undefined {
+  const entry = history.entries[history.entryIndexesById[id] ?? -1];
+  return entry?.isRemoved ? undefined : entry?.transaction;
+}
+
+/** Returns the entries from `startIndex` on that no later entry overrides. */
+function listLatestEntries(
+  { entries, entryIndexesById }: FakeHistory,
+  startIndex: number,
+): HistoryEntry[] {
+  return entries
+    .slice(startIndex)
+    .filter(
+      ({ transaction }, offset) =>
+        entryIndexesById[transaction.id] === startIndex + offset,
+    );
 }
 
 function filterCurrentTransactions(entries: HistoryEntry[]): FakeTransaction[] {
@@ -64,7 +81,7 @@ function filterCurrentTransactions(entries: HistoryEntry[]): FakeTransaction[] {
 export function listCurrentTransactions(
   history: FakeHistory,
 ): FakeTransaction[] {
-  return filterCurrentTransactions(Object.values(history.entriesById));
+  return filterCurrentTransactions(listLatestEntries(history, 0));
 }
 
 function toProviderTransaction(
@@ -79,15 +96,14 @@ function toProviderTransaction(
   };
 }
 
-/** The cursor is the last revision that the caller has seen. */
+/** The cursor is the index of the first entry that the caller has not seen. */
 export function getCursorPage(
   history: FakeHistory,
   { cursor }: TransactionPageRequest,
   { idPrefix, pageSize }: PageOptions,
 ): TransactionPage {
-  const changedEntries = Object.values(history.entriesById)
-    .filter(({ revision }) => revision > Number(cursor ?? 0))
-    .sort((left, right) => left.revision - right.revision);
+  const changedEntries = listLatestEntries(history, Number(cursor ?? 0));
+  const nextEntry = changedEntries[pageSize];
   const entries = changedEntries.slice(0, pageSize);
   return {
     type: 'cursor',
@@ -97,8 +113,12 @@ export function getCursorPage(
     removedIds: entries
       .filter(entry => entry.isRemoved)
       .map(entry => idPrefix + entry.transaction.id),
-    hasMore: changedEntries.length > pageSize,
-    nextCursor: String(entries.at(-1)?.revision ?? history.revision),
+    hasMore: nextEntry !== undefined,
+    nextCursor: String(
+      nextEntry
+        ? history.entryIndexesById[nextEntry.transaction.id]
+        : history.entries.length,
+    ),
     historyStartDate: HISTORY_START_DATE,
   };
 }
@@ -109,9 +129,9 @@ export function getWindowPage(
   { cursor, startDate, endDate }: TransactionPageRequest,
   { idPrefix, pageSize }: PageOptions,
 ): TransactionPage {
-  const [revision = history.revision, offset = 0] =
+  const [revision = history.entries.length, offset = 0] =
     cursor?.split(':').map(Number) ?? [];
-  if (revision !== history.revision) {
+  if (revision !== history.entries.length) {
     throw new ProviderError('outage');
   }
   const transactions = listCurrentTransactions(history).filter(

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   type FakeHistory,
   type FakeTransaction,
+  findTransaction,
   listCurrentTransactions,
   saveEntry,
 } from './history';
@@ -41,13 +42,13 @@ export function createHistoryControls(
   getHistory: (scope: AccountScope) => FakeHistory,
 ): HistoryControls {
   function getTransaction(scope: TransactionScope): FakeTransaction {
-    const entry = getHistory(scope).entriesById[scope.id];
-    if (!entry || entry.isRemoved) {
+    const transaction = findTransaction(getHistory(scope), scope.id);
+    if (!transaction) {
       throw new Error(
         `"${scope.accountName}" has no transaction with id "${scope.id}"`,
       );
     }
-    return entry.transaction;
+    return transaction;
   }
 
   return {

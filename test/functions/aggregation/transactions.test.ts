@@ -74,6 +74,11 @@ describe.each(TRANSACTION_FORMS)('in %s form', form => {
     await expectDigestsToEqualTransactions(fixture.userId);
   });
 
+  test('linking stores rows older than two years', async () => {
+    await linkHistory([{ ...BOOKS, date: '2013-01-15' }]);
+    expect(await readDescriptions()).toEqual(['BOOKS']);
+  });
+
   test('an account that is added later gets its history', async () => {
     await linkHistory([]);
     await addLakeshoreTransactions();
@@ -167,6 +172,18 @@ describe.each(TRANSACTION_FORMS)('in %s form', form => {
     await fixture.callControl('removeTransaction', { id: CAFE.id });
     await fixture.refreshLinks();
     expect(await fixture.readRows()).toMatchObject([{ status: 'removed' }]);
+  });
+
+  test('a row that posts one sync after it disappeared keeps its note', async () => {
+    await linkHistory([PENDING_CAFE]);
+    await annotateNewestRow({ note: 'Lunch' });
+    await fixture.callControl('removeTransaction', { id: CAFE.id });
+    await fixture.refreshLinks();
+    await addTransaction({ ...CAFE, date: '2020-01-01' });
+    await fixture.refreshLinks();
+    expect(await fixture.readAnnotatedRows()).toMatchObject([
+      { status: 'posted', note: 'Lunch' },
+    ]);
   });
 
   test('a reconnect with new ids keeps the account, rows and tag', async () => {

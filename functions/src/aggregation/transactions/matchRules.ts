@@ -30,11 +30,14 @@ function createKeyRule(
   getReportedKey: (row: ReportedRow) => string | null,
 ): MatchRule {
   return (storedRows, reportedRows) => {
-    const storedRowsByKey = groupBy(storedRows, getStoredKey);
-    return reportedRows.flatMap((reported): Match[] => {
-      const key = getReportedKey(reported);
-      const stored = key === null ? null : storedRowsByKey[key]?.shift();
-      return stored ? [[stored, reported]] : [];
+    const reportedRowsByKey = new Map(
+      Object.entries(groupBy(reportedRows, getReportedKey)),
+    );
+    return storedRows.flatMap((stored): Match[] => {
+      const key = getStoredKey(stored);
+      const reported =
+        key === null ? null : reportedRowsByKey.get(key)?.shift();
+      return reported ? [[stored, reported]] : [];
     });
   };
 }

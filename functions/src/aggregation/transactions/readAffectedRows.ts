@@ -31,8 +31,8 @@ function filterAffectedParts(
     month <= getMonth(completeRange.endDate);
 
   return parts.filter(
-    ({ month, aliases }) =>
-      nearbyMonths.has(month) ||
+    ({ month, aliases, hasTombstones }) =>
+      (hasTombstones && nearbyMonths.has(month)) ||
       isInCompleteRange(month) ||
       decodeAliases(aliases).some(alias => namedAliases.has(alias)),
   );

@@ -17,7 +17,8 @@ import { readAffectedRows } from './readAffectedRows';
 import { type Reconciliation, reconcileRows } from './reconcile';
 import { mergePages } from './update';
 
-const INITIAL_WINDOW_DAYS = 730;
+// Longer than providers keep, so that a first sync gets all that they have.
+const INITIAL_WINDOW_DAYS = 10 * 365;
 // Institutions post, correct and backdate rows for weeks.
 const WINDOW_OVERLAP_DAYS = 60;
 // Institutions date weekend and foreign rows ahead of the bank's date.
