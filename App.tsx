@@ -14,13 +14,21 @@ import { SessionSwitch } from './src/navigation/SessionSwitch';
 import type { Services } from './src/services';
 import { ServicesContext } from './src/services/ServicesContext';
 import { createClientStore } from './src/store';
+import { startApp } from './src/store/thunks/startApp';
 
 interface Props {
   services: Services;
 }
 
+/** Starts reading the phone's storage while the first frame renders. */
+function createStartedStore(services: Services) {
+  const store = createClientStore(services);
+  store.dispatch(startApp());
+  return store;
+}
+
 export function App({ services }: Props) {
-  const [store] = useState(() => createClientStore(services));
+  const [store] = useState(() => createStartedStore(services));
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { FatalError } from '../components/common/FatalError';
 import { BackgroundTasks } from '../components/session/BackgroundTasks';
 import { LockGate } from '../components/session/LockGate';
@@ -18,10 +17,6 @@ import { VisitorNavigator } from './VisitorNavigator';
 export function SessionSwitch() {
   const dispatch = useStoreDispatch();
   const phase = useStoreSelector(selectPhase);
-
-  useEffect(() => {
-    dispatch(startApp());
-  }, [dispatch]);
 
   switch (phase) {
     case 'starting':
@@ -50,8 +45,8 @@ export function SessionSwitch() {
             <ThemedNavigationContainer>
               <CustomerNavigator />
             </ThemedNavigationContainer>
+            <BackgroundTasks />
           </LockGate>
-          <BackgroundTasks />
         </CustomerScopeProvider>
       );
   }

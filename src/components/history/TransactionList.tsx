@@ -13,7 +13,6 @@ import { useRefresh } from '../../hooks/accounts/useRefresh';
 import type { TransactionResults } from '../../hooks/history/useTransactionSearch';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
-import { useEditQueue } from '../../store/queries/editQueue';
 import { SectionCaption } from '../common/SectionCaption';
 import { TransactionRow } from './TransactionRow';
 
@@ -35,11 +34,10 @@ export function TransactionList({
   onEndReached,
   ref,
 }: Props) {
-  const { rows, accounts, annotations } = results;
+  const { rows, accounts, annotations, pendingEdits } = results;
   const styles = useStyles();
   const today = useToday();
   const refresh = useRefresh();
-  const { pendingEdits } = useEditQueue();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const visibleRows = useMemo(
     () => rows.slice(0, visibleCount),

@@ -1,4 +1,9 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStoreSelector } from '../../store';
 import { selectIsLocked } from '../../store/slices/lock';
@@ -11,6 +16,9 @@ interface Props extends PropsWithChildren {
 /** Hides `children` without unmounting them, so half-filled forms survive. */
 export function LockGate({ unlockScreen, children }: Props) {
   const isLocked = useStoreSelector(selectIsLocked);
+
+  // On opening, the keypad renders first and the hidden screens follow it.
+  const shouldMountChildren = useDeferredValue(true, !isLocked);
 
   useEffect(() => {
     if (isLocked) {
@@ -25,7 +33,9 @@ export function LockGate({ unlockScreen, children }: Props) {
         aria-hidden={isLocked}
         style={[styles.content, isLocked && styles.hidden]}
       >
-        <IsBehindLockContext value={isLocked}>{children}</IsBehindLockContext>
+        <IsBehindLockContext value={isLocked}>
+          {shouldMountChildren && children}
+        </IsBehindLockContext>
       </View>
       {isLocked && <View style={StyleSheet.absoluteFill}>{unlockScreen}</View>}
     </>

@@ -17,6 +17,7 @@ import {
   useAllDigestsQuery,
   useRecentDigestsQuery,
 } from '../../store/queries/digests';
+import { type QueuedEdit, useEditQueue } from '../../store/queries/editQueue';
 import { requestFullHistory } from '../../store/slices/history';
 import { deriveLoadable } from '../../utils/loadable';
 import { usePortfolio } from '../accounts/usePortfolio';
@@ -27,6 +28,7 @@ export interface TransactionResults {
   rows: readonly HistoryRow[];
   accounts: AccountIndex;
   annotations: AnnotationIndex;
+  pendingEdits: readonly QueuedEdit[];
 }
 
 /** Searches one account, or every account if `accountId` is undefined. */
@@ -34,6 +36,7 @@ export function useTransactionSearch(accountId: string | undefined) {
   const dispatch = useStoreDispatch();
   const portfolio = usePortfolio();
   const annotationsQuery = useAnnotations();
+  const { pendingEdits } = useEditQueue();
   const recentHistory = useRecentDigestsQuery();
   const fullHistory = useAllDigestsQuery();
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -73,8 +76,13 @@ export function useTransactionSearch(accountId: string | undefined) {
       annotations,
       filter,
     );
-    return { rows: sortRowsNewestFirst(matches), accounts, annotations };
-  }, [digests, accounts, annotations, accountId, filter]);
+    return {
+      rows: sortRowsNewestFirst(matches),
+      accounts,
+      annotations,
+      pendingEdits,
+    };
+  }, [digests, accounts, annotations, pendingEdits, accountId, filter]);
 
   return {
     filter,

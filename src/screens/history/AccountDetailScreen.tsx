@@ -1,5 +1,6 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import { AppText } from '../../components/common/AppText';
+import { DeferWhileBlurred } from '../../components/common/DeferWhileBlurred';
 import { EmptyState } from '../../components/common/EmptyState';
 import { HeaderTotal } from '../../components/common/HeaderTotal';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
@@ -44,23 +45,26 @@ export function AccountDetailScreen({
   const balance = describeBalance(account);
   const isStale = portfolio?.staleAccounts.includes(account);
   return (
-    <ScreenLayout>
-      <ScreenHeader
-        title={formatAccountName(account)}
-        onBack={navigation.goBack}
-        actions={<ExportButton search={search} />}
-      >
-        <HeaderTotal text={balance.amount} />
-        <AppText variant="detail" color="headerTextSecondary">
-          {joinDetails([
-            balance.caption,
-            describeCurrentBalance(account),
-            isStale && `Stale since ${formatInstant(account.balanceUpdatedAt)}`,
-          ])}
-        </AppText>
-      </ScreenHeader>
-      <OfflineNotice />
-      <SearchableHistory search={search} />
-    </ScreenLayout>
+    <DeferWhileBlurred>
+      <ScreenLayout>
+        <ScreenHeader
+          title={formatAccountName(account)}
+          onBack={navigation.goBack}
+          actions={<ExportButton search={search} />}
+        >
+          <HeaderTotal text={balance.amount} />
+          <AppText variant="detail" color="headerTextSecondary">
+            {joinDetails([
+              balance.caption,
+              describeCurrentBalance(account),
+              isStale &&
+                `Stale since ${formatInstant(account.balanceUpdatedAt)}`,
+            ])}
+          </AppText>
+        </ScreenHeader>
+        <OfflineNotice />
+        <SearchableHistory search={search} />
+      </ScreenLayout>
+    </DeferWhileBlurred>
   );
 }

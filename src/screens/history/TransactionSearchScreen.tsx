@@ -1,3 +1,4 @@
+import { DeferWhileBlurred } from '../../components/common/DeferWhileBlurred';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -11,14 +12,16 @@ export function TransactionSearchScreen({
 }: RouteProps<'TransactionSearch'>) {
   const search = useTransactionSearch(undefined);
   return (
-    <ScreenLayout>
-      <ScreenHeader
-        title="All transactions"
-        onBack={navigation.goBack}
-        actions={<ExportButton search={search} />}
-      />
-      <OfflineNotice />
-      <SearchableHistory search={search} isAcrossAccounts />
-    </ScreenLayout>
+    <DeferWhileBlurred>
+      <ScreenLayout>
+        <ScreenHeader
+          title="All transactions"
+          onBack={navigation.goBack}
+          actions={<ExportButton search={search} />}
+        />
+        <OfflineNotice />
+        <SearchableHistory search={search} isAcrossAccounts />
+      </ScreenLayout>
+    </DeferWhileBlurred>
   );
 }

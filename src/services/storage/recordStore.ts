@@ -35,6 +35,15 @@ export function createRecordStore(
   keyPrefix: string,
 ): RecordStore {
   const runSerially = pLimit(1);
+  // Saves a storage round trip on each later read and write of a record.
+  const knownChunkKeys = new Map<string, string[]>();
+
+  async function getChunkKeys(recordKey: string): Promise<string[]> {
+    const chunkKeys =
+      knownChunkKeys.get(recordKey) ?? (await readChunkKeys(recordKey));
+    knownChunkKeys.set(recordKey, chunkKeys);
+    return chunkKeys;
+  }
 
   async function readChunkKeys(recordKey: string): Promise<string[]> {
     const countText =
@@ -48,7 +57,7 @@ export function createRecordStore(
     recordKey: string,
     schema: z.ZodType<Value>,
   ) {
-    const chunkKeys = await readChunkKeys(recordKey);
+    const chunkKeys = await getChunkKeys(recordKey);
     if (chunkKeys.length === 0) {
       return null;
     }
@@ -65,21 +74,24 @@ export function createRecordStore(
   }
 
   async function writeRecord(recordKey: string, value: unknown) {
-    const previousKeys = await readChunkKeys(recordKey);
+    const previousKeys = await getChunkKeys(recordKey);
     const ciphertext = await cipher.encrypt(recordKey, JSON.stringify(value));
     const chunkCount = Math.ceil(ciphertext.length / MAX_CHUNK_LENGTH);
     const entries = { [recordKey]: String(chunkCount) };
-    listChunkKeys(recordKey, chunkCount).forEach((key, index) => {
+    const chunkKeys = listChunkKeys(recordKey, chunkCount);
+    chunkKeys.forEach((key, index) => {
       const start = index * MAX_CHUNK_LENGTH;
       entries[key] = ciphertext.slice(start, start + MAX_CHUNK_LENGTH);
     });
     await keyValueStore.setMany(entries);
+    knownChunkKeys.set(recordKey, chunkKeys);
     if (previousKeys.length > chunkCount) {
       await keyValueStore.removeMany(previousKeys.slice(chunkCount));
     }
   }
 
   async function removeAllRecords() {
+    knownChunkKeys.clear();
     const keys = await keyValueStore.getAllKeys();
     await keyValueStore.removeMany(
       keys.filter(key => key.startsWith(keyPrefix)),
