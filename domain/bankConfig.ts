@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import values from '../config/bank.json';
 import { parseConfig } from './config';
+import { limitKindSchema } from './limits';
+import { minorUnitsSchema } from './money';
 
 const bankConfigSchema = z.strictObject({
   name: z.string().min(1),
@@ -10,6 +12,8 @@ const bankConfigSchema = z.strictObject({
     .regex(/^[A-Za-z]+(\/[\w+-]+)+$/, 'expected an IANA zone'),
   currency: z.literal('USD'),
   signInLockHours: z.number().positive(),
+  dailyLimitsInCents: z.record(limitKindSchema, minorUnitsSchema.positive()),
+  companyPaymentBusinessDays: z.int().positive(),
 });
 
 export const bankConfig = parseConfig(

@@ -47,3 +47,14 @@ export function getFirstDayOfMonth(month: string): CalendarDate {
 export function getLastDayOfMonth(month: string): CalendarDate {
   return addDays(getFirstDayOfMonth(addMonths(month, 1)), -1);
 }
+
+/** A `dayOfMonth` past the end of `month` gives its last day. */
+export function getDateInMonth(
+  month: string,
+  dayOfMonth: number,
+): CalendarDate {
+  const lastDay = getLastDayOfMonth(month);
+  return dayOfMonth >= getDayOfMonth(lastDay)
+    ? lastDay
+    : addDays(getFirstDayOfMonth(month), dayOfMonth - 1);
+}

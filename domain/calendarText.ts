@@ -48,3 +48,11 @@ export function formatDayHeading(
   }
   return `${getWeekdayName(date)}, ${formatDate(date, today)}`;
 }
+
+/** Formats as "today" or "on Jan 12", for use inside a sentence. */
+export function formatDayPhrase(
+  date: CalendarDate,
+  today: CalendarDate,
+): string {
+  return date === today ? 'today' : `on ${formatDate(date, today)}`;
+}

@@ -1,4 +1,5 @@
-import { type MinorUnits, toMinorUnits } from './money';
+import { z } from 'zod';
+import { type MinorUnits, minorUnitsSchema, toMinorUnits } from './money';
 
 const MAX_DOLLAR_DIGITS = 9;
 const THOUSANDS_GROUPS = /^[1-9]\d{0,2}(,\d{3})+$/;
@@ -40,3 +41,18 @@ export function parseAmount(text: string): ParsedAmount {
     ? { ok: true, amount }
     : rejectAmount('Enter an amount above $0.00.');
 }
+
+/** An amount in a customer's request: the range that `parseAmount` returns. */
+export const customerAmountSchema = minorUnitsSchema
+  .positive()
+  .lt(10 ** (MAX_DOLLAR_DIGITS + 2));
+
+/** A form's amount field. */
+export const amountTextSchema = z.string().transform((text, context) => {
+  const parsed = parseAmount(text);
+  if (parsed.ok) {
+    return parsed.amount;
+  }
+  context.addIssue(parsed.message);
+  return z.NEVER;
+});

@@ -17,6 +17,15 @@ const refusalCodeSchema = z.enum([
   'linkExpired',
   'reconnectRequired',
   'providerUnavailable',
+  // Moving money
+  'invalidAccount',
+  'invalidDate',
+  'insufficientFunds',
+  'exceedsAmountOwed',
+  'limitExceeded',
+  'notCancellable',
+  'requestKeyVoided',
+  'passwordRequired',
 ]);
 export type RefusalCode = z.infer<typeof refusalCodeSchema>;
 

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { bankCallables } from './bank';
 import { calendarCallables } from './calendar';
 import { linkingCallables } from './linking';
+import { movementCallables } from './movements';
 import { sessionCallables } from './session';
 
 /** Every callable function, by its deployed name. App and server share it. */
@@ -9,6 +10,7 @@ export const callables = {
   ...sessionCallables,
   ...calendarCallables,
   ...linkingCallables,
+  ...movementCallables,
   ...bankCallables,
 };
 

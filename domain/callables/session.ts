@@ -14,6 +14,12 @@ export const sessionCallables = {
       sessionId: idSchema,
     }),
   },
+  // Answers a `passwordRequired` refusal. Wrong tries count toward the lock.
+  confirmPassword: {
+    caller: 'customer',
+    request: credentialsSchema.pick({ password: true }),
+    result: emptySchema,
+  },
   // The app deletes its tokens before this call, so the unguessable
   // `sessionId` is the authorization.
   endSession: {
