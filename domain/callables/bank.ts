@@ -2,9 +2,11 @@ import { z } from 'zod';
 import { accountTypeSchema } from '../accounts';
 import { calendarDateSchema } from '../calendar';
 import { idSchema } from '../ids';
+import { limitKindSchema } from '../limits';
 import { minorUnitsSchema } from '../money';
+import { paymentSchema } from '../movements/movement';
 import { passwordSchema, usernameSchema } from '../session';
-import { MAX_DESCRIPTION_LENGTH } from '../transactions';
+import { MAX_DESCRIPTION_LENGTH, TRANSACTION_KINDS } from '../transactions';
 import { type CallableDefinitions, emptySchema } from './definition';
 
 export const MAX_POSTINGS_PER_REQUEST = 400;
@@ -19,6 +21,8 @@ const postingSchema = z.strictObject({
   date: calendarDateSchema.optional(),
   description: z.string().trim().min(1).max(MAX_DESCRIPTION_LENGTH),
   amount: minorUnitsSchema.min(-MAX_POSTING_AMOUNT).max(MAX_POSTING_AMOUNT),
+  /** Defaults to `other`. */
+  kind: z.enum(TRANSACTION_KINDS).optional(),
 });
 
 export const bankCallables = {
@@ -31,6 +35,13 @@ export const bankCallables = {
       fullName: z.string().trim().min(1).max(100),
       email: z.email().max(254),
       mailingAddress: z.string().trim().min(1).max(300),
+      /** Overrides the bank's limits. If omitted, earlier overrides remain. */
+      dailyLimits: z
+        .partialRecord(
+          limitKindSchema,
+          minorUnitsSchema.min(0).max(MAX_POSTING_AMOUNT),
+        )
+        .optional(),
     }),
     result: emptySchema,
   },
@@ -76,6 +87,29 @@ export const bankCallables = {
       postings: z.array(postingSchema).min(1).max(MAX_POSTINGS_PER_REQUEST),
     }),
     result: z.object({ transactionIds: z.array(idSchema) }),
+  },
+  listPayments: {
+    caller: 'bank',
+    request: z.strictObject({
+      status: paymentSchema.shape.status,
+      /** The `nextCursor` of the previous page. */
+      cursor: idSchema.nullish(),
+    }),
+    result: z.object({
+      payments: z.array(paymentSchema),
+      nextCursor: idSchema.nullable(),
+    }),
+  },
+  // Only a `processing` payment can be settled. `failed` refunds it.
+  settlePayment: {
+    caller: 'bank',
+    request: operationSchema.extend({
+      paymentId: idSchema,
+      status: z.enum(['sent', 'failed']),
+      /** Shown to the customer when `status` is `failed`. */
+      reason: z.string().trim().min(1).max(200).optional(),
+    }),
+    result: emptySchema,
   },
 } satisfies CallableDefinitions;
 

@@ -7,11 +7,16 @@ import type { Account } from '../../domain/accounts';
 import type { Annotation } from '../../domain/history/annotations';
 import type { Digest } from '../../domain/history/digest';
 import type { Institution } from '../../domain/institutions';
+import type { Payee } from '../../domain/payees';
 import type { Photo } from '../../domain/photos';
 import type { Transaction } from '../../domain/transactions';
 import type { UserRecord } from './bank/customers';
 import type { AuditRecord, OperationRecord } from './bank/operation';
 import type { DigestAliases } from './history/digestParts';
+import type { LimitUsage } from './limits/dailyLimits';
+import type { PaymentRecord, TransferRecord } from './movements/records';
+import type { NoticeRecord } from './notices/createNotice';
+import type { RequestKeyRecord } from './requestKeys/requestKeys';
 import type { SignInAttempts } from './session/attempts';
 import type { StoredCredential } from './session/credentials';
 import type { Session } from './session/sessions';
@@ -35,6 +40,12 @@ export function getCollections(firestore: Firestore) {
     digestAliases: getCollection<DigestAliases>('digestAliases'),
     annotations: getCollection<Annotation>('annotations'),
     photos: getCollection<Photo>('photos'),
+    notices: getCollection<NoticeRecord>('notices'),
+    payees: getCollection<Payee>('payees'),
+    transfers: getCollection<TransferRecord>('transfers'),
+    payments: getCollection<PaymentRecord>('payments'),
+    requestKeys: getCollection<RequestKeyRecord>('requestKeys'),
+    limitUsage: getCollection<LimitUsage>('limitUsage'),
     credentials: getCollection<StoredCredential>('credentials'),
     signInAttempts: getCollection<SignInAttempts>('signInAttempts'),
     bankOperations: getCollection<OperationRecord>('bankOperations'),

@@ -2,6 +2,8 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { bankConfig } from '../../domain/bankConfig';
 import { syncDueInstitutions } from './aggregation/syncJob';
 import type { ServerContext } from './context';
+import { runDueMovements } from './movements/dueJob';
+import { mailDueNotices } from './notices/noticeMail';
 import { deleteStaleSignInAttempts } from './session/attempts';
 import { deleteIdleSessions } from './session/sessions';
 
@@ -20,6 +22,8 @@ export const jobs: Record<string, Job> = {
     schedule: 'every 1 minutes',
     run: syncDueInstitutions,
   },
+  runDueMovements: { schedule: 'every 10 minutes', run: runDueMovements },
+  mailDueNotices: { schedule: 'every 1 minutes', run: mailDueNotices },
   deleteStaleSignInAttempts: {
     schedule: 'every day 03:00',
     run: deleteStaleSignInAttempts,

@@ -1,5 +1,7 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { bankConfig } from '../../../domain/bankConfig';
+import type { LimitKind } from '../../../domain/limits';
+import type { MinorUnits } from '../../../domain/money';
 import { Refusal } from '../../../domain/refusals';
 import type { User } from '../../../domain/users';
 import { getCollections } from '../collections';
@@ -11,6 +13,8 @@ export interface UserRecord extends User {
   ownInstitutionId: string;
   /** Increments each time the bank sets the username or password. */
   credentialVersion: number;
+  /** Overrides of the bank's daily limits. */
+  dailyLimits: Partial<Record<LimitKind, MinorUnits>> | null;
 }
 
 export async function readCustomer(

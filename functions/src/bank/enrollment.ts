@@ -49,6 +49,7 @@ export const enrollCustomer: CallableHandler<'enrollCustomer'> = async (
           previous?.ownInstitutionId ??
           createOwnInstitution(firestore, transaction, userId, now),
         credentialVersion: (previous?.credentialVersion ?? 0) + 1,
+        dailyLimits: request.dailyLimits ?? previous?.dailyLimits ?? null,
       };
       saveUserAndCredential(firestore, transaction, user, passwordHash);
       // Attempts made before enrollment must not lock the new customer out.

@@ -8,6 +8,14 @@ import {
 } from '../bank/enrollment';
 import { getBankDay } from '../bankDay';
 import type { CallableHandlers } from '../context';
+import { listPayments, settlePayment } from '../movements/bankOperations';
+import { cancelMovement } from '../movements/cancelMovement';
+import { getSendTerms } from '../movements/getSendTerms';
+import { submitOrder } from '../movements/submitOrder';
+import { deletePayee } from '../payees/deletePayee';
+import { savePayee } from '../payees/savePayee';
+import { resolveRequestKey } from '../requestKeys/requestKeys';
+import { confirmPassword } from '../session/confirmPassword';
 import { endSession } from '../session/sessions';
 import { signIn } from '../session/signIn';
 
@@ -15,6 +23,7 @@ import { signIn } from '../session/signIn';
 export const handlers: CallableHandlers = {
   signIn,
   endSession,
+  confirmPassword,
   getBankDay,
   enrollCustomer,
   unenrollCustomer,
@@ -22,5 +31,13 @@ export const handlers: CallableHandlers = {
   unlockCustomer,
   openAccount,
   postTransactions,
+  getSendTerms,
+  submitOrder,
+  resolveRequestKey,
+  cancelMovement,
+  savePayee,
+  deletePayee,
+  listPayments,
+  settlePayment,
   ...aggregationHandlers,
 };

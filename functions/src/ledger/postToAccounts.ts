@@ -9,7 +9,7 @@ import { getBankDate } from '../clock';
 import { getCollections } from '../collections';
 import { type RowWrite, writeRows } from '../history/writeRows';
 
-interface Posting {
+export interface Posting {
   /** As read in the same Firestore transaction. */
   account: Account;
   /** The date that the customer sees. Defaults to the date of posting. */

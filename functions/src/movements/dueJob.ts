@@ -1,0 +1,82 @@
+import type { Firestore, Query } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import groupBy from 'lodash/groupBy';
+import pLimit from 'p-limit';
+import { getNextOccurrence } from '../../../domain/movements/repeat';
+import { getBankDate } from '../clock';
+import type { ServerContext } from '../context';
+import {
+  getMovementCollection,
+  getOccurrenceId,
+  type MovementRecord,
+} from './records';
+import { runDueMovement } from './runDueMovement';
+
+export const DUE_PAGE_SIZE = 100;
+const MAX_CONCURRENT_CUSTOMERS = 10;
+
+/** Runs `movement`, then each later occurrence that an outage left overdue. */
+async function runDueOccurrences(
+  firestore: Firestore,
+  movement: MovementRecord,
+  now: number,
+): Promise<void> {
+  await runDueMovement(firestore, movement, now);
+  const { type, repeat } = movement;
+  if (!repeat) {
+    return;
+  }
+  const today = getBankDate(now);
+  let date = getNextOccurrence(repeat, movement.sendOn);
+  while (date !== null && date <= today) {
+    const id = getOccurrenceId(repeat.seriesId, date);
+    await runDueMovement(firestore, { type, id }, now);
+    date = getNextOccurrence(repeat, date);
+  }
+}
+
+/** A customer's items share accounts, so they run sequentially. */
+async function runCustomerMovements(
+  { firestore, clock }: ServerContext,
+  movements: readonly MovementRecord[],
+): Promise<void> {
+  const now = await clock.getEpochMs();
+  for (const movement of movements) {
+    // An item that throws stays scheduled, so the next run retries it.
+    await runDueOccurrences(firestore, movement, now).catch(error =>
+      logger.error(`Failed to run ${movement.type} ${movement.id}`, error),
+    );
+  }
+}
+
+async function runPages(
+  context: ServerContext,
+  query: Query<MovementRecord>,
+): Promise<void> {
+  const limit = pLimit(MAX_CONCURRENT_CUSTOMERS);
+  let page = await query.limit(DUE_PAGE_SIZE).get();
+  while (!page.empty) {
+    const movements = page.docs.map(document => document.data());
+    await Promise.all(
+      Object.values(groupBy(movements, 'userId')).map(customerMovements =>
+        limit(runCustomerMovements, context, customerMovements),
+      ),
+    );
+    page = await query.startAfter(page.docs.at(-1)).limit(DUE_PAGE_SIZE).get();
+  }
+}
+
+/** Runs due items, oldest first. Transfers go first, since they may fund payments. */
+export async function runDueMovements(context: ServerContext): Promise<void> {
+  const today = getBankDate(await context.clock.getEpochMs());
+  for (const type of ['transfer', 'payment'] as const) {
+    await runPages(
+      context,
+      getMovementCollection(context.firestore, type)
+        .where('status', '==', 'scheduled')
+        .where('sendOn', '<=', today)
+        .orderBy('sendOn')
+        .orderBy('createdAt'),
+    );
+  }
+}

@@ -1,0 +1,94 @@
+import assert from 'node:assert';
+import type { CalendarDate } from '../../../domain/calendar';
+import { movementSchema } from '../../../domain/movements/movement';
+import type { Order } from '../../../domain/movements/order';
+import { checkOrder, getLimitKind } from '../../../domain/movements/orderRules';
+import { Refusal } from '../../../domain/refusals';
+import { getBankDate } from '../clock';
+import type { CallableHandler } from '../context';
+import { getLimitForNewItem } from '../limits/dailyLimits';
+import { runKeyedRequest } from '../requestKeys/requestKeys';
+import { generateConfirmation } from './confirmation';
+import { executeMovement } from './executeMovement';
+import { getPartyReferences, type Parties, validateParties } from './parties';
+import {
+  getDeliveryFields,
+  getMovementCollection,
+  getOccurrenceId,
+  type MovementRecord,
+} from './records';
+import { scheduleMovement } from './schedule';
+
+function assertOrderAllowed(
+  order: Order,
+  parties: Parties,
+  today: CalendarDate,
+): void {
+  const limitKind = getLimitKind(order.type, parties.payee?.kind);
+  const dailyLimit = limitKind && getLimitForNewItem(limitKind, parties);
+  const violation = checkOrder(order, { ...parties, today, dailyLimit });
+  if (violation) {
+    throw new Refusal(violation.code, violation.message);
+  }
+}
+
+function buildMovement(
+  order: Order,
+  { user, payee }: Parties,
+  { id, now }: { id: string; now: number },
+): MovementRecord {
+  const { repeat, sendOn } = order;
+  const fields = {
+    id: repeat ? getOccurrenceId(id, sendOn) : id,
+    userId: user.id,
+    repeat: repeat && { ...repeat, seriesId: id, startOn: sendOn },
+    status: 'scheduled',
+    confirmation: generateConfirmation(),
+    failureReason: null,
+    executedOn: null,
+    createdAt: now,
+  } as const;
+  if (order.type === 'transfer') {
+    return { ...order, ...fields };
+  }
+  assert(payee, 'parties.payee is required for a payment');
+  return { ...order, ...fields, ...getDeliveryFields(payee, sendOn) };
+}
+
+export const submitOrder: CallableHandler<'submitOrder'> = async (
+  { firestore, clock },
+  request,
+  { userId },
+) => {
+  const { order } = request;
+  const now = await clock.getEpochMs();
+  const today = getBankDate(now);
+  const { id } = getMovementCollection(firestore, order.type).doc();
+  const references = getPartyReferences(firestore, order, {
+    userId,
+    limitDate: order.sendOn,
+  });
+  return runKeyedRequest(
+    firestore,
+    { name: 'submitOrder', request, userId, now, references },
+    async (transaction, documents) => {
+      const parties = validateParties(documents);
+      if (parties instanceof Refusal) {
+        throw parties;
+      }
+      assertOrderAllowed(order, parties, today);
+      const movement = buildMovement(order, parties, { id, now });
+      if (order.sendOn > today) {
+        scheduleMovement(firestore, transaction, movement);
+        return movementSchema.parse(movement);
+      }
+      return movementSchema.parse(
+        await executeMovement(firestore, transaction, {
+          movement,
+          parties,
+          now,
+        }),
+      );
+    },
+  );
+};
