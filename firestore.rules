@@ -61,6 +61,25 @@ service cloud.firestore {
       allow read: if isOwner();
     }
 
+    match /transfers/{transferId} {
+      allow read: if isOwner();
+    }
+
+    match /payments/{paymentId} {
+      allow read: if isOwner();
+    }
+
+    match /payees/{payeeId} {
+      allow read: if isOwner();
+    }
+
+    match /notices/{noticeId} {
+      allow read: if isOwner();
+      allow update: if isOwner()
+        && request.resource.data.isSeen == true
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['isSeen']);
+    }
+
     // A client transaction reads a document before it creates it.
     function isOwnerOrAbsent() {
       return hasLiveSession()

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CallableInput, CallableResult } from '../domain/callables';
-import type { BankCallableName } from '../domain/callables/bank';
+import { type BankCallableName, bankCallables } from '../domain/callables/bank';
 import { BANK_ROLE } from '../functions/src/bank/role';
 import { callFunction, exchangeCustomToken } from './emulators/callableClient';
 import { getAdminAuth } from './emulators/controls';
@@ -33,7 +33,9 @@ export function createBankClient(): BankClient {
     call: async (name, request) =>
       callFunction(
         name,
-        { operationId: randomUUID(), ...request },
+        'operationId' in bankCallables[name].request.shape
+          ? { operationId: randomUUID(), ...request }
+          : request,
         await createBankIdToken(),
       ),
   };

@@ -23,5 +23,7 @@ export function getPorts(base: number) {
     tasks: base + 10,
     inspector: base + 11,
     metadataSink: base + 12,
+    smtp: base + 13,
+    mailCatcher: base + 14,
   };
 }

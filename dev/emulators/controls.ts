@@ -8,7 +8,12 @@ import {
 } from 'firebase-admin/firestore';
 import { getClockReference } from '../functions/offsetClock';
 import { PROJECT_ID } from './addresses';
-import { emulatorEnvironment, getFunctionUrl } from './environment';
+import {
+  emulatorEnvironment,
+  getFunctionUrl,
+  MAIL_CATCHER_URL,
+} from './environment';
+import type { CaughtMail, Mailbox } from './mailbox';
 
 function getAdminApp(): App {
   // The Admin SDK reads emulator addresses only from the environment.
@@ -41,12 +46,41 @@ export async function resetClock(): Promise<void> {
   await getClockReference(getAdminFirestore()).delete();
 }
 
-/** Runs every scheduled job once and resolves when all have finished. */
-export async function runJobs(): Promise<void> {
-  const response = await fetch(getFunctionUrl('runJobs'), { method: 'POST' });
+async function sendRequest(
+  url: string,
+  options?: RequestInit,
+): Promise<Response> {
+  const response = await fetch(url, options);
   if (!response.ok) {
     throw new Error(
-      `runJobs returned HTTP ${response.status}: ${await response.text()}`,
+      `${url} returned HTTP ${response.status}: ${await response.text()}`,
     );
   }
+  return response;
+}
+
+/** Runs every scheduled job once and resolves when all have finished. */
+export async function runJobs(): Promise<void> {
+  await sendRequest(getFunctionUrl('runJobs'), { method: 'POST' });
+}
+
+export async function getMailbox(address: string): Promise<Mailbox> {
+  const response = await sendRequest(
+    `${MAIL_CATCHER_URL}/mailboxes/${encodeURIComponent(address)}`,
+  );
+  return (await response.json()) as Mailbox;
+}
+
+/** Returns the mail sent to `address`, oldest first. */
+export async function listCaughtMail(address: string): Promise<CaughtMail[]> {
+  return (await getMailbox(address)).messages;
+}
+
+/** While down, the mail catcher refuses mail for every customer. */
+export async function setMailServerDown(isDown: boolean): Promise<void> {
+  await sendRequest(`${MAIL_CATCHER_URL}/outage`, {
+    method: 'PUT',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ isDown }),
+  });
 }

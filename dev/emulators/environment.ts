@@ -14,6 +14,13 @@ export const emulatorEnvironment = {
 
 export const PROVIDER_URL = `http://${LOOPBACK_HOST}:${ports.provider}`;
 
+export const MAIL_CATCHER_URL = `http://${LOOPBACK_HOST}:${ports.mailCatcher}`;
+
+export const MAIL_CATCHER_SMTP_SETTINGS = {
+  url: `smtp://${LOOPBACK_HOST}:${ports.smtp}`,
+  senderAddress: 'notices@tributary.example',
+};
+
 export function getFunctionUrl(functionName: string): string {
   return `http://${LOOPBACK_HOST}:${ports.functions}/${PROJECT_ID}/us-central1/${functionName}`;
 }

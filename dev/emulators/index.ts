@@ -9,6 +9,7 @@ import { runJobs } from './controls';
 import { getFunctionUrl } from './environment';
 import { startFirebaseCli } from './firebaseCli';
 import { buildDevFunctions } from './functionsBuild';
+import { startMailCatcher } from './mailCatcher';
 import { startMetadataSink } from './metadataSink';
 import { assertToolsInstalled, assertPortFree } from './prerequisites';
 import { waitUntilReady } from './readiness';
@@ -37,6 +38,8 @@ const REQUIRED_PORT_NAMES = [
   'tasks',
   'inspector',
   'metadataSink',
+  'smtp',
+  'mailCatcher',
 ] as const;
 
 /** Stands in for Cloud Scheduler, which has no emulator. */
@@ -62,6 +65,7 @@ export async function startEmulators({
   TERMINATION_SIGNALS.forEach(signal => process.on(signal, stop));
   try {
     await start(startMetadataSink);
+    await start(startMailCatcher);
     await start(() =>
       startFakeProviderServer({
         port: ports.provider,

@@ -6,9 +6,13 @@ import { onRequest } from 'firebase-functions/https';
 import type { ServerContext } from '../../functions/src/context';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { jobs } from '../../functions/src/jobs';
+import { createSmtpMailer } from '../../functions/src/mail/smtpMailer';
 import { createStoredCredentialVerifier } from '../../functions/src/session/credentials';
 import { createFakeProviderClient } from '../../test/fakes/provider/client';
-import { PROVIDER_URL } from '../emulators/environment';
+import {
+  MAIL_CATCHER_SMTP_SETTINGS,
+  PROVIDER_URL,
+} from '../emulators/environment';
 import { disableKeepAlive } from './disableKeepAlive';
 import { createOffsetClock } from './offsetClock';
 
@@ -22,6 +26,7 @@ const context: ServerContext = {
   auth: getAuth(app),
   clock: createOffsetClock(firestore),
   credentialVerifier: createStoredCredentialVerifier(firestore),
+  mailer: createSmtpMailer(() => MAIL_CATCHER_SMTP_SETTINGS),
   aggregationProvider: createFakeProviderClient(PROVIDER_URL),
 };
 

@@ -8,6 +8,7 @@ import type {
 } from '../../domain/callables';
 import type { AggregationProvider } from './aggregation/provider';
 import type { Clock } from './clock';
+import type { Mailer } from './mail/mailer';
 import type { CredentialVerifier } from './session/credentials';
 
 /** The dependencies that an entry point hands to every handler and job. */
@@ -16,6 +17,7 @@ export interface ServerContext {
   auth: Auth;
   clock: Clock;
   credentialVerifier: CredentialVerifier;
+  mailer: Mailer;
   /** Null when the bank has supplied no provider; linking is then refused. */
   aggregationProvider: AggregationProvider | null;
 }

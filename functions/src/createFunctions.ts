@@ -2,6 +2,7 @@ import { type CallableName, callables } from '../../domain/callables';
 import { createWebhookFunction } from './aggregation/webhook';
 import { createCallable } from './callables/createCallable';
 import type { ServerContext } from './context';
+import { createNoticeMailTrigger } from './notices/noticeMail';
 
 /** Returns the functions that every entry point exports, by deployed name. */
 export function createFunctions(context: ServerContext) {
@@ -11,5 +12,6 @@ export function createFunctions(context: ServerContext) {
       names.map(name => [name, createCallable(context, name)]),
     ),
     receiveProviderWebhook: createWebhookFunction(context),
+    mailNewNotice: createNoticeMailTrigger(context),
   };
 }

@@ -1,5 +1,7 @@
 import { getAdminAuth, getAdminFirestore } from '../../dev/emulators/controls';
+import { MAIL_CATCHER_SMTP_SETTINGS } from '../../dev/emulators/environment';
 import type { ServerContext } from '../../functions/src/context';
+import { createSmtpMailer } from '../../functions/src/mail/smtpMailer';
 import { createStoredCredentialVerifier } from '../../functions/src/session/credentials';
 
 /** Starts at the real time and moves only when the test moves it. */
@@ -26,6 +28,7 @@ export function createTestContext(
     auth: getAdminAuth(),
     clock: createTestClock(),
     credentialVerifier: createStoredCredentialVerifier(firestore),
+    mailer: createSmtpMailer(() => MAIL_CATCHER_SMTP_SETTINGS),
     aggregationProvider: null,
     ...overrides,
   };

@@ -7,3 +7,10 @@ export async function setSessionIdleTime(sessionId: string, idleMs: number) {
     .doc(sessionId)
     .update({ lastActiveAt: Timestamp.fromMillis(Date.now() - idleMs) });
 }
+
+/** Backdates the time at which the session's password was last entered. */
+export async function setPasswordAge(sessionId: string, ageMs: number) {
+  await collections.sessions
+    .doc(sessionId)
+    .update({ passwordVerifiedAt: Date.now() - ageMs });
+}

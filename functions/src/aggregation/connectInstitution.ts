@@ -58,6 +58,7 @@ function createState(
       aliases: {},
       checkpoints: {},
       isSyncRequested: false,
+      hasReconnectNotice: false,
       reportedAccounts: [],
       lease: null,
       ...scheduleRegularSync(report.fetchedAt),

@@ -65,7 +65,12 @@ export function applySuccess(state: LinkState, now: number): LinkState {
       linkStatus: 'active',
       syncFailure: null,
     },
-    link: { ...state.link, ...scheduleRegularSync(now), lease: null },
+    link: {
+      ...state.link,
+      ...scheduleRegularSync(now),
+      lease: null,
+      hasReconnectNotice: false,
+    },
   };
 }
 

@@ -24,6 +24,8 @@ export interface ProviderLink extends SyncSchedule {
   checkpoints: Record<string, SyncCheckpoint | null>;
   /** True from a request for a sync until the start of the next sync. */
   isSyncRequested: boolean;
+  /** True from a reconnect notice until the link next succeeds. */
+  hasReconnectNotice: boolean;
   /** Every account in the provider's last report, linked or not. */
   reportedAccounts: ProviderAccount[];
   /** Held by the running sync. Clearing it discards that sync's result. */

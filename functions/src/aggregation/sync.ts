@@ -1,4 +1,5 @@
 import type { CallableHandler, ServerContext } from '../context';
+import { processDocuments } from '../processDocuments';
 import {
   applyFailure,
   applyReport,
@@ -6,13 +7,13 @@ import {
   type LinkState,
 } from './linkState';
 import { createLinkStore } from './linkStore';
-import { processDocuments } from './processDocuments';
 import type { ProviderAccount, ProviderError } from './provider';
 import {
   fetchAccounts,
   requireProvider,
   toProviderError,
 } from './providerClient';
+import { notifyIfReconnectNeeded } from './reconnectNotice';
 import { getProviderLinks } from './records';
 import { acquireLease, LeaseLostError, type SyncLease } from './syncLease';
 import { scheduleRetry } from './syncSchedule';
@@ -119,7 +120,13 @@ export async function syncInstitution(
     const state = await store.findState(institutionId);
     // A removal, a reconnect or a later sync may have ended the lease.
     if (state?.link.lease?.id === lease.id) {
-      store.saveState(applyOutcome(state, outcome, now));
+      const nextState = applyOutcome(state, outcome, now);
+      store.saveState(
+        notifyIfReconnectNeeded(firestore, transaction, nextState, {
+          leaseId: lease.id,
+          now,
+        }),
+      );
     }
   });
 }

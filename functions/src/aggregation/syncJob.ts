@@ -1,8 +1,7 @@
-import type { DocumentData, Query } from 'firebase-admin/firestore';
 import { getCollections } from '../collections';
 import type { ServerContext } from '../context';
+import { processPages } from '../processDocuments';
 import { cleanUpSession } from './linkSessions';
-import { processDocuments } from './processDocuments';
 import {
   getLinkSessions,
   getProviderLinks,
@@ -12,26 +11,8 @@ import { finishRemoval } from './removeInstitution';
 import { syncInstitution } from './sync';
 
 // Sized so that a run ends in time even if every provider request times out.
-const PAGE_SIZE = 50;
 const MAX_LINK_PAGE_COUNT = 5;
 const MAX_SESSION_PAGE_COUNT = 1;
-
-/** Documents beyond `maxPageCount` are left for the next run. */
-async function processPages<Document extends DocumentData>(
-  query: Query<Document, Document>,
-  maxPageCount: number,
-  task: (document: Document) => Promise<void>,
-): Promise<void> {
-  let pageQuery = query.limit(PAGE_SIZE);
-  for (let pageCount = 0; pageCount < maxPageCount; pageCount++) {
-    const { docs } = await pageQuery.get();
-    await processDocuments(docs, document => task(document.data()));
-    if (docs.length < PAGE_SIZE) {
-      return;
-    }
-    pageQuery = pageQuery.startAfter(docs.at(-1));
-  }
-}
 
 async function processDueLink(
   context: ServerContext,

@@ -1,6 +1,6 @@
 import { onRequest } from 'firebase-functions/https';
 import type { ServerContext } from '../context';
-import { processDocuments } from './processDocuments';
+import { processDocuments } from '../processDocuments';
 import type { WebhookRequest } from './provider';
 import { callProvider } from './providerClient';
 import { getProviderLinks } from './records';

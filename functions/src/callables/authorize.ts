@@ -3,7 +3,7 @@ import { idSchema } from '../../../domain/ids';
 import { Refusal } from '../../../domain/refusals';
 import { BANK_ROLE } from '../bank/role';
 import type { Callers, ServerContext } from '../context';
-import { isSessionLive } from '../session/sessions';
+import { createSessionEndedRefusal, isSessionLive } from '../session/sessions';
 
 async function authorizeCustomer(
   { firestore }: ServerContext,
@@ -17,7 +17,7 @@ async function authorizeCustomer(
   ) {
     return { userId: token.uid, sessionId };
   }
-  throw new Refusal('sessionEnded', 'Your session has ended. Sign in again.');
+  throw createSessionEndedRefusal();
 }
 
 function authorizeBank(token: DecodedIdToken | undefined): Callers['bank'] {

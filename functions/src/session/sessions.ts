@@ -5,6 +5,7 @@ import {
   Timestamp,
   type Transaction,
 } from 'firebase-admin/firestore';
+import { Refusal } from '../../../domain/refusals';
 import { SESSION_IDLE_TIMEOUT_MS } from '../../../domain/session';
 import { getCollections } from '../collections';
 import type { CallableHandler, ServerContext } from '../context';
@@ -19,6 +20,10 @@ export interface Session {
   /** Only the app's heartbeat advances this; calls and reads do not. */
   lastActiveAt: Timestamp;
   passwordVerifiedAt: number;
+}
+
+export function createSessionEndedRefusal(): Refusal {
+  return new Refusal('sessionEnded', 'Your session has ended. Sign in again.');
 }
 
 function getIdleCutoff(): Timestamp {

@@ -3,13 +3,12 @@ import { bankConfig } from '../../../domain/bankConfig';
 import { Refusal } from '../../../domain/refusals';
 import { getCollections } from '../collections';
 import type { CallableHandler } from '../context';
-import { getAttemptsReference, reserveAttempt } from './attempts';
+import { checkPassword } from './checkPassword';
 import type { VerifiedCredential } from './credentials';
 import { createSession } from './sessions';
 
 const REFUSAL_MESSAGES = {
   incorrectCredentials: 'Incorrect username or password',
-  accountLocked: `Your account is locked after too many tries. Contact the bank at ${bankConfig.supportPhone}.`,
   notEnrolled: `You’re not enrolled in digital banking. Call ${bankConfig.supportPhone} to enroll.`,
 };
 
@@ -42,20 +41,13 @@ export const signIn: CallableHandler<'signIn'> = async (
   context,
   credentials,
 ) => {
-  const { firestore, auth, credentialVerifier } = context;
+  const { firestore, auth } = context;
   const { username } = credentials;
 
-  const attempt = await reserveAttempt(context, username);
-  if (attempt === 'locked') {
-    throw createRefusal('accountLocked');
-  }
-  const verified = await credentialVerifier.verifyCredentials(credentials);
+  const verified = await checkPassword(context, credentials);
   if (!verified) {
-    throw createRefusal(
-      attempt === 'lastAllowed' ? 'accountLocked' : 'incorrectCredentials',
-    );
+    throw createRefusal('incorrectCredentials');
   }
-  await getAttemptsReference(firestore, username).delete();
 
   const { userId } = verified;
   const sessionId = await startSession(firestore, verified);
