@@ -88,9 +88,10 @@ export const bankCallables = {
     }),
     result: z.object({ transactionIds: z.array(idSchema) }),
   },
+  // It only reads, so `operationId` is optional and ignored.
   listPayments: {
     caller: 'bank',
-    request: z.strictObject({
+    request: operationSchema.partial().extend({
       status: paymentSchema.shape.status,
       /** The `nextCursor` of the previous page. */
       cursor: idSchema.nullish(),
