@@ -33,6 +33,14 @@ const COLLECTIONS = [
   { name: 'accounts', ownerOperations: READ_ONLY },
   { name: 'transactions', ownerOperations: READ_ONLY },
   { name: 'digests', ownerOperations: READ_ONLY },
+  { name: 'transfers', ownerOperations: READ_ONLY },
+  { name: 'payments', ownerOperations: READ_ONLY },
+  { name: 'payees', ownerOperations: READ_ONLY },
+  {
+    name: 'notices',
+    ownerOperations: [...READ_ONLY, 'update'],
+    fields: { isSeen: true, mailDueAt: null },
+  },
   // annotations.test.ts covers the valid writes to these two.
   { name: 'annotations', ownerOperations: READ_ONLY },
   { name: 'photos', ownerOperations: READ_ONLY },
@@ -49,6 +57,8 @@ const COLLECTIONS = [
   { name: 'providerLinks', ownerOperations: NONE },
   { name: 'digestAliases', ownerOperations: NONE },
   { name: 'linkSessions', ownerOperations: NONE },
+  { name: 'requestKeys', ownerOperations: NONE },
+  { name: 'limitUsage', ownerOperations: NONE },
   { name: 'undeclaredCollection', ownerOperations: NONE },
 ];
 
