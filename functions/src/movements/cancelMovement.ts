@@ -22,12 +22,11 @@ async function stopSeries(
 }
 
 export const cancelMovement: CallableHandler<'cancelMovement'> = async (
-  { firestore, clock },
+  { firestore },
   { type, movementId, scope },
   { userId },
 ) => {
   const reference = getMovementCollection(firestore, type).doc(movementId);
-  const now = await clock.getEpochMs();
   await firestore.runTransaction(async transaction => {
     const movement = (await transaction.get(reference)).data();
     if (movement?.userId !== userId) {
@@ -38,7 +37,7 @@ export const cancelMovement: CallableHandler<'cancelMovement'> = async (
       await stopSeries(firestore, transaction, { type, seriesId });
     } else if (movement.status === 'scheduled') {
       cancelScheduledMovement(firestore, transaction, movement);
-      scheduleNextOccurrence(firestore, transaction, movement, now);
+      scheduleNextOccurrence(firestore, transaction, movement);
     } else if (movement.status !== 'cancelled') {
       const outcome = movement.status === 'failed' ? 'failed' : 'been sent';
       throw new Refusal(

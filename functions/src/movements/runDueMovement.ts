@@ -80,7 +80,7 @@ export function runDueMovement(
         parties,
         now,
       });
-      scheduleNextOccurrence(firestore, transaction, refreshed, now);
+      scheduleNextOccurrence(firestore, transaction, refreshed);
     }
     releaseReservation(firestore, transaction, movement);
   });

@@ -50,12 +50,14 @@ export function cancelScheduledMovement(
   releaseReservation(firestore, transaction, movement);
 }
 
-/** `movement` is as read, still scheduled. Does nothing after a series' end. */
+/**
+ * Copies a still scheduled `movement` to its series' next date, if there is one.
+ * The copy keeps `createdAt`, so the earliest order runs first on any date.
+ */
 export function scheduleNextOccurrence(
   firestore: Firestore,
   transaction: Transaction,
   movement: MovementRecord,
-  now: number,
 ): void {
   const { repeat } = movement;
   const sendOn = repeat && getNextOccurrence(repeat, movement.sendOn);
@@ -69,6 +71,5 @@ export function scheduleNextOccurrence(
     id: getOccurrenceId(repeat.seriesId, sendOn),
     sendOn,
     confirmation: generateConfirmation(),
-    createdAt: now,
   });
 }

@@ -17,7 +17,7 @@ import {
   getOccurrenceId,
   type MovementRecord,
 } from './records';
-import { scheduleMovement } from './schedule';
+import { scheduleMovement, scheduleNextOccurrence } from './schedule';
 
 function assertOrderAllowed(
   order: Order,
@@ -82,13 +82,13 @@ export const submitOrder: CallableHandler<'submitOrder'> = async (
         scheduleMovement(firestore, transaction, movement);
         return movementSchema.parse(movement);
       }
-      return movementSchema.parse(
-        await executeMovement(firestore, transaction, {
-          movement,
-          parties,
-          now,
-        }),
-      );
+      const executed = await executeMovement(firestore, transaction, {
+        movement,
+        parties,
+        now,
+      });
+      scheduleNextOccurrence(firestore, transaction, movement);
+      return movementSchema.parse(executed);
     },
   );
 };
