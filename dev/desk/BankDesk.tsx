@@ -12,7 +12,9 @@ import { DevicePanel } from './panels/DevicePanel';
 import { LinkedPurchasesPanel } from './panels/LinkedPurchasesPanel';
 import { LinksPanel } from './panels/LinksPanel';
 import { LoginsPanel } from './panels/LoginsPanel';
+import { MailPanel } from './panels/MailPanel';
 import { NewCustomerPanel } from './panels/NewCustomerPanel';
+import { PaymentsPanel } from './panels/PaymentsPanel';
 import { TransactionPanel } from './panels/TransactionPanel';
 
 interface BankDeskProps {
@@ -40,6 +42,7 @@ function CustomerPanels({ customer, today }: CustomerPanelsProps) {
       {details.ownAccounts.length > 0 && (
         <TransactionPanel accounts={details.ownAccounts} />
       )}
+      <PaymentsPanel payments={details.processingPayments} />
       <LinksPanel institutions={details.linkedInstitutions} />
       <LinkedPurchasesPanel accounts={details.linkedAccounts} today={today} />
       <AccessPanel customer={customer} />
@@ -87,6 +90,7 @@ export function BankDesk({ deviceControls, onRestart }: BankDeskProps) {
             <DevicePanel controls={deviceControls} onRestart={onRestart} />
           )}
           {overview && <DatePanel today={overview.today} />}
+          {customer && <MailPanel address={customer.email} />}
           <NewCustomerPanel onEnroll={setSelectedUserId} />
         </div>
         <div className="column">

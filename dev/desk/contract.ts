@@ -2,11 +2,13 @@ import type { Account } from '../../domain/accounts';
 import type { CalendarDate } from '../../domain/calendar';
 import type { BankCallableName } from '../../domain/callables/bank';
 import type { Institution, SyncFailure } from '../../domain/institutions';
+import type { Payment } from '../../domain/movements/movement';
 import type { User } from '../../domain/users';
 import type { FakeTransaction } from '../../test/fakes/provider/history';
 import type { HistoryControls } from '../../test/fakes/provider/historyControls';
 import type { AccountScope } from '../../test/fakes/provider/state';
 import type { BankInput } from '../bankClient';
+import type { Mailbox } from '../emulators/mailbox';
 
 export const DESK_API_PATH = '/desk-api';
 
@@ -25,6 +27,7 @@ export interface CustomerDetails {
   linkedInstitutions: Institution[];
   /** Only those in the bank's currency, which the desk's amount fields use. */
   linkedAccounts: LinkedAccount[];
+  processingPayments: Payment[];
 }
 
 /** Runs a control of the fake provider, then sends the provider's webhook. */
@@ -40,7 +43,9 @@ export interface LinkedTransactionOperations {
 }
 
 type BankOperations = {
-  [Name in BankCallableName]: (request: BankInput<Name>) => Promise<unknown>;
+  [Name in Exclude<BankCallableName, 'listPayments'>]: (
+    request: BankInput<Name>,
+  ) => Promise<unknown>;
 };
 
 /** Each operation is served at `POST {DESK_API_PATH}/{name}`. */
@@ -54,6 +59,8 @@ export interface DeskOperations
     providerInstitutionId: string;
     failure: SyncFailure | null;
   }): Promise<void>;
+  getMailbox(request: { address: string }): Promise<Mailbox>;
+  setMailServerDown(request: { isDown: boolean }): Promise<void>;
   advanceDate(request: { dayCount: number }): Promise<void>;
   runJobs(request: object): Promise<void>;
 }

@@ -16,6 +16,7 @@ import {
   SAVINGS_INTEREST,
   SAVINGS_TRANSFER,
 } from './householdBudget';
+import { isPayeeName } from './householdPayees';
 import {
   filterByDayOfMonth,
   generateBills,
@@ -71,6 +72,7 @@ function generateRepricedSubscription(
     date,
     description,
     amount: date < increaseDate ? -previousCost : -currentCost,
+    kind: 'cardPurchase',
   }));
 }
 
@@ -83,7 +85,23 @@ function generateTransfers(
     date,
     description,
     amount,
+    kind: 'transfer',
   }));
+}
+
+function setKind(
+  postings: SamplePosting[],
+  kind: SamplePosting['kind'],
+): SamplePosting[] {
+  return postings.map(posting => ({ ...posting, kind }));
+}
+
+/** A bill that has no payee is charged to the debit card. */
+function setBillKind(bill: SamplePosting): SamplePosting {
+  return {
+    ...bill,
+    kind: isPayeeName(bill.description) ? 'payment' : 'cardPurchase',
+  };
 }
 
 function generateInterest(dates: CalendarDate[]): SamplePosting[] {
@@ -114,7 +132,12 @@ function addOneOffPurchases(
       const merchantIndex = drawInteger([0, ONE_OFF_MERCHANTS.length - 1]);
       const description =
         ONE_OFF_MERCHANTS[merchantIndex] ?? ONE_OFF_MERCHANTS[0];
-      newestFirst.push({ date: posting.date, description, amount: -cost });
+      newestFirst.push({
+        date: posting.date,
+        description,
+        amount: -cost,
+        kind: 'cardPurchase',
+      });
       balance += cost;
     }
     newestFirst.push(posting);
@@ -149,10 +172,13 @@ export function generateHouseholdAccounts(
   const checkingPostings = sortByDate([
     ...generatePay(dates, today),
     ...generateTransfers(dates, `To ${SAVINGS_NAME}`, -SAVINGS_TRANSFER.amount),
-    ...generateBills(MONTHLY_BILLS, dates, drawInteger),
-    ...generateCardPayments(dates, 'Summit Card'),
+    ...generateBills(MONTHLY_BILLS, dates, drawInteger).map(setBillKind),
+    ...setKind(generateCardPayments(dates, 'Summit Card'), 'payment'),
     ...generateRepricedSubscription(dates, today),
-    ...generatePurchases(MERCHANTS, dates, drawInteger),
+    ...setKind(
+      generatePurchases(MERCHANTS, dates, drawInteger),
+      'cardPurchase',
+    ),
   ]);
   const savingsPostings = sortByDate([
     ...generateTransfers(

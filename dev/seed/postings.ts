@@ -4,6 +4,7 @@ import {
   getDayOfMonth,
   toEpochDay,
 } from '../../domain/calendar';
+import type { Transaction } from '../../domain/transactions';
 import {
   CARD_PAYMENT,
   type Merchant,
@@ -15,6 +16,8 @@ export interface SamplePosting {
   date: CalendarDate;
   description: string;
   amount: number;
+  /** Set only in accounts at this bank, where the default is `other`. */
+  kind?: Transaction['kind'];
 }
 
 export const HISTORY_DAY_COUNT = 549;

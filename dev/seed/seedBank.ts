@@ -1,10 +1,20 @@
-import { getMonth } from '../../domain/calendar';
+import remove from 'lodash/remove';
+import {
+  addDays,
+  type CalendarDate,
+  getLastDayOfMonth,
+  getMonth,
+} from '../../domain/calendar';
 import { getBankDate } from '../../functions/src/clock';
 import { getCollections } from '../../functions/src/collections';
 import { createBankClient } from '../bankClient';
 import { getAdminFirestore, resetClock } from '../emulators/controls';
 import { getClockReference } from '../functions/offsetClock';
+import { SAMPLE_LOGINS } from '../logins';
 import type { SampleAccount } from './household';
+import { createHouseholdClient } from './householdClient';
+import { isPayeeName } from './householdPayees';
+import type { SamplePosting } from './postings';
 import {
   generateSampleCustomers,
   type SampleCustomer,
@@ -12,17 +22,21 @@ import {
 
 interface AccountHistory {
   accountId: string;
-  postings: SampleAccount['postings'];
+  username: string;
+  type: SampleAccount['type'];
+  /** The rows that are not posted yet. */
+  postings: SamplePosting[];
 }
+
+/** Bills this recent are paid through the app, so they have payment records. */
+const APP_PAYMENT_DAY_COUNT = 30;
 
 const bank = createBankClient();
 
 /** Uses noon UTC, which falls on the same date in every US time zone. */
-async function setClockToMonthEnd(month: string): Promise<void> {
-  const monthEnd = new Date(`${month}-01T12:00:00Z`);
-  monthEnd.setUTCMonth(monthEnd.getUTCMonth() + 1, 0);
+async function setClockToDate(date: CalendarDate): Promise<void> {
   await getClockReference(getAdminFirestore()).set({
-    offsetMs: monthEnd.getTime() - Date.now(),
+    offsetMs: Date.parse(`${date}T12:00:00Z`) - Date.now(),
   });
 }
 
@@ -41,7 +55,7 @@ async function createCustomer({
       userId,
       ...details,
     });
-    histories.push({ accountId, postings });
+    histories.push({ accountId, username, type: details.type, postings });
   }
   if (!isEnrolled) {
     await bank.call('unenrollCustomer', { userId });
@@ -49,14 +63,26 @@ async function createCustomer({
   return histories;
 }
 
-async function postMonth(
+function getHouseholdHistory(
   histories: AccountHistory[],
-  month: string,
+  type: SampleAccount['type'],
+): AccountHistory {
+  const { username } = SAMPLE_LOGINS.household;
+  const history = histories.find(
+    item => item.username === username && item.type === type,
+  );
+  if (!history) {
+    throw new Error(`The sample household has no ${type} account`);
+  }
+  return history;
+}
+
+async function postThroughDate(
+  histories: AccountHistory[],
+  endDate: CalendarDate,
 ): Promise<void> {
   for (const history of histories) {
-    const postings = history.postings.filter(
-      ({ date }) => getMonth(date) === month,
-    );
+    const postings = remove(history.postings, ({ date }) => date <= endDate);
     if (postings.length > 0) {
       await bank.call('postTransactions', {
         accountId: history.accountId,
@@ -66,14 +92,15 @@ async function postMonth(
   }
 }
 
-function listMonthsBefore(
+/** Returns each month's last day and each bill's date, oldest first. */
+function listPostingDates(
   histories: AccountHistory[],
-  endMonth: string,
-): string[] {
-  const months = histories.flatMap(({ postings }) =>
-    postings.map(({ date }) => getMonth(date)),
+  bills: SamplePosting[],
+): CalendarDate[] {
+  const monthEnds = histories.flatMap(({ postings }) =>
+    postings.map(({ date }) => getLastDayOfMonth(getMonth(date))),
   );
-  return [...new Set(months)].filter(month => month < endMonth).sort();
+  return [...new Set([...monthEnds, ...bills.map(({ date }) => date)])].sort();
 }
 
 export async function isBankEmpty(): Promise<boolean> {
@@ -81,19 +108,41 @@ export async function isBankEmpty(): Promise<boolean> {
   return (await users.limit(1).get()).empty;
 }
 
-/** Creates the sample customers through the bank's own operations. */
+/** Creates the sample customers through the real callables. */
 export async function seedBank(): Promise<void> {
   const today = getBankDate(Date.now());
   const histories: AccountHistory[] = [];
   for (const customer of generateSampleCustomers(today)) {
     histories.push(...(await createCustomer(customer)));
   }
+  const checking = getHouseholdHistory(histories, 'checking');
+  const savings = getHouseholdHistory(histories, 'savings');
+  const household = await createHouseholdClient(
+    checking.accountId,
+    savings.accountId,
+  );
+
+  const payeesAddedOn = addDays(today, -APP_PAYMENT_DAY_COUNT);
+  await setClockToDate(payeesAddedOn);
+  await household.addPayees();
+  const bills = remove(
+    checking.postings,
+    ({ date, description }) =>
+      date > payeesAddedOn && date < today && isPayeeName(description),
+  );
 
   // The server's posting time decides which statement period a row is in.
-  for (const month of listMonthsBefore(histories, getMonth(today))) {
-    await setClockToMonthEnd(month);
-    await postMonth(histories, month);
+  const pastDates = listPostingDates(histories, bills).filter(
+    date => date < today,
+  );
+  for (const pastDate of pastDates) {
+    await setClockToDate(pastDate);
+    await postThroughDate(histories, pastDate);
+    for (const bill of bills.filter(({ date }) => date === pastDate)) {
+      await household.payBill(bill);
+    }
   }
   await resetClock();
-  await postMonth(histories, getMonth(today));
+  await postThroughDate(histories, today);
+  await household.scheduleOrders(today);
 }

@@ -1,7 +1,16 @@
-import { resetClock } from '../../dev/emulators/controls';
+import { randomUUID } from 'node:crypto';
+import {
+  advanceClock,
+  listCaughtMail,
+  resetClock,
+  runJobs,
+  setMailServerDown,
+} from '../../dev/emulators/controls';
 import { addDays } from '../../domain/calendar';
 import { MAX_SIGN_IN_ATTEMPTS } from '../../domain/session';
+import { HOUR_MS } from '../../domain/time';
 import { signInAs } from '../support/callers';
+import { collections, listUserDocuments } from '../support/collections';
 import { generateCustomer } from '../support/customers';
 import { expect, test } from './support/fixtures';
 import {
@@ -45,6 +54,80 @@ test.beforeEach(async ({ page, customer }) => {
   await page
     .getByRole('combobox', { name: 'Customer' })
     .selectOption(customer.userId);
+});
+
+async function addPayee(session) {
+  return session.call('savePayee', {
+    payeeId: randomUUID(),
+    details: {
+      kind: 'person',
+      name: 'Sam Rivera',
+      email: 'sam@example.com',
+      mobile: null,
+    },
+  });
+}
+
+test.describe('processing payments', () => {
+  test.beforeEach(async ({ customer }) => {
+    const session = await signInAs(customer);
+    const payee = await addPayee(session);
+    const { today } = await session.call('getBankDay', {});
+    await session.call('submitOrder', {
+      requestKey: randomUUID(),
+      order: {
+        type: 'payment',
+        fromAccountId: customer.checkingId,
+        payeeId: payee.id,
+        amount: 42_09,
+        sendOn: today,
+        repeat: null,
+        memo: '',
+      },
+    });
+  });
+
+  test('marks a payment sent', async ({ page, customer }) => {
+    await runPanelAction(page, 'Processing payments', 'Mark sent');
+
+    expect(
+      await listUserDocuments(collections.payments, customer.userId),
+    ).toMatchObject([{ status: 'sent' }]);
+  });
+
+  test('fails a payment', async ({ page, customer }) => {
+    await runPanelAction(page, 'Processing payments', 'Fail');
+
+    expect(
+      await listUserDocuments(collections.payments, customer.userId),
+    ).toMatchObject([{ status: 'failed' }]);
+  });
+});
+
+test.describe('mail', () => {
+  test.afterEach(async () => {
+    await setMailServerDown(false);
+    await resetClock();
+  });
+
+  test('shows mail that was retried after an outage', async ({
+    page,
+    customer,
+  }) => {
+    await runPanelAction(page, 'Mail', 'Stop mail server');
+    await addPayee(await signInAs(customer));
+    await runJobs();
+    expect(await listCaughtMail(customer.email)).toEqual([]);
+
+    await runPanelAction(page, 'Mail', 'Start mail server');
+    await expect(getButton(page, 'Stop mail server')).toBeVisible();
+    await advanceClock(HOUR_MS);
+    await runJobs();
+
+    await expect(getPanel(page, 'Mail')).toContainText(
+      'Payee added: Sam Rivera',
+    );
+  });
 });
 
 test.describe('bank operations', () => {

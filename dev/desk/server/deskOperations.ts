@@ -11,7 +11,9 @@ import { PROVIDER_URL } from '../../emulators/environment';
 import {
   advanceClock,
   getAdminFirestore,
+  getMailbox,
   runJobs,
+  setMailServerDown,
 } from '../../emulators/controls';
 import { createOffsetClock } from '../../functions/offsetClock';
 import type { DeskOperations, LinkedAccount } from '../contract';
@@ -21,7 +23,8 @@ const bank = createBankClient();
 const provider = createFakeProviderControls(PROVIDER_URL);
 const firestore = getAdminFirestore();
 const clock = createOffsetClock(firestore);
-const { users, accounts, institutions, sessions } = getCollections(firestore);
+const { users, accounts, institutions, payments, sessions } =
+  getCollections(firestore);
 
 function listLinkedAccounts(
   { id, userId, providerInstitutionId }: Institution,
@@ -48,6 +51,7 @@ export const deskOperations: DeskOperations = {
   unlockCustomer: request => bank.call('unlockCustomer', request),
   openAccount: request => bank.call('openAccount', request),
   postTransactions: request => bank.call('postTransactions', request),
+  settlePayment: request => bank.call('settlePayment', request),
 
   async getBankOverview() {
     const { docs } = await users.orderBy('fullName').get();
@@ -58,10 +62,15 @@ export const deskOperations: DeskOperations = {
   },
 
   async getCustomerDetails({ userId }) {
-    const [accountSnapshot, institutionSnapshot] = await Promise.all([
-      accounts.where('userId', '==', userId).get(),
-      institutions.where('userId', '==', userId).get(),
-    ]);
+    const [accountSnapshot, institutionSnapshot, paymentSnapshot] =
+      await Promise.all([
+        accounts.where('userId', '==', userId).get(),
+        institutions.where('userId', '==', userId).get(),
+        payments
+          .where('userId', '==', userId)
+          .where('status', '==', 'processing')
+          .get(),
+      ]);
     const allAccounts = accountSnapshot.docs
       .map(document => document.data())
       .sort((left, right) => left.name.localeCompare(right.name));
@@ -77,6 +86,9 @@ export const deskOperations: DeskOperations = {
       linkedAccounts: linkedInstitutions.flatMap(institution =>
         listLinkedAccounts(institution, allAccounts),
       ),
+      processingPayments: paymentSnapshot.docs
+        .map(document => document.data())
+        .sort((left, right) => left.createdAt - right.createdAt),
     };
   },
 
@@ -86,6 +98,9 @@ export const deskOperations: DeskOperations = {
     deleteDocuments(sessions.where('userId', '==', userId)),
 
   setLinkFailure: provider.setFailure,
+
+  getMailbox: ({ address }) => getMailbox(address),
+  setMailServerDown: ({ isDown }) => setMailServerDown(isDown),
 
   async advanceDate({ dayCount }) {
     await advanceClock(dayCount * DAY_MS);

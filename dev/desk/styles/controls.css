@@ -97,6 +97,12 @@ details > form {
   margin-top: 8px;
 }
 
+.mail-text {
+  margin-top: 4px;
+  overflow-wrap: anywhere;
+  white-space: pre-wrap;
+}
+
 code {
   padding: 2px 8px;
   border-radius: 6px;
