@@ -10,7 +10,11 @@ import type { Order } from './order';
 
 const MAX_DAYS_AHEAD = 366;
 
-export const SAME_ACCOUNT_MESSAGE = 'Choose two different accounts.';
+export const SAME_ACCOUNT_VIOLATION: OrderViolation = {
+  code: 'invalidAccount',
+  field: 'destinationId',
+  message: 'Choose two different accounts.',
+};
 
 export interface OrderContext {
   today: CalendarDate;
@@ -68,7 +72,7 @@ function checkAccounts({
     };
   }
   if (toAccount?.id === fromAccount.id) {
-    return { code, field: 'destinationId', message: SAME_ACCOUNT_MESSAGE };
+    return SAME_ACCOUNT_VIOLATION;
   }
   return null;
 }

@@ -1,6 +1,7 @@
 import { type FormikErrors, type FormikValues, setIn, useFormik } from 'formik';
 import { useState } from 'react';
 import type { z } from 'zod';
+import { getErrorMessage } from '../utils/errors';
 
 interface SchemaFormOptions<Values, Output> {
   schema: z.ZodType<Output>;
@@ -67,6 +68,7 @@ export function useSchemaForm<Values extends FormikValues, Output>({
     ...formik,
     submitForm,
     submitError,
+    submitErrorMessage: submitError ? getErrorMessage(submitError) : null,
     getFieldError,
     getTextFieldProps,
   };

@@ -3,6 +3,7 @@ import { AccountsScreen } from '../screens/accounts/AccountsScreen';
 import { AccountDetailScreen } from '../screens/history/AccountDetailScreen';
 import { TransactionSearchScreen } from '../screens/history/TransactionSearchScreen';
 import { InstitutionDetailScreen } from '../screens/linking/InstitutionDetailScreen';
+import { InboxScreen } from '../screens/notices/InboxScreen';
 import type { AccountsRoutes } from '../types/routes';
 import { SCREEN_OPTIONS } from './screenOptions';
 
@@ -21,6 +22,7 @@ export function AccountsNavigator() {
         name="TransactionSearch"
         component={TransactionSearchScreen}
       />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
     </Stack.Navigator>
   );
 }

@@ -5,6 +5,12 @@ import { InstitutionSearchScreen } from '../screens/linking/InstitutionSearchScr
 import { ProviderSignInScreen } from '../screens/linking/ProviderSignInScreen';
 import { PhotoViewerScreen } from '../screens/media/PhotoViewerScreen';
 import { ChangePasscodeScreen } from '../screens/more/ChangePasscodeScreen';
+import { MovementDetailScreen } from '../screens/movements/MovementDetailScreen';
+import { MovementsScreen } from '../screens/movements/MovementsScreen';
+import { PaymentScreen } from '../screens/movements/PaymentScreen';
+import { TransferScreen } from '../screens/movements/TransferScreen';
+import { PayScreen } from '../screens/payees/PayScreen';
+import { PayeeFormScreen } from '../screens/payees/PayeeFormScreen';
 import type { CustomerRoutes } from '../types/routes';
 import { MainTabs } from './MainTabs';
 import { SCREEN_OPTIONS } from './screenOptions';
@@ -30,6 +36,12 @@ export function CustomerNavigator() {
         component={TransactionDetailScreen}
       />
       <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+      <Stack.Screen name="Transfer" component={TransferScreen} />
+      <Stack.Screen name="Pay" component={PayScreen} />
+      <Stack.Screen name="PayeeForm" component={PayeeFormScreen} />
+      <Stack.Screen name="Payment" component={PaymentScreen} />
+      <Stack.Screen name="Movements" component={MovementsScreen} />
+      <Stack.Screen name="MovementDetail" component={MovementDetailScreen} />
     </Stack.Navigator>
   );
 }

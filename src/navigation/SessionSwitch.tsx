@@ -1,4 +1,5 @@
 import { FatalError } from '../components/common/FatalError';
+import { AbandonedRequestSheet } from '../components/movements/AbandonedRequestSheet';
 import { BackgroundTasks } from '../components/session/BackgroundTasks';
 import { LockGate } from '../components/session/LockGate';
 import { BrandCover } from '../components/session/PrivacyCover';
@@ -46,6 +47,7 @@ export function SessionSwitch() {
               <CustomerNavigator />
             </ThemedNavigationContainer>
             <BackgroundTasks />
+            <AbandonedRequestSheet />
           </LockGate>
         </CustomerScopeProvider>
       );

@@ -20,6 +20,7 @@ export interface DocumentTransaction {
   /** Resolves to undefined if the document does not exist. */
   get(collection: string, id: string): Promise<unknown>;
   set(collection: string, id: string, document: object): void;
+  update(collection: string, id: string, fields: object): void;
   delete(collection: string, id: string): void;
 }
 

@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LinkTarget } from '../../domain/callables/linking';
 import type { TransactionReference } from '../../domain/history/annotations';
 import type { HistoryRow } from '../../domain/history/digest';
+import type { Movement } from '../../domain/movements/movement';
+import type { Payee, PayeeKind } from '../../domain/payees';
 
 export type VisitorRoutes = {
   SignIn: undefined;
@@ -12,6 +14,7 @@ export type AccountsRoutes = {
   Accounts: undefined;
   AccountDetail: { accountId: string };
   TransactionSearch: undefined;
+  Inbox: undefined;
   InstitutionDetail: { institutionId: string };
 };
 
@@ -32,6 +35,13 @@ export type CustomerRoutes = {
   ProviderSignIn: { institutionName: string; target: LinkTarget };
   AccountSelection: { institutionId: string; institutionName: string };
   ChangePasscode: undefined;
+  Transfer: undefined;
+  Pay: undefined;
+  /** Without `payee`, the form adds one. */
+  PayeeForm: { kind: PayeeKind; payee?: Payee };
+  Payment: { payeeId: string };
+  Movements: undefined;
+  MovementDetail: Pick<Movement, 'type' | 'id'>;
   TransactionDetail: { row: HistoryRow };
   /** Only a photo that is attached to a transaction can be deleted. */
   PhotoViewer: {

@@ -1,4 +1,4 @@
-import type { AccountSummary } from '../../domain/accounts';
+import type { Account, AccountSummary } from '../../domain/accounts';
 import { formatMoney, negateAmount } from '../../domain/money';
 import { getCountedBalance, isDebtAccount } from '../../domain/netTotal';
 
@@ -60,4 +60,13 @@ export function describeCurrentBalance(account: AccountSummary): string | null {
     currentBalance === getCountedBalance(account)?.amount
     ? null
     : `${formatMoney(currentBalance, currency)} current`;
+}
+
+export function toAccountOption(account: Account) {
+  const { amount, caption } = describeBalance(account);
+  return {
+    value: account.id,
+    title: formatAccountName(account),
+    detail: isDebtAccount(account) ? amount : `${amount} ${caption}`,
+  };
 }

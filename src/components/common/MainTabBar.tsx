@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { cornerRadius } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { TabRoutes } from '../../types/routes';
+import { MoveMoneyButton } from '../movements/MoveMoneyButton';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -58,8 +59,11 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs}
+        {tabs.slice(0, tabs.length / 2)}
+        <View style={styles.buttonGap} />
+        {tabs.slice(tabs.length / 2)}
       </View>
+      <MoveMoneyButton />
     </View>
   );
 }
@@ -68,6 +72,7 @@ const useStyles = createStylesHook(palette => ({
   bar: { backgroundColor: palette.tabBar },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 1, paddingVertical: 7 },
+  buttonGap: { width: 60 },
   tile: {
     width: 36,
     height: 36,

@@ -2,14 +2,9 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { TextField, type TextFieldProps } from './TextField';
+import { type ControlledTextFieldProps, TextField } from './TextField';
 
-interface Props extends TextFieldProps {
-  value: string;
-  onChangeText(text: string): void;
-}
-
-export function SearchField(props: Props) {
+export function SearchField(props: ControlledTextFieldProps) {
   return (
     <TextField
       isLabelHidden

@@ -12,6 +12,11 @@ export interface TextFieldProps
   ref?: Ref<TextInput>;
 }
 
+export interface ControlledTextFieldProps extends TextFieldProps {
+  value: string;
+  onChangeText(text: string): void;
+}
+
 export function TextField({
   label,
   isLabelHidden,

@@ -3,6 +3,8 @@ import { useStartupOrphanCleanup } from '../../hooks/media/useOrphanCleanup';
 import { useAnnotationsQuery } from '../../store/queries/annotations';
 import { useBankDayQuery } from '../../store/queries/bankDay';
 import { useAllDigestsQuery } from '../../store/queries/digests';
+import { useScheduledMovementsQuery } from '../../store/queries/movements';
+import { usePayeesQuery } from '../../store/queries/payees';
 import { usePhotosQuery } from '../../store/queries/photos';
 import { useProfileQuery } from '../../store/queries/profile';
 
@@ -17,6 +19,8 @@ export function BackgroundTasks() {
   useAllDigestsQuery();
   useAnnotationsQuery();
   usePhotosQuery();
+  usePayeesQuery();
+  useScheduledMovementsQuery();
 
   return null;
 }

@@ -8,7 +8,6 @@ import {
   selectSavedUsername,
 } from '../../store/slices/session';
 import { signIn } from '../../store/thunks/signIn';
-import { getErrorMessage } from '../../utils/errors';
 import { useSchemaForm } from '../useSchemaForm';
 
 const EXIT_MESSAGES: Record<ExitReason, string> = {
@@ -32,7 +31,7 @@ export function useSignInForm() {
   return {
     form,
     exitMessage: exitReason && EXIT_MESSAGES[exitReason],
-    errorMessage: error ? getErrorMessage(error) : null,
+    errorMessage: form.submitErrorMessage,
     needsSupport:
       isRefusal(error, 'accountLocked') || isRefusal(error, 'notEnrolled'),
   };

@@ -1,15 +1,9 @@
 import Link from 'lucide-react-native/icons/link';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Search from 'lucide-react-native/icons/search';
+import { AccountsHeader } from '../../components/accounts/AccountsHeader';
 import { InstitutionSection } from '../../components/accounts/InstitutionSection';
-import { NetTotal } from '../../components/accounts/NetTotal';
-import { QuickActions } from '../../components/accounts/QuickActions';
-import { Wordmark } from '../../components/common/BrandMark';
 import { EmptyState } from '../../components/common/EmptyState';
-import { IconButton } from '../../components/common/IconButton';
 import { LoadableContent } from '../../components/common/LoadableContent';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
 import {
   ScreenContent,
   ScreenLayout,
@@ -28,37 +22,11 @@ export function AccountsScreen({ navigation }: RouteProps<'Accounts'>) {
 
   return (
     <ScreenLayout>
-      <ScreenHeader
-        title={<Wordmark />}
-        actions={
-          <>
-            <IconButton
-              icon={Search}
-              label="Search transactions"
-              onPress={() => navigation.navigate('TransactionSearch')}
-            />
-            <IconButton
-              icon={RefreshCw}
-              label="Refresh"
-              isBusy={refresh.isRefreshing}
-              isDisabled={isDisabled}
-              onPress={refresh.startRefresh}
-            />
-          </>
-        }
-      >
-        {portfolio.data && <NetTotal portfolio={portfolio.data} />}
-        <QuickActions
-          actions={[
-            {
-              icon: Link,
-              label: 'Link account',
-              isDisabled,
-              onPress: handleLink,
-            },
-          ]}
-        />
-      </ScreenHeader>
+      <AccountsHeader
+        portfolio={portfolio.data}
+        refresh={refresh}
+        onLink={handleLink}
+      />
       <OfflineNotice />
       <ScreenContent refresh={refresh}>
         <RefusedEdits />

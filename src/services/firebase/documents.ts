@@ -40,6 +40,8 @@ function wrapTransaction(
       (await transaction.get(doc(firestore, path, id))).data(),
     set: (path, id, document) =>
       transaction.set(doc(firestore, path, id), document),
+    update: (path, id, fields) =>
+      transaction.update(doc(firestore, path, id), fields),
     delete: (path, id) => transaction.delete(doc(firestore, path, id)),
   };
 }

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import Link from 'lucide-react-native/icons/link';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Search from 'lucide-react-native/icons/search';
+import { StyleSheet, View } from 'react-native';
+import type { Portfolio } from '../../../domain/portfolio';
+import type { Refresh } from '../../hooks/accounts/useRefresh';
+import { useMoneyActions } from '../../hooks/movements/useMoneyActions';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Wordmark } from '../common/BrandMark';
+import { IconButton } from '../common/IconButton';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { InboxButton } from '../notices/InboxButton';
+import { NetTotal } from './NetTotal';
+import { QuickActions } from './QuickActions';
+
+interface Props {
+  portfolio: Portfolio | undefined;
+  refresh: Refresh;
+  onLink(): void;
+}
+
+export function AccountsHeader({ portfolio, refresh, onLink }: Props) {
+  const navigation = useNavigation();
+  const moneyActions = useMoneyActions();
+  const isDisabled = !useIsOnline();
+  return (
+    <ScreenHeader
+      title={<Wordmark />}
+      actions={
+        <>
+          <IconButton
+            icon={Search}
+            label="Search transactions"
+            onPress={() => navigation.navigate('TransactionSearch')}
+          />
+          <InboxButton />
+        </>
+      }
+    >
+      <View style={styles.totalRow}>
+        <View style={styles.total}>
+          {portfolio && <NetTotal portfolio={portfolio} />}
+        </View>
+        <IconButton
+          icon={RefreshCw}
+          color="headerTextSecondary"
+          label="Refresh"
+          isBusy={refresh.isRefreshing}
+          isDisabled={isDisabled}
+          onPress={refresh.startRefresh}
+        />
+      </View>
+      <QuickActions
+        actions={[
+          { icon: Link, label: 'Link account', isDisabled, onPress: onLink },
+          ...moneyActions,
+        ]}
+      />
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  totalRow: { flexDirection: 'row', alignItems: 'center' },
+  total: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import { formatMoney } from '../../../domain/money';
+import type { Order } from '../../../domain/movements/order';
+import type { KeyedRequest } from '../../hooks/movements/useKeyedRequest';
+import type { OrderForm } from '../../hooks/movements/useOrderForm';
+import { useReviewBack } from '../../hooks/movements/useReviewBack';
+import { useServices } from '../../services/ServicesContext';
+import { ScreenContent } from '../common/ScreenLayout';
+import { StepHeader } from '../common/StepHeader';
+import { SummaryBox } from '../common/SummaryBox';
+import { ConfirmFooter } from './ConfirmFooter';
+import { OrderDetails } from './OrderDetails';
+
+interface Props {
+  order: Order;
+  form: OrderForm;
+  request: KeyedRequest;
+  onEdit(): void;
+}
+
+export function OrderReviewStep({ order, form, request, onEdit }: Props) {
+  const { backend } = useServices();
+  const handleBack = useReviewBack(request, onEdit);
+
+  function handleConfirm() {
+    request.submitRequest(
+      `${formatMoney(order.amount)} ${order.type} to ${form.destinationName}`,
+      requestKey => backend.call('submitOrder', { requestKey, order }),
+    );
+  }
+
+  return (
+    <>
+      <StepHeader
+        title={`Review ${order.type}`}
+        step="review"
+        onBack={handleBack}
+      />
+      <ScreenContent>
+        <SummaryBox
+          caption={`To ${form.destinationName}`}
+          amount={order.amount}
+        />
+        <OrderDetails
+          order={order}
+          payee={form.payee}
+          expectedOn={form.expectedOn}
+        />
+      </ScreenContent>
+      <ConfirmFooter
+        request={request}
+        label={`Confirm ${order.type}`}
+        onPress={handleConfirm}
+      />
+    </>
+  );
+}

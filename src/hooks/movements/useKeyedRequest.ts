@@ -1,0 +1,82 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import type { Receipt } from '../../../domain/callables/movements';
+import { Refusal } from '../../../domain/refusals';
+import { useCustomerScope } from '../../store/customerScope';
+import {
+  KEYED_REQUEST_MUTATION_KEY,
+  type UnresolvedRequest,
+  useRequestOutcomeQuery,
+  useUnresolvedRequest,
+} from '../../store/queries/requestKeys';
+import { getErrorMessage, runInBackground } from '../../utils/errors';
+import { generateId } from '../../utils/generateId';
+
+const NOT_SENT_MESSAGE =
+  'This didn’t reach the bank, and no money moved. You can try again.';
+
+type SendRequest = (requestKey: string) => Promise<Receipt>;
+
+export type KeyedRequest = ReturnType<typeof useKeyedRequest>;
+
+/** Sends a request that moves money at most once, and learns its outcome. */
+export function useKeyedRequest() {
+  const { queryClient } = useCustomerScope();
+  const { hasUnresolvedRequest, saveRequest, removeRequest } =
+    useUnresolvedRequest();
+
+  const mutation = useMutation({
+    mutationKey: KEYED_REQUEST_MUTATION_KEY,
+    /** Resolves to null when the outcome is unknown. */
+    async mutationFn({
+      sendRequest,
+      ...request
+    }: UnresolvedRequest & { sendRequest: SendRequest }) {
+      await saveRequest(request);
+      try {
+        return await sendRequest(request.requestKey);
+      } catch (error) {
+        if (error instanceof Refusal) {
+          throw error;
+        }
+        return null;
+      }
+    },
+  });
+
+  const requestKey = mutation.variables?.requestKey;
+  const outcome = useRequestOutcomeQuery(
+    mutation.data === null ? requestKey : undefined,
+  );
+  const receipt = mutation.data ?? outcome.data;
+  const isResolved = receipt !== undefined || mutation.isError;
+
+  const removeResolvedRequest = useEffectEvent(removeRequest);
+  useEffect(() => {
+    if (isResolved && requestKey) {
+      runInBackground('removeRequest', removeResolvedRequest(requestKey));
+    }
+  }, [isResolved, requestKey]);
+
+  const notSentMessage = receipt === null ? NOT_SENT_MESSAGE : null;
+  return {
+    receipt,
+    isSending: mutation.isPending,
+    /** True while this or an earlier request has an unknown outcome. */
+    isChecking: hasUnresolvedRequest && !mutation.isPending && !isResolved,
+    errorMessage: mutation.error
+      ? getErrorMessage(mutation.error)
+      : notSentMessage,
+    clearError: mutation.reset,
+
+    submitRequest(description: string, sendRequest: SendRequest) {
+      // The second tap of a double tap arrives before the button is disabled.
+      if (
+        queryClient.isMutating({ mutationKey: KEYED_REQUEST_MUTATION_KEY }) ===
+        0
+      ) {
+        mutation.mutate({ requestKey: generateId(), description, sendRequest });
+      }
+    },
+  };
+}

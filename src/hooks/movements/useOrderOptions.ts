@@ -1,0 +1,34 @@
+import type { Account } from '../../../domain/accounts';
+import type { CalendarDate } from '../../../domain/calendar';
+import { isFundingAccount } from '../../../domain/movements/orderRules';
+import type { Payee } from '../../../domain/payees';
+import { useBankDayQuery } from '../../store/queries/bankDay';
+import { usePayeesQuery } from '../../store/queries/payees';
+import type { Loadable } from '../../types/loadable';
+import { deriveLoadable } from '../../utils/loadable';
+import { usePortfolio } from '../accounts/usePortfolio';
+
+/** What the customer can choose from when moving money. */
+export interface OrderOptions {
+  today: CalendarDate;
+  ownAccounts: Account[];
+  fundingAccounts: Account[];
+  payees: Payee[];
+}
+
+export function useOrderOptions(): Loadable<OrderOptions> {
+  const bankDay = useBankDayQuery();
+  const portfolio = usePortfolio();
+  const payees = usePayeesQuery();
+  const options = bankDay.data &&
+    portfolio.data &&
+    payees.data && {
+      today: bankDay.data,
+      ownAccounts: portfolio.data.accounts.filter(
+        account => account.source === 'own',
+      ),
+      fundingAccounts: portfolio.data.accounts.filter(isFundingAccount),
+      payees: payees.data,
+    };
+  return deriveLoadable(options, [bankDay, portfolio, payees]);
+}

@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useStoreSelector } from '../../store';
+import {
+  useMarkNoticesSeenMutation,
+  useNoticesQuery,
+} from '../../store/queries/notices';
+import { selectIsForeground, selectIsLocked } from '../../store/slices/lock';
+import { useIsOnline } from '../useIsOnline';
+
+/** Marks notices as seen once shown, but highlights them until the inbox closes. */
+export function useInbox() {
+  const notices = useNoticesQuery();
+  const { mutate: markSeen } = useMarkNoticesSeenMutation();
+  const [newNoticeIds, setNewNoticeIds] = useState<string[]>([]);
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const isAppVisible = useStoreSelector(
+    state => selectIsForeground(state) && !selectIsLocked(state),
+  );
+
+  useEffect(() => {
+    const unseenIds =
+      notices.data?.filter(notice => !notice.isSeen).map(notice => notice.id) ??
+      [];
+    if (isFocused && isAppVisible && isOnline && unseenIds.length > 0) {
+      setNewNoticeIds(ids => [...ids, ...unseenIds]);
+      markSeen(unseenIds);
+    }
+  }, [notices.data, isFocused, isAppVisible, isOnline, markSeen]);
+
+  return { notices, newNoticeIds };
+}

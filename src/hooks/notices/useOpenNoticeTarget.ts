@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NoticeTarget } from '../../../domain/notices';
+import { usePayeesQuery } from '../../store/queries/payees';
+
+export function useOpenNoticeTarget(): (target: NoticeTarget) => void {
+  const navigation = useNavigation();
+  const payees = usePayeesQuery().data;
+
+  function openPayee(payeeId: string) {
+    const payee = payees?.find(candidate => candidate.id === payeeId);
+    if (payee) {
+      navigation.navigate('PayeeForm', { kind: payee.kind, payee });
+    } else {
+      navigation.navigate('Pay');
+    }
+  }
+
+  return ({ type, id }) => {
+    switch (type) {
+      case 'transfer':
+      case 'payment':
+        return navigation.navigate('MovementDetail', { type, id });
+      case 'payee':
+        return openPayee(id);
+      case 'institution':
+        return navigation.navigate('InstitutionDetail', { institutionId: id });
+    }
+  };
+}

@@ -1,0 +1,17 @@
+import { MoneyFlowLayout } from '../../components/movements/MoneyFlowLayout';
+import { OrderFlow } from '../../components/movements/OrderFlow';
+import type { RouteProps } from '../../types/routes';
+
+export function PaymentScreen({ navigation, route }: RouteProps<'Payment'>) {
+  return (
+    <MoneyFlowLayout title="Payment">
+      {options => (
+        <OrderFlow
+          preset={{ type: 'payment', destinationId: route.params.payeeId }}
+          options={options}
+          onDone={() => navigation.popTo('Tabs')}
+        />
+      )}
+    </MoneyFlowLayout>
+  );
+}

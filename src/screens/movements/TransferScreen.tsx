@@ -1,0 +1,17 @@
+import { MoneyFlowLayout } from '../../components/movements/MoneyFlowLayout';
+import { OrderFlow } from '../../components/movements/OrderFlow';
+import type { RouteProps } from '../../types/routes';
+
+export function TransferScreen({ navigation }: RouteProps<'Transfer'>) {
+  return (
+    <MoneyFlowLayout title="Transfer" needsTwoAccounts>
+      {options => (
+        <OrderFlow
+          preset={{ type: 'transfer' }}
+          options={options}
+          onDone={navigation.goBack}
+        />
+      )}
+    </MoneyFlowLayout>
+  );
+}
