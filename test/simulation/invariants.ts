@@ -1,0 +1,136 @@
+import assert from 'node:assert/strict';
+import type { Query } from 'firebase-admin/firestore';
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+import pick from 'lodash/pick';
+import sumBy from 'lodash/sumBy';
+import type { IsolatedBank } from '../support/isolatedBank';
+import { EXECUTED_STATUSES } from './model/orders';
+import { DAILY_LIMITS, type Model } from './model/state';
+
+async function readAll<Document>(query: Query<Document>): Promise<Document[]> {
+  return (await query.get()).docs.map(document => document.data());
+}
+
+async function readDatabase({ collections }: IsolatedBank) {
+  return {
+    accounts: await readAll(collections.accounts),
+    transactions: await readAll(collections.transactions),
+    transfers: await readAll(collections.transfers),
+    payments: await readAll(collections.payments),
+    requestKeys: await readAll(collections.requestKeys),
+    limitUsage: await readAll(collections.limitUsage),
+    notices: await readAll(collections.notices),
+  };
+}
+
+type Database = Awaited<ReturnType<typeof readDatabase>>;
+
+function isExecuted({ status }: { status: string }): boolean {
+  return EXECUTED_STATUSES.includes(status);
+}
+
+const INVARIANTS: Record<string, (database: Database, model: Model) => void> = {
+  'money is conserved': ({ accounts, payments }, model) => {
+    const paidTotal = sumBy(payments.filter(isExecuted), 'amount');
+    assert.equal(
+      sumBy(accounts, 'currentBalance') + paidTotal,
+      model.externalTotal,
+    );
+  },
+  'each balance equals the sum of its transactions': ({
+    accounts,
+    transactions,
+  }) => {
+    const rowsByAccount = groupBy(transactions, 'accountId');
+    for (const { id, currentBalance } of accounts) {
+      assert.equal(currentBalance, sumBy(rowsByAccount[id], 'amount'));
+    }
+  },
+  'no account is overdrawn and no loan is overpaid': ({ accounts }) => {
+    for (const { type, currentBalance, availableBalance } of accounts) {
+      assert.ok(
+        type === 'loan'
+          ? Number(currentBalance) <= 0
+          : Number(availableBalance) >= 0,
+      );
+    }
+  },
+  'no daily limit is exceeded': ({ transfers, payments }) => {
+    const personPayments = payments.filter(
+      ({ payee }) => payee.kind === 'person',
+    );
+    const movementsByKind = { transfers, personPayments };
+    for (const kind of ['transfers', 'personPayments'] as const) {
+      const executed = [...movementsByKind[kind]].filter(isExecuted);
+      const groups = groupBy(
+        executed,
+        ({ userId, executedOn }) => userId + executedOn,
+      );
+      for (const group of Object.values(groups)) {
+        assert.ok(sumBy(group, 'amount') <= DAILY_LIMITS[kind]);
+      }
+    }
+  },
+  'limit usage equals the sum of its items': ({ limitUsage }, model) => {
+    const groups = groupBy(
+      model.items,
+      item => item.userId + item.limitDate + item.limitKind,
+    );
+    for (const usage of limitUsage) {
+      for (const kind of ['transfers', 'personPayments'] as const) {
+        const items = groups[usage.userId + usage.date + kind] ?? [];
+        assert.deepEqual(usage[kind] ?? { used: 0, reserved: 0 }, {
+          used: sumBy(items.filter(isExecuted), 'amount'),
+          reserved: sumBy(
+            items.filter(item => item.status === 'scheduled'),
+            'amount',
+          ),
+        });
+      }
+    }
+  },
+  'transfers and payments match the model': (
+    { transfers, payments },
+    model,
+  ) => {
+    const fields = ['id', 'type', 'status', 'amount', 'sendOn'];
+    const movements = keyBy([...transfers, ...payments], 'id');
+    for (const item of model.items) {
+      assert.deepEqual(pick(movements[item.id], fields), pick(item, fields));
+    }
+    assert.equal(transfers.length + payments.length, model.items.length);
+  },
+  'each request key has one effect': ({ requestKeys, transfers, payments }) => {
+    const receiptIds = requestKeys.flatMap(
+      ({ result }) => result?.receipt.id ?? [],
+    );
+    const submittedIds = [...transfers, ...payments]
+      .filter(({ repeat, sendOn }) => !repeat || repeat.startOn === sendOn)
+      .map(({ id }) => id);
+    assert.deepEqual(submittedIds.sort(), receiptIds.sort());
+  },
+  'each failure has one notice': ({ notices, transfers, payments }) => {
+    const targetIds = notices
+      .filter(({ target }) => target?.type !== 'payee')
+      .map(({ target }) => target?.id);
+    const failedIds = [...transfers, ...payments]
+      .filter(({ status }) => status === 'failed')
+      .map(({ id }) => id);
+    assert.deepEqual(targetIds.sort(), failedIds.sort());
+  },
+};
+
+export async function assertInvariants(
+  bank: IsolatedBank,
+  model: Model,
+): Promise<void> {
+  const database = await readDatabase(bank);
+  for (const [name, assertInvariant] of Object.entries(INVARIANTS)) {
+    try {
+      assertInvariant(database, model);
+    } catch (cause) {
+      throw new Error(`Invariant violated: ${name}`, { cause });
+    }
+  }
+}
