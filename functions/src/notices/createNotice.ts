@@ -2,7 +2,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { Notice } from '../../../domain/notices';
 import { getCollections } from '../collections';
 
-export type NewNotice = Omit<Notice, 'isSeen'>;
+type NewNotice = Omit<Notice, 'isSeen'>;
 
 export interface NoticeRecord extends Notice {
   /** When the next attempt to mail it may start; null if none is needed. */

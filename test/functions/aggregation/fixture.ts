@@ -162,7 +162,7 @@ export function createFixture(providerOptions = {}) {
       provider.controls.setFailure({ userId, providerInstitutionId, failure }),
     /** Deletes the documents that a later test's job run would process. */
     async deleteJobDocuments() {
-      for (const name of ['providerLinks', 'linkSessions', 'notices']) {
+      for (const name of ['providerLinks', 'linkSessions']) {
         await deleteDocuments(
           context.firestore.collection(name).where('userId', '==', userId),
         );
