@@ -2,7 +2,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onRequest } from 'firebase-functions/https';
+import { onCall, onRequest } from 'firebase-functions/https';
 import type { ServerContext } from '../../functions/src/context';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { jobs } from '../../functions/src/jobs';
@@ -39,6 +39,15 @@ module.exports = {
     }
     response.sendStatus(204);
   }),
+
+  // The benchmark's baseline: a callable with one minimal transaction.
+  runBareTransaction: onCall(() =>
+    firestore.runTransaction(async transaction => {
+      const reference = firestore.doc('devSettings/benchmark');
+      const callCount = (await transaction.get(reference)).get('callCount');
+      transaction.set(reference, { callCount: (callCount ?? 0) + 1 });
+    }),
+  ),
 
   // Tells the launcher that the functions loaded, and from which checkout.
   getBuildDirectory: onRequest((_request, response) => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import { type Command, createCancelCommand } from './commands';
 import { getToday, shiftDate } from './model/dates';
-import type { ModelOrder, ModelRequest } from './model/state';
+import type { ModelItem, ModelOrder, ModelRequest } from './model/state';
 import type { World } from './world';
 
 export function drawElement<Element>(

@@ -1,5 +1,6 @@
-import { inspect, isDeepStrictEqual } from 'node:util';
+import { inspect } from 'node:util';
 import { GrpcStatus } from 'firebase-admin/firestore';
+import isEqual from 'lodash/isEqual';
 import { Refusal } from '../../domain/refusals';
 import type { IsolatedBank } from '../support/isolatedBank';
 import type { Command, Outcome } from './commands';
@@ -86,7 +87,7 @@ export async function runCommands(
       outcomes[index] = command.runOnModel(candidate);
     }
     const expected = { outcomes, ...getModelState(candidate, dueItems) };
-    if (isDeepStrictEqual(actual, expected)) {
+    if (isEqual(actual, expected)) {
       return candidate;
     }
     allowedResults.push(expected);

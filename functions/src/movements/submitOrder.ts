@@ -55,23 +55,23 @@ function buildMovement(
   return { ...order, ...fields, ...getDeliveryFields(payee, sendOn) };
 }
 
-export const submitOrder: CallableHandler<'submitOrder'> = async (
-  { firestore, clock },
+export const submitOrder: CallableHandler<'submitOrder'> = (
+  context,
   request,
   { userId },
 ) => {
+  const { firestore } = context;
   const { order } = request;
-  const now = await clock.getEpochMs();
-  const today = getBankDate(now);
   const { id } = getMovementCollection(firestore, order.type).doc();
   const references = getPartyReferences(firestore, order, {
     userId,
     limitDate: order.sendOn,
   });
   return runKeyedRequest(
-    firestore,
-    { name: 'submitOrder', request, userId, now, references },
-    async (transaction, documents) => {
+    context,
+    { name: 'submitOrder', request, userId, references },
+    async (transaction, documents, now) => {
+      const today = getBankDate(now);
       const parties = validateParties(documents);
       if (parties instanceof Refusal) {
         throw parties;

@@ -3,7 +3,7 @@ import type { CallableName } from '../../../domain/callables';
 import type { Receipt } from '../../../domain/callables/movements';
 import { Refusal } from '../../../domain/refusals';
 import { getCollections } from '../collections';
-import type { CallableHandler } from '../context';
+import type { CallableHandler, ServerContext } from '../context';
 import {
   type DocumentReferences,
   type Documents,
@@ -23,7 +23,6 @@ interface KeyedRequest<References> {
   name: CallableName;
   request: { requestKey: string };
   userId: string;
-  now: number;
   /** Read in the same round trip as the key, and passed to `applyChanges`. */
   references: References;
 }
@@ -64,11 +63,12 @@ export function runKeyedRequest<
   References extends DocumentReferences,
   Result extends Receipt,
 >(
-  firestore: Firestore,
-  { name, request, userId, now, references }: KeyedRequest<References>,
+  { firestore, clock }: ServerContext,
+  { name, request, userId, references }: KeyedRequest<References>,
   applyChanges: (
     transaction: Transaction,
     documents: Documents<References>,
+    now: number,
   ) => Promise<Result>,
 ): Promise<Result> {
   const keyReference = getKeyReference(firestore, userId, request.requestKey);
@@ -76,15 +76,15 @@ export function runKeyedRequest<
   const fingerprint = computeSha256(name + JSON.stringify(request));
 
   return firestore.runTransaction(async transaction => {
-    const documents = await readDocuments(transaction, {
-      ...references,
-      keyRecord: keyReference,
-    });
+    const [documents, now] = await Promise.all([
+      readDocuments(transaction, { ...references, keyRecord: keyReference }),
+      clock.getEpochMs(),
+    ]);
     const keyRecord = documents.keyRecord as RequestKeyRecord | undefined;
     if (keyRecord) {
       return replayReceipt(keyRecord, fingerprint) as Result;
     }
-    const receipt = await applyChanges(transaction, documents);
+    const receipt = await applyChanges(transaction, documents, now);
     transaction.create(keyReference, {
       id: keyReference.id,
       userId,
