@@ -8,6 +8,7 @@ import { ChangePasscodeScreen } from '../screens/more/ChangePasscodeScreen';
 import { MovementDetailScreen } from '../screens/movements/MovementDetailScreen';
 import { MovementsScreen } from '../screens/movements/MovementsScreen';
 import { PaymentScreen } from '../screens/movements/PaymentScreen';
+import { RequestOutcomeScreen } from '../screens/movements/RequestOutcomeScreen';
 import { TransferScreen } from '../screens/movements/TransferScreen';
 import { PayScreen } from '../screens/payees/PayScreen';
 import { PayeeFormScreen } from '../screens/payees/PayeeFormScreen';
@@ -42,6 +43,7 @@ export function CustomerNavigator() {
       <Stack.Screen name="Payment" component={PaymentScreen} />
       <Stack.Screen name="Movements" component={MovementsScreen} />
       <Stack.Screen name="MovementDetail" component={MovementDetailScreen} />
+      <Stack.Screen name="RequestOutcome" component={RequestOutcomeScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,4 @@
 import { FatalError } from '../components/common/FatalError';
-import { AbandonedRequestSheet } from '../components/movements/AbandonedRequestSheet';
 import { BackgroundTasks } from '../components/session/BackgroundTasks';
 import { LockGate } from '../components/session/LockGate';
 import { BrandCover } from '../components/session/PrivacyCover';
@@ -45,9 +44,8 @@ export function SessionSwitch() {
           <LockGate unlockScreen={<UnlockScreen />}>
             <ThemedNavigationContainer>
               <CustomerNavigator />
+              <BackgroundTasks />
             </ThemedNavigationContainer>
-            <BackgroundTasks />
-            <AbandonedRequestSheet />
           </LockGate>
         </CustomerScopeProvider>
       );

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LinkTarget } from '../../domain/callables/linking';
+import type { Receipt } from '../../domain/callables/movements';
 import type { TransactionReference } from '../../domain/history/annotations';
 import type { HistoryRow } from '../../domain/history/digest';
 import type { Movement } from '../../domain/movements/movement';
@@ -41,7 +42,9 @@ export type CustomerRoutes = {
   PayeeForm: { kind: PayeeKind; payee?: Payee };
   Payment: { payeeId: string };
   Movements: undefined;
-  MovementDetail: Pick<Movement, 'type' | 'id'>;
+  /** `listedMovement` is shown until the server answers, and offline. */
+  MovementDetail: Pick<Movement, 'type' | 'id'> & { listedMovement?: Movement };
+  RequestOutcome: { description: string; receipt: Receipt | null };
   TransactionDetail: { row: HistoryRow };
   /** Only a photo that is attached to a transaction can be deleted. */
   PhotoViewer: {

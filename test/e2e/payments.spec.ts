@@ -65,7 +65,7 @@ test('a lost response and a restart give one debit and its receipt', async ({
   await expect(getDetail(page, 'Confirmation')).toContainText(
     payments[0].confirmation,
   );
-  await pressSheetButton(page, 'Done');
+  await pressButton(page, 'Done');
   await expect(getNetTotal(page)).toContainText('$11,267.09');
 });
 

@@ -9,6 +9,11 @@ const DOLLARS_MASK = createNumberMask({
   precision: 2,
 });
 
+// Where the locale's decimal separator is a comma, that keypad has no period.
+const KEYBOARD_TYPE = (0.5).toLocaleString().includes('.')
+  ? 'decimal-pad'
+  : 'numbers-and-punctuation';
+
 function formatIfValid(text: string): string {
   const parsed = parseAmount(text);
   return parsed.ok
@@ -23,7 +28,7 @@ function formatIfValid(text: string): string {
 export function AmountField({ onBlur, ...props }: ControlledTextFieldProps) {
   return (
     <TextField
-      inputMode="decimal"
+      keyboardType={KEYBOARD_TYPE}
       enterKeyHint="done"
       placeholder="0.00"
       leading={

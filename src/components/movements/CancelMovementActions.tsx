@@ -62,21 +62,23 @@ export function CancelMovementActions({ movement }: Props) {
     );
   }
 
+  // The live status settles a lost response, or a race with the job.
+  if (movement.status !== 'scheduled') {
+    return null;
+  }
   return (
     <>
-      {movement.status === 'scheduled' && (
-        <ScreenFooter>
-          {listCancellations(movement).map(cancellation => (
-            <ActionButton
-              key={cancellation.scope}
-              variant="secondary"
-              label={cancellation.label}
-              isDisabled={!isOnline}
-              onPress={() => setSelected(cancellation)}
-            />
-          ))}
-        </ScreenFooter>
-      )}
+      <ScreenFooter>
+        {listCancellations(movement).map(cancellation => (
+          <ActionButton
+            key={cancellation.scope}
+            variant="secondary"
+            label={cancellation.label}
+            isDisabled={!isOnline}
+            onPress={() => setSelected(cancellation)}
+          />
+        ))}
+      </ScreenFooter>
       {selected && (
         <ConfirmSheet
           icon={CalendarX}

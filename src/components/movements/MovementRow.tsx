@@ -37,7 +37,13 @@ export function MovementRow({ movement, accounts }: Props) {
       ])}
       amount={formatMoney(movement.amount)}
       marksLabel={status.label}
-      onPress={() => navigation.navigate('MovementDetail', { type, id })}
+      onPress={() =>
+        navigation.navigate('MovementDetail', {
+          type,
+          id,
+          listedMovement: movement,
+        })
+      }
     >
       <Badge {...status} />
     </MoneyRow>

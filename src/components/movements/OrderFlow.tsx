@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import type { Movement } from '../../../domain/movements/movement';
 import type { Order } from '../../../domain/movements/order';
 import { useKeyedRequest } from '../../hooks/movements/useKeyedRequest';
 import {
@@ -7,7 +6,6 @@ import {
   useOrderForm,
 } from '../../hooks/movements/useOrderForm';
 import type { OrderOptions } from '../../hooks/movements/useOrderOptions';
-import { MovementDetails } from './MovementDetails';
 import { OrderFormStep } from './OrderFormStep';
 import { OrderReviewStep } from './OrderReviewStep';
 import { ReceiptStep } from './ReceiptStep';
@@ -18,13 +16,6 @@ interface Props {
   onDone(): void;
 }
 
-function getHeadline({ type, status }: Movement): string {
-  if (type === 'transfer') {
-    return status === 'scheduled' ? 'Transfer scheduled' : 'Transfer complete';
-  }
-  return status === 'scheduled' ? 'Payment scheduled' : 'Payment on its way';
-}
-
 /** One route holds all three steps, so Back from a receipt cannot reach Confirm. */
 export function OrderFlow({ preset, options, onDone }: Props) {
   const [order, setOrder] = useState<Order | null>(null);
@@ -32,11 +23,7 @@ export function OrderFlow({ preset, options, onDone }: Props) {
   const request = useKeyedRequest();
 
   if (request.receipt) {
-    return (
-      <ReceiptStep headline={getHeadline(request.receipt)} onDone={onDone}>
-        <MovementDetails movement={request.receipt} />
-      </ReceiptStep>
-    );
+    return <ReceiptStep receipt={request.receipt} onDone={onDone} />;
   }
   return order ? (
     <OrderReviewStep

@@ -1,18 +1,32 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Receipt } from '../../../domain/callables/movements';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
 import { ScreenContent, ScreenFooter } from '../common/ScreenLayout';
 import { StepHeader } from '../common/StepHeader';
+import { MovementDetails } from './MovementDetails';
 
-interface Props extends PropsWithChildren {
-  headline: string;
+interface Props {
+  receipt: Receipt;
   onDone(): void;
 }
 
-export function ReceiptStep({ headline, onDone, children }: Props) {
+function getHeadline({ type, status }: Receipt): string {
+  switch (type) {
+    case 'transfer':
+      return status === 'scheduled'
+        ? 'Transfer scheduled'
+        : 'Transfer complete';
+    case 'payment':
+      return status === 'scheduled'
+        ? 'Payment scheduled'
+        : 'Payment on its way';
+  }
+}
+
+export function ReceiptStep({ receipt, onDone }: Props) {
   return (
     <>
       <StepHeader title="Receipt" step="receipt" onBack={onDone} />
@@ -20,10 +34,10 @@ export function ReceiptStep({ headline, onDone, children }: Props) {
         <View style={styles.headline}>
           <IconTile icon={CircleCheck} tone="success" size="medium" />
           <AppText role="heading" variant="title" align="center">
-            {headline}
+            {getHeadline(receipt)}
           </AppText>
         </View>
-        {children}
+        <MovementDetails movement={receipt} />
       </ScreenContent>
       <ScreenFooter>
         <ActionButton label="Done" onPress={onDone} />

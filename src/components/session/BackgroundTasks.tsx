@@ -1,5 +1,6 @@
 import { useEditSender } from '../../hooks/history/useEditSender';
 import { useStartupOrphanCleanup } from '../../hooks/media/useOrphanCleanup';
+import { useRequestRecovery } from '../../hooks/movements/useRequestRecovery';
 import { useAnnotationsQuery } from '../../store/queries/annotations';
 import { useBankDayQuery } from '../../store/queries/bankDay';
 import { useAllDigestsQuery } from '../../store/queries/digests';
@@ -11,6 +12,7 @@ import { useProfileQuery } from '../../store/queries/profile';
 /** Work that lasts for the whole session, whichever screen is open. */
 export function BackgroundTasks() {
   useEditSender();
+  useRequestRecovery();
   useStartupOrphanCleanup();
 
   // Open listeners make screens show at once and keep the offline cache full.

@@ -27,6 +27,12 @@ export function useKeyedRequest() {
 
   const mutation = useMutation({
     mutationKey: KEYED_REQUEST_MUTATION_KEY,
+    onError() {
+      runInBackground(
+        'refetchSendTerms',
+        queryClient.invalidateQueries({ queryKey: ['sendTerms'] }),
+      );
+    },
     /** Resolves to null when the outcome is unknown. */
     async mutationFn({
       sendRequest,
@@ -62,6 +68,7 @@ export function useKeyedRequest() {
   return {
     receipt,
     isSending: mutation.isPending,
+    mayHaveReachedBank: !mutation.isIdle && !isResolved,
     /** True while this or an earlier request has an unknown outcome. */
     isChecking: hasUnresolvedRequest && !mutation.isPending && !isResolved,
     errorMessage: mutation.error

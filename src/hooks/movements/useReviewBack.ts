@@ -10,7 +10,7 @@ export function useReviewBack(
   onEdit: () => void,
 ): () => void {
   const navigation = useNavigation();
-  usePreventRemove(!request.isSending && !request.isChecking, () => {
+  usePreventRemove(!request.mayHaveReachedBank, () => {
     request.clearError();
     onEdit();
   });

@@ -5,7 +5,7 @@ import {
   useMarkNoticesSeenMutation,
   useNoticesQuery,
 } from '../../store/queries/notices';
-import { selectIsForeground, selectIsLocked } from '../../store/slices/lock';
+import { selectIsContentVisible } from '../../store/slices/lock';
 import { useIsOnline } from '../useIsOnline';
 
 /** Marks notices as seen once shown, but highlights them until the inbox closes. */
@@ -15,19 +15,17 @@ export function useInbox() {
   const [newNoticeIds, setNewNoticeIds] = useState<string[]>([]);
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const isAppVisible = useStoreSelector(
-    state => selectIsForeground(state) && !selectIsLocked(state),
-  );
+  const isContentVisible = useStoreSelector(selectIsContentVisible);
 
   useEffect(() => {
     const unseenIds =
       notices.data?.filter(notice => !notice.isSeen).map(notice => notice.id) ??
       [];
-    if (isFocused && isAppVisible && isOnline && unseenIds.length > 0) {
+    if (isFocused && isContentVisible && isOnline && unseenIds.length > 0) {
       setNewNoticeIds(ids => [...ids, ...unseenIds]);
       markSeen(unseenIds);
     }
-  }, [notices.data, isFocused, isAppVisible, isOnline, markSeen]);
+  }, [notices.data, isFocused, isContentVisible, isOnline, markSeen]);
 
   return { notices, newNoticeIds };
 }

@@ -16,7 +16,7 @@ export function MovementDetailScreen({
   navigation,
   route,
 }: RouteProps<'MovementDetail'>) {
-  const { type } = route.params;
+  const { type, listedMovement } = route.params;
   const query = useMovementQuery(route.params);
   return (
     <ScreenLayout>
@@ -25,7 +25,13 @@ export function MovementDetailScreen({
         onBack={navigation.goBack}
       />
       <OfflineNotice />
-      <LoadableContent source={query} subject={`this ${type}`}>
+      <LoadableContent
+        source={{
+          ...query,
+          data: query.data === undefined ? listedMovement : query.data,
+        }}
+        subject={`this ${type}`}
+      >
         {movement =>
           movement ? (
             <>

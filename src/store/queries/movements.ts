@@ -86,6 +86,7 @@ export function useSendTermsQuery(sendOn: CalendarDate) {
   return useQuery({
     queryKey: ['sendTerms', sendOn],
     queryFn: () => backend.call('getSendTerms', { sendOn }),
+    retry: true,
     // Each order changes what is left, so a closed form's result is not reused.
     gcTime: 0,
   });

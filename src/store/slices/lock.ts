@@ -25,8 +25,11 @@ export const lockSlice = createSlice({
   selectors: {
     selectIsLocked: state => state.isLocked,
     selectIsForeground: state => state.visibility === 'active',
+    selectIsContentVisible: state =>
+      state.visibility === 'active' && !state.isLocked,
   },
 });
 
 export const { lockApp, unlockApp, setVisibility } = lockSlice.actions;
-export const { selectIsLocked, selectIsForeground } = lockSlice.selectors;
+export const { selectIsLocked, selectIsForeground, selectIsContentVisible } =
+  lockSlice.selectors;
