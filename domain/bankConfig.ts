@@ -10,10 +10,13 @@ const bankConfigSchema = z.strictObject({
   timeZone: z
     .string()
     .regex(/^[A-Za-z]+(\/[\w+-]+)+$/, 'expected an IANA zone'),
+  timeZoneLabel: z.string().min(1),
   currency: z.literal('USD'),
   signInLockHours: z.number().positive(),
   dailyLimitsInCents: z.record(limitKindSchema, minorUnitsSchema.positive()),
   companyPaymentBusinessDays: z.int().positive(),
+  depositCutOffHour: z.int().min(1).max(23),
+  paperCheckRetentionDays: z.int().positive(),
 });
 
 export const bankConfig = parseConfig(

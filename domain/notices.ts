@@ -4,7 +4,7 @@ import { epochMsSchema } from './time';
 
 /** What a tap on the notice opens. */
 const noticeTargetSchema = z.object({
-  type: z.enum(['transfer', 'payment', 'payee', 'institution']),
+  type: z.enum(['transfer', 'payment', 'payee', 'institution', 'deposit']),
   id: idSchema,
 });
 export type NoticeTarget = z.infer<typeof noticeTargetSchema>;

@@ -26,6 +26,9 @@ const refusalCodeSchema = z.enum([
   'notCancellable',
   'requestKeyVoided',
   'passwordRequired',
+  // Deposits
+  'invalidImage',
+  'duplicateImage',
 ]);
 export type RefusalCode = z.infer<typeof refusalCodeSchema>;
 

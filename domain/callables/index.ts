@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { bankCallables } from './bank';
 import { calendarCallables } from './calendar';
+import { depositCallables } from './deposits';
 import { linkingCallables } from './linking';
 import { movementCallables } from './movements';
 import { sessionCallables } from './session';
@@ -11,6 +12,7 @@ export const callables = {
   ...calendarCallables,
   ...linkingCallables,
   ...movementCallables,
+  ...depositCallables,
   ...bankCallables,
 };
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../calendar';
+import { depositSchema } from '../deposits';
 import { idSchema } from '../ids';
 import { dailyLimitSchema, limitKindSchema } from '../limits';
 import { movementSchema } from '../movements/movement';
@@ -8,7 +9,10 @@ import { payeeDetailsSchema, payeeSchema } from '../payees';
 import { type CallableDefinitions, emptySchema } from './definition';
 
 /** The result of any request that carries a request key. */
-const receiptSchema = movementSchema;
+const receiptSchema = z.discriminatedUnion('type', [
+  movementSchema,
+  depositSchema,
+]);
 export type Receipt = z.infer<typeof receiptSchema>;
 
 export const movementCallables = {

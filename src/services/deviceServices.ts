@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { CalendarDate } from '../../domain/calendar';
 import type { Unsubscribe } from '../types/subscription';
+import type { CheckCameraProps } from './checkCamera';
 
 /** The keychain. Reading never prompts the customer. */
 export interface SecretStore {
@@ -120,6 +121,9 @@ export interface DeviceServices {
   clock: Clock;
   externalApps: ExternalApps;
   photoPicker: PhotoPicker;
+  /** Prompts if the customer has not decided yet. Resolves to true if allowed. */
+  requestCameraAccess(): Promise<boolean>;
+  CheckCamera: ComponentType<CheckCameraProps>;
   fileSharer: FileSharer;
   DatePicker: ComponentType<DatePickerProps>;
   ProviderWebView: ComponentType<ProviderWebViewProps>;
