@@ -69,6 +69,10 @@ service cloud.firestore {
       allow read: if isOwner();
     }
 
+    match /deposits/{depositId} {
+      allow read: if isOwner();
+    }
+
     match /payees/{payeeId} {
       allow read: if isOwner();
     }

@@ -8,6 +8,7 @@ import { callDesk } from './deskClient';
 import { AccessPanel } from './panels/AccessPanel';
 import { AccountsPanel } from './panels/AccountsPanel';
 import { DatePanel } from './panels/DatePanel';
+import { DepositsPanel } from './panels/DepositsPanel';
 import { DevicePanel } from './panels/DevicePanel';
 import { LinkedPurchasesPanel } from './panels/LinkedPurchasesPanel';
 import { LinksPanel } from './panels/LinksPanel';
@@ -43,6 +44,7 @@ function CustomerPanels({ customer, today }: CustomerPanelsProps) {
         <TransactionPanel accounts={details.ownAccounts} />
       )}
       <PaymentsPanel payments={details.processingPayments} />
+      <DepositsPanel deposits={details.pendingDeposits} />
       <LinksPanel institutions={details.linkedInstitutions} />
       <LinkedPurchasesPanel accounts={details.linkedAccounts} today={today} />
       <AccessPanel customer={customer} />

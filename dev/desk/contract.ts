@@ -1,6 +1,8 @@
 import type { Account } from '../../domain/accounts';
 import type { CalendarDate } from '../../domain/calendar';
+import type { CallableResult } from '../../domain/callables';
 import type { BankCallableName } from '../../domain/callables/bank';
+import type { Deposit } from '../../domain/deposits';
 import type { Institution, SyncFailure } from '../../domain/institutions';
 import type { Payment } from '../../domain/movements/movement';
 import type { User } from '../../domain/users';
@@ -28,6 +30,8 @@ export interface CustomerDetails {
   /** Only those in the bank's currency, which the desk's amount fields use. */
   linkedAccounts: LinkedAccount[];
   processingPayments: Payment[];
+  /** Those that are submitted or under review. */
+  pendingDeposits: Deposit[];
 }
 
 /** Runs a control of the fake provider, then sends the provider's webhook. */
@@ -43,9 +47,9 @@ export interface LinkedTransactionOperations {
 }
 
 type BankOperations = {
-  [Name in Exclude<BankCallableName, 'listPayments'>]: (
+  [Name in Exclude<BankCallableName, 'listPayments' | 'listDeposits'>]: (
     request: BankInput<Name>,
-  ) => Promise<unknown>;
+  ) => Promise<CallableResult<Name>>;
 };
 
 /** Each operation is served at `POST {DESK_API_PATH}/{name}`. */

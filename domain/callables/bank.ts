@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { accountTypeSchema } from '../accounts';
 import { calendarDateSchema } from '../calendar';
+import { depositSchema } from '../deposits';
 import { idSchema } from '../ids';
 import { limitKindSchema } from '../limits';
 import { minorUnitsSchema } from '../money';
@@ -15,6 +16,10 @@ const MAX_POSTING_AMOUNT = 100_000_000_000;
 /** A repeated `operationId` replays the first result and changes nothing. */
 const operationSchema = z.strictObject({ operationId: idSchema });
 const customerOperationSchema = operationSchema.extend({ userId: idSchema });
+
+/** Text for the customer. */
+const reasonSchema = z.string().trim().min(1).max(200);
+const checkImageSchema = z.object({ jpegBase64: z.string() });
 
 const postingSchema = z.strictObject({
   /** Defaults to today in the bank's time zone. */
@@ -108,8 +113,46 @@ export const bankCallables = {
       paymentId: idSchema,
       status: z.enum(['sent', 'failed']),
       /** Shown to the customer when `status` is `failed`. */
-      reason: z.string().trim().min(1).max(200).optional(),
+      reason: reasonSchema.optional(),
     }),
+    result: emptySchema,
+  },
+  // It only reads, so `operationId` is optional and ignored.
+  listDeposits: {
+    caller: 'bank',
+    request: operationSchema.partial().extend({
+      status: depositSchema.shape.status,
+      /** The `nextCursor` of the previous page. */
+      cursor: idSchema.nullish(),
+    }),
+    result: z.object({
+      deposits: z.array(depositSchema),
+      nextCursor: idSchema.nullable(),
+    }),
+  },
+  // It only reads, so `operationId` is optional and ignored.
+  getDepositImages: {
+    caller: 'bank',
+    request: operationSchema.partial().extend({ depositId: idSchema }),
+    result: z.object({ front: checkImageSchema, back: checkImageSchema }),
+  },
+  // A deposit moves from `submitted` to `underReview`, then to a final status.
+  reviewDeposit: {
+    caller: 'bank',
+    request: operationSchema
+      .extend({
+        depositId: idSchema,
+        status: depositSchema.shape.status.exclude(['submitted']),
+        reason: reasonSchema.optional(),
+      })
+      .refine(
+        ({ status, reason }) =>
+          (status === 'rejected') === (reason !== undefined),
+        {
+          path: ['reason'],
+          error: 'required when status is "rejected", and allowed only then',
+        },
+      ),
     result: emptySchema,
   },
 } satisfies CallableDefinitions;

@@ -12,6 +12,11 @@ import type { Photo } from '../../domain/photos';
 import type { Transaction } from '../../domain/transactions';
 import type { UserRecord } from './bank/customers';
 import type { AuditRecord, OperationRecord } from './bank/operation';
+import type {
+  CheckImageHashRecord,
+  CheckImageRecord,
+  DepositRecord,
+} from './deposits/records';
 import type { DigestAliases } from './history/digestParts';
 import type { LimitUsage } from './limits/dailyLimits';
 import type { PaymentRecord, TransferRecord } from './movements/records';
@@ -44,6 +49,9 @@ export function getCollections(firestore: Firestore) {
     payees: getCollection<Payee>('payees'),
     transfers: getCollection<TransferRecord>('transfers'),
     payments: getCollection<PaymentRecord>('payments'),
+    deposits: getCollection<DepositRecord>('deposits'),
+    checkImages: getCollection<CheckImageRecord>('checkImages'),
+    checkImageHashes: getCollection<CheckImageHashRecord>('checkImageHashes'),
     requestKeys: getCollection<RequestKeyRecord>('requestKeys'),
     limitUsage: getCollection<LimitUsage>('limitUsage'),
     credentials: getCollection<StoredCredential>('credentials'),

@@ -35,6 +35,7 @@ const COLLECTIONS = [
   { name: 'digests', ownerOperations: READ_ONLY },
   { name: 'transfers', ownerOperations: READ_ONLY },
   { name: 'payments', ownerOperations: READ_ONLY },
+  { name: 'deposits', ownerOperations: READ_ONLY },
   { name: 'payees', ownerOperations: READ_ONLY },
   {
     name: 'notices',
@@ -59,6 +60,8 @@ const COLLECTIONS = [
   { name: 'linkSessions', ownerOperations: NONE },
   { name: 'requestKeys', ownerOperations: NONE },
   { name: 'limitUsage', ownerOperations: NONE },
+  { name: 'checkImages', ownerOperations: NONE },
+  { name: 'checkImageHashes', ownerOperations: NONE },
   { name: 'undeclaredCollection', ownerOperations: NONE },
 ];
 

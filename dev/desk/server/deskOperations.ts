@@ -23,7 +23,7 @@ const bank = createBankClient();
 const provider = createFakeProviderControls(PROVIDER_URL);
 const firestore = getAdminFirestore();
 const clock = createOffsetClock(firestore);
-const { users, accounts, institutions, payments, sessions } =
+const { users, accounts, institutions, payments, deposits, sessions } =
   getCollections(firestore);
 
 function listLinkedAccounts(
@@ -52,6 +52,8 @@ export const deskOperations: DeskOperations = {
   openAccount: request => bank.call('openAccount', request),
   postTransactions: request => bank.call('postTransactions', request),
   settlePayment: request => bank.call('settlePayment', request),
+  getDepositImages: request => bank.call('getDepositImages', request),
+  reviewDeposit: request => bank.call('reviewDeposit', request),
 
   async getBankOverview() {
     const { docs } = await users.orderBy('fullName').get();
@@ -62,15 +64,23 @@ export const deskOperations: DeskOperations = {
   },
 
   async getCustomerDetails({ userId }) {
-    const [accountSnapshot, institutionSnapshot, paymentSnapshot] =
-      await Promise.all([
-        accounts.where('userId', '==', userId).get(),
-        institutions.where('userId', '==', userId).get(),
-        payments
-          .where('userId', '==', userId)
-          .where('status', '==', 'processing')
-          .get(),
-      ]);
+    const [
+      accountSnapshot,
+      institutionSnapshot,
+      paymentSnapshot,
+      depositSnapshot,
+    ] = await Promise.all([
+      accounts.where('userId', '==', userId).get(),
+      institutions.where('userId', '==', userId).get(),
+      payments
+        .where('userId', '==', userId)
+        .where('status', '==', 'processing')
+        .get(),
+      deposits
+        .where('userId', '==', userId)
+        .where('status', 'in', ['submitted', 'underReview'])
+        .get(),
+    ]);
     const allAccounts = accountSnapshot.docs
       .map(document => document.data())
       .sort((left, right) => left.name.localeCompare(right.name));
@@ -89,6 +99,9 @@ export const deskOperations: DeskOperations = {
       processingPayments: paymentSnapshot.docs
         .map(document => document.data())
         .sort((left, right) => left.createdAt - right.createdAt),
+      pendingDeposits: depositSnapshot.docs
+        .map(document => document.data())
+        .sort((left, right) => left.submittedAt - right.submittedAt),
     };
   },
 

@@ -97,6 +97,32 @@ details > form {
   margin-top: 8px;
 }
 
+.deposit {
+  display: grid;
+  gap: 8px;
+
+  & + & {
+    padding-top: 12px;
+    border-top: 1px solid var(--tint);
+  }
+
+  figure {
+    flex: 1;
+    min-width: 0;
+  }
+
+  img {
+    display: block;
+    width: 100%;
+    border-radius: 10px;
+  }
+
+  button[type='submit'] {
+    background: var(--error-fill);
+    color: var(--error);
+  }
+}
+
 .mail-text {
   margin-top: 4px;
   overflow-wrap: anywhere;

@@ -8,6 +8,10 @@ import {
 } from '../bank/enrollment';
 import { getBankDay } from '../bankDay';
 import type { CallableHandlers } from '../context';
+import { getDepositImages, listDeposits } from '../deposits/bankQueries';
+import { getDepositTerms } from '../deposits/getDepositTerms';
+import { reviewDeposit } from '../deposits/reviewDeposit';
+import { submitDeposit } from '../deposits/submitDeposit';
 import { listPayments, settlePayment } from '../movements/bankOperations';
 import { cancelMovement } from '../movements/cancelMovement';
 import { getSendTerms } from '../movements/getSendTerms';
@@ -39,5 +43,10 @@ export const handlers: CallableHandlers = {
   deletePayee,
   listPayments,
   settlePayment,
+  getDepositTerms,
+  submitDeposit,
+  listDeposits,
+  getDepositImages,
+  reviewDeposit,
   ...aggregationHandlers,
 };

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import {
   FieldValue,
   type Firestore,
@@ -40,6 +41,20 @@ export function getUsageReference(
   { userId, date }: UsageKey,
 ) {
   return getCollections(firestore).limitUsage.doc(`${userId}_${date}`);
+}
+
+/** Reads outside a transaction, so the result can be shown but not enforced. */
+export async function readLimitDocuments(
+  firestore: Firestore,
+  { userId, date }: UsageKey,
+): Promise<LimitDocuments> {
+  const [userSnapshot, usageSnapshot] = await Promise.all([
+    getCollections(firestore).users.doc(userId).get(),
+    getUsageReference(firestore, { userId, date }).get(),
+  ]);
+  const user = userSnapshot.data();
+  assert(user, `userId "${userId}" has a session but no user document`);
+  return { user, usage: usageSnapshot.data() };
 }
 
 function subtractFromLimit(
