@@ -5,8 +5,10 @@ import { asyncStorageStore } from '../../src/services/device/asyncStorageStore';
 import { createEmulatorClients } from '../emulatorClients';
 import { getPorts, LOOPBACK_HOST } from '../emulators/addresses';
 import { deviceControls } from './deviceControls';
+import { requestPermission } from './permissions';
 import { renderRoot } from './renderRoot';
 import { biometrics } from './standIns/biometrics';
+import { CheckCamera } from './standIns/CheckCamera';
 import { clock } from './standIns/clock';
 import { DatePicker } from './standIns/DatePicker';
 import { createDisconnectableBackend } from './standIns/disconnectableBackend';
@@ -34,6 +36,8 @@ const services: Services = {
   clock,
   externalApps,
   photoPicker,
+  requestCameraAccess: () => requestPermission('camera'),
+  CheckCamera,
   fileSharer,
   DatePicker,
   ProviderWebView,

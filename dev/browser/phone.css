@@ -86,3 +86,62 @@ div:has(+ input[role='switch']:checked) {
     background: rgb(120 120 128 / 14%);
   }
 }
+
+.check-camera {
+  position: absolute;
+  inset: 0;
+  color-scheme: dark;
+  color: #fff;
+  font-size: 11px;
+
+  canvas {
+    width: 100%;
+    height: 100%;
+    object-fit: contain;
+  }
+
+  .controls {
+    position: absolute;
+    inset: 8px 8px auto;
+    display: flex;
+    align-items: flex-end;
+    gap: 8px;
+    padding: 6px 8px;
+    border-radius: 10px;
+    background: rgb(0 0 0 / 70%);
+    white-space: nowrap;
+  }
+
+  .field {
+    display: grid;
+    flex: 1;
+    gap: 2px;
+  }
+
+  select,
+  .file-button {
+    height: 26px;
+    padding: 0 6px;
+    border: 0;
+    border-radius: 6px;
+    background: #3a3a3c;
+    color: inherit;
+    font-size: 12px;
+    line-height: 26px;
+  }
+
+  .file-button {
+    position: relative;
+
+    &:focus-within {
+      outline: auto;
+    }
+
+    input {
+      position: absolute;
+      inset: 0;
+      width: 100%;
+      opacity: 0;
+    }
+  }
+}

@@ -1,8 +1,6 @@
-import {
-  JPEG_QUALITY,
-  limitPhotoSize,
-} from '../../../src/services/device/photoEncoding';
+import { JPEG_QUALITY } from '../../../src/services/device/photoEncoding';
 import type { PhotoPicker } from '../../../src/services/deviceServices';
+import { drawImageFile, encodeCanvas } from '../canvas';
 import { requestPermission } from '../permissions';
 
 /** Resolves to null on cancel. */
@@ -21,16 +19,8 @@ function chooseImageFile(): Promise<File | null> {
 }
 
 async function encodeJpeg(file: File): Promise<Uint8Array> {
-  const image = await createImageBitmap(file);
-  const { width, height } = limitPhotoSize(image);
-  const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
-  image.close();
-  const jpeg = await canvas.convertToBlob({
-    type: 'image/jpeg',
-    quality: JPEG_QUALITY,
-  });
-  return new Uint8Array(await jpeg.arrayBuffer());
+  const { canvas } = await drawImageFile(file);
+  return encodeCanvas(canvas, JPEG_QUALITY);
 }
 
 /** Both sources open the browser's file chooser. */
