@@ -99,7 +99,7 @@ function drawDesk({
   desk = 'wood',
 }: SpecimenOptions): RgbaImage {
   const image = createImage(width, height, DESK_COLORS[desk]);
-  const phase = createRandomSource(seed)(0, 1_000_000) / 1000;
+  const phase = createRandomSource(seed)([0, 1_000_000]) / 1000;
   if (desk === 'checkered') {
     const getStripe = (coordinate: number) =>
       Math.floor((16 * coordinate) / width + phase) % 2;
@@ -163,7 +163,7 @@ function createProjection({
   flaw,
   rotationDegrees,
 }: SpecimenOptions) {
-  const tiltDegrees = createRandomSource(seed)(-250, 250) / 100;
+  const tiltDegrees = createRandomSource(seed)([-250, 250]) / 100;
   const angle = ((rotationDegrees ?? tiltDegrees) * Math.PI) / 180;
   const scale = (CHECK_WIDTH_FRACTION * width) / CHECK_WIDTH;
   const centerX =
