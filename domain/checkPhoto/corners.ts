@@ -20,7 +20,11 @@ export function areCornersVisible(
   const shortSidePx = Math.min(width, height);
   return corners.every(corner => {
     const [firstGapPx = 0, secondGapPx = 0] = sides
-      .filter(side => side.start === corner || side.end === corner)
+      .filter(
+        side =>
+          getDistance(side.start, corner) < 1 ||
+          getDistance(side.end, corner) < 1,
+      )
       .map(side => measureGap(edges, side, corner, shortSidePx));
     const isHidden =
       Math.min(firstGapPx, secondGapPx) > 3 &&
@@ -36,7 +40,7 @@ function measureGap(
   corner: Point,
   shortSidePx: number,
 ): number {
-  const farEnd = side.start === corner ? side.end : side.start;
+  const farEnd = getDistance(side.start, corner) < 1 ? side.end : side.start;
   const lengthPx = getDistance(corner, farEnd);
   const dx = (farEnd[0] - corner[0]) / lengthPx;
   const dy = (farEnd[1] - corner[1]) / lengthPx;

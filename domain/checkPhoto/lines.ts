@@ -26,10 +26,21 @@ interface Segment {
 
 /** Returns the most prominent straight edges, strongest first. */
 export function findLines(edges: EdgeMap): Line[] {
-  return mergeCollinearSegments(findSegments(edges).sort(compareWeights))
-    .sort(compareWeights)
-    .slice(0, MAX_LINE_COUNT)
-    .map(segment => segment.line);
+  const segments = mergeCollinearSegments(
+    findSegments(edges).sort(compareWeights),
+  );
+  const lines: Line[] = [];
+  for (const { line } of segments.sort(compareWeights)) {
+    const parallelCount = lines.filter(
+      other =>
+        Math.abs(line.normalX * other.normalX + line.normalY * other.normalY) >
+        0.9,
+    ).length;
+    if (parallelCount < 22) {
+      lines.push(line);
+    }
+  }
+  return lines.slice(0, MAX_LINE_COUNT);
 }
 
 /** The angle between two undirected axes, from 0 to 90. */
@@ -70,7 +81,7 @@ function findSegments(edges: EdgeMap): Segment[] {
         Math.floor(index / width),
       ]);
       const weight = indices.reduce(
-        (sum, index) => sum + Math.log(1 + (contrasts[index] ?? 0)),
+        (sum, index) => sum + Math.sqrt(contrasts[index] ?? 0),
         0,
       );
       segments.push({ points, line: fitLine(points), weight });
