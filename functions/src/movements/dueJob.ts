@@ -10,7 +10,7 @@ import {
   getOccurrenceId,
   type MovementRecord,
 } from './records';
-import { runDueMovement } from './runDueMovement';
+import { type JobRun, runDueMovement } from './runDueMovement';
 
 export const DUE_PAGE_SIZE = 100;
 const MAX_CONCURRENT_CUSTOMERS = 10;
@@ -19,18 +19,18 @@ const MAX_CONCURRENT_CUSTOMERS = 10;
 async function runDueOccurrences(
   firestore: Firestore,
   movement: MovementRecord,
-  now: number,
+  run: JobRun,
 ): Promise<void> {
-  await runDueMovement(firestore, movement, now);
+  await runDueMovement(firestore, movement, run);
   const { type, repeat } = movement;
   if (!repeat) {
     return;
   }
-  const today = getBankDate(now);
+  const today = getBankDate(run.now);
   let date = getNextOccurrence(repeat, movement.sendOn);
   while (date !== null && date <= today) {
     const id = getOccurrenceId(repeat.seriesId, date);
-    await runDueMovement(firestore, { type, id }, now);
+    await runDueMovement(firestore, { type, id }, run);
     date = getNextOccurrence(repeat, date);
   }
 }
@@ -39,19 +39,26 @@ async function runDueOccurrences(
 async function runCustomerMovements(
   { firestore, clock }: ServerContext,
   movements: readonly MovementRecord[],
+  awaitingAccountIds: Set<string>,
 ): Promise<void> {
   const now = await clock.getEpochMs();
   for (const movement of movements) {
-    // An item that throws stays scheduled, so the next run retries it.
-    await runDueOccurrences(firestore, movement, now).catch(error =>
-      logger.error(`Failed to run ${movement.type} ${movement.id}`, error),
-    );
+    try {
+      await runDueOccurrences(firestore, movement, { now, awaitingAccountIds });
+    } catch (error) {
+      // The item stays scheduled, so the next run retries it.
+      logger.error(`Failed to run ${movement.type} ${movement.id}`, error);
+      if (movement.type === 'transfer') {
+        awaitingAccountIds.add(movement.toAccountId);
+      }
+    }
   }
 }
 
 async function runPages(
   context: ServerContext,
   query: Query<MovementRecord>,
+  awaitingAccountIds: Set<string>,
 ): Promise<void> {
   const limit = pLimit(MAX_CONCURRENT_CUSTOMERS);
   let page = await query.limit(DUE_PAGE_SIZE).get();
@@ -59,7 +66,12 @@ async function runPages(
     const movements = page.docs.map(document => document.data());
     await Promise.all(
       Object.values(groupBy(movements, 'userId')).map(customerMovements =>
-        limit(runCustomerMovements, context, customerMovements),
+        limit(
+          runCustomerMovements,
+          context,
+          customerMovements,
+          awaitingAccountIds,
+        ),
       ),
     );
     page = await query.startAfter(page.docs.at(-1)).limit(DUE_PAGE_SIZE).get();
@@ -69,6 +81,7 @@ async function runPages(
 /** Runs due items, oldest first. Transfers go first, since they may fund payments. */
 export async function runDueMovements(context: ServerContext): Promise<void> {
   const today = getBankDate(await context.clock.getEpochMs());
+  const awaitingAccountIds = new Set<string>();
   for (const type of ['transfer', 'payment'] as const) {
     await runPages(
       context,
@@ -77,6 +90,7 @@ export async function runDueMovements(context: ServerContext): Promise<void> {
         .where('sendOn', '<=', today)
         .orderBy('sendOn')
         .orderBy('createdAt'),
+      awaitingAccountIds,
     );
   }
 }

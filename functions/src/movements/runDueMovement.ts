@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import type { CalendarDate } from '../../../domain/calendar';
 import type { Movement } from '../../../domain/movements/movement';
 import { checkAmount } from '../../../domain/movements/orderRules';
@@ -6,7 +6,7 @@ import { Refusal } from '../../../domain/refusals';
 import { getBankDate } from '../clock';
 import { getLimitForDueItem } from '../limits/dailyLimits';
 import { readDocuments } from '../readDocuments';
-import { executeMovement, type Execution } from './executeMovement';
+import { executeMovement } from './executeMovement';
 import { failMovement } from './failMovement';
 import { getPartyReferences, type Parties, validateParties } from './parties';
 import {
@@ -26,62 +26,80 @@ function refreshPayee(
   return { ...movement, ...(payee && getDeliveryFields(payee, today)) };
 }
 
-async function attemptExecution(
-  firestore: Firestore,
-  transaction: Transaction,
-  execution: Execution,
-): Promise<void> {
-  const { movement, parties, now } = execution;
-  const today = getBankDate(now);
+function findViolation(
+  movement: MovementRecord,
+  parties: Parties,
+  today: CalendarDate,
+) {
   const limitKind = getMovementLimitKind(movement);
   const dailyLimit = limitKind && getLimitForDueItem(limitKind, parties);
-  const violation = checkAmount(
+  return checkAmount(
     { ...movement, sendOn: today },
     { ...parties, today, dailyLimit },
   );
-  if (violation) {
-    const reason = violation.message;
-    failMovement(firestore, transaction, { movement, reason, now });
-  } else {
-    await executeMovement(firestore, transaction, execution);
-  }
+}
+
+/** For a failure that every later occurrence would repeat. */
+function describeFinalFailure(
+  { type, repeat }: MovementRecord,
+  message: string,
+): string {
+  return repeat ? `${message} This ${type} won’t repeat.` : message;
+}
+
+export interface JobRun {
+  now: number;
+  /** Accounts whose incoming transfer threw in this run and will be retried. */
+  awaitingAccountIds: ReadonlySet<string>;
 }
 
 /** Executes or fails one due item. Does nothing unless it is still scheduled. */
 export function runDueMovement(
   firestore: Firestore,
   { type, id }: Pick<Movement, 'type' | 'id'>,
-  now: number,
+  { now, awaitingAccountIds }: JobRun,
 ): Promise<void> {
   const reference = getMovementCollection(firestore, type).doc(id);
   const today = getBankDate(now);
   return firestore.runTransaction(async transaction => {
-    const movement = (await transaction.get(reference)).data();
-    if (movement?.status !== 'scheduled') {
+    const stored = (await transaction.get(reference)).data();
+    if (stored?.status !== 'scheduled') {
       return;
     }
-    const references = getPartyReferences(firestore, movement, {
-      userId: movement.userId,
+    const references = getPartyReferences(firestore, stored, {
+      userId: stored.userId,
       limitDate: today,
     });
     const parties = validateParties(
       await readDocuments(transaction, references),
     );
     if (parties instanceof Refusal) {
-      // No later occurrence could succeed either, so a series ends here.
-      const reason = movement.repeat
-        ? `${parties.message} This ${type} won’t repeat.`
-        : parties.message;
+      const reason = describeFinalFailure(stored, parties.message);
+      failMovement(firestore, transaction, { movement: stored, reason, now });
+      releaseReservation(firestore, transaction, stored);
+      return;
+    }
+
+    const movement = refreshPayee(stored, parties, today);
+    const violation = findViolation(movement, parties, today);
+    if (
+      violation?.code === 'insufficientFunds' &&
+      awaitingAccountIds.has(movement.fromAccountId)
+    ) {
+      return;
+    }
+    const isFinal = violation?.code === 'exceedsAmountOwed';
+    if (violation) {
+      const reason = isFinal
+        ? describeFinalFailure(movement, violation.message)
+        : violation.message;
       failMovement(firestore, transaction, { movement, reason, now });
     } else {
-      const refreshed = refreshPayee(movement, parties, today);
-      await attemptExecution(firestore, transaction, {
-        movement: refreshed,
-        parties,
-        now,
-      });
-      scheduleNextOccurrence(firestore, transaction, refreshed);
+      await executeMovement(firestore, transaction, { movement, parties, now });
     }
-    releaseReservation(firestore, transaction, movement);
+    if (!isFinal) {
+      scheduleNextOccurrence(firestore, transaction, movement);
+    }
+    releaseReservation(firestore, transaction, stored);
   });
 }

@@ -122,3 +122,26 @@ test('a full page of corrupt items does not block the next page', async () => {
   expect((await bank.readMovement(transfer)).status).toBe('completed');
   expect(logger.error).toHaveBeenCalledTimes(DUE_PAGE_SIZE);
 });
+
+test('a series to a loan ends when it would overpay', async () => {
+  const toAccountId = await bank.openAccount(
+    { userId: bank.userId, name: 'Auto Loan', type: 'loan' },
+    -AMOUNT,
+  );
+  await bank.submitTransfer({ ...WEEKLY_ORDER, toAccountId });
+  await bank.runJobOn('2027-03-30');
+  expect(await bank.listDocuments('notices')).toMatchObject([
+    { body: expect.stringContaining('won’t repeat') },
+  ]);
+});
+
+test('a payment waits for the retry of the transfer that funds it', async () => {
+  await bank.submitPayment({ sendOn: TOMORROW, fromAccountId: bank.savingsId });
+  const transfer = await bank.submitTransfer({ sendOn: TOMORROW });
+  // An empty document id makes the transfer throw.
+  await bank.collections.transfers
+    .doc(transfer.id)
+    .update({ fromAccountId: '' });
+  await bank.runJobOn(TOMORROW);
+  expect(await bank.listPaymentStatuses()).toEqual(['2027-03-02 scheduled']);
+});
