@@ -1,4 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { DepositDetailScreen } from '../screens/deposits/DepositDetailScreen';
+import { DepositHistoryScreen } from '../screens/deposits/DepositHistoryScreen';
+import { DepositScreen } from '../screens/deposits/DepositScreen';
 import { TransactionDetailScreen } from '../screens/history/TransactionDetailScreen';
 import { AccountSelectionScreen } from '../screens/linking/AccountSelectionScreen';
 import { InstitutionSearchScreen } from '../screens/linking/InstitutionSearchScreen';
@@ -44,6 +47,9 @@ export function CustomerNavigator() {
       <Stack.Screen name="Movements" component={MovementsScreen} />
       <Stack.Screen name="MovementDetail" component={MovementDetailScreen} />
       <Stack.Screen name="RequestOutcome" component={RequestOutcomeScreen} />
+      <Stack.Screen name="Deposit" component={DepositScreen} />
+      <Stack.Screen name="DepositHistory" component={DepositHistoryScreen} />
+      <Stack.Screen name="DepositDetail" component={DepositDetailScreen} />
     </Stack.Navigator>
   );
 }

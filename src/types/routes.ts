@@ -44,6 +44,9 @@ export type CustomerRoutes = {
   Movements: undefined;
   /** `listedMovement` is shown until the server answers, and offline. */
   MovementDetail: Pick<Movement, 'type' | 'id'> & { listedMovement?: Movement };
+  Deposit: undefined;
+  DepositHistory: undefined;
+  DepositDetail: { depositId: string };
   RequestOutcome: { description: string; receipt: Receipt | null };
   TransactionDetail: { row: HistoryRow };
   /** Only a photo that is attached to a transaction can be deleted. */

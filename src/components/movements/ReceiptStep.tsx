@@ -6,6 +6,7 @@ import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
 import { ScreenContent, ScreenFooter } from '../common/ScreenLayout';
 import { StepHeader } from '../common/StepHeader';
+import { DepositDetails } from '../deposits/DepositDetails';
 import { MovementDetails } from './MovementDetails';
 
 interface Props {
@@ -15,6 +16,8 @@ interface Props {
 
 function getHeadline({ type, status }: Receipt): string {
   switch (type) {
+    case 'deposit':
+      return 'Deposit submitted';
     case 'transfer':
       return status === 'scheduled'
         ? 'Transfer scheduled'
@@ -37,7 +40,11 @@ export function ReceiptStep({ receipt, onDone }: Props) {
             {getHeadline(receipt)}
           </AppText>
         </View>
-        <MovementDetails movement={receipt} />
+        {receipt.type === 'deposit' ? (
+          <DepositDetails deposit={receipt} />
+        ) : (
+          <MovementDetails movement={receipt} />
+        )}
       </ScreenContent>
       <ScreenFooter>
         <ActionButton label="Done" onPress={onDone} />

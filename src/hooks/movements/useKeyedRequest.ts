@@ -5,6 +5,7 @@ import { Refusal } from '../../../domain/refusals';
 import { useCustomerScope } from '../../store/customerScope';
 import {
   KEYED_REQUEST_MUTATION_KEY,
+  TERMS_QUERY_KEY,
   type UnresolvedRequest,
   useRequestOutcomeQuery,
   useUnresolvedRequest,
@@ -30,7 +31,7 @@ export function useKeyedRequest() {
     onError() {
       runInBackground(
         'refetchSendTerms',
-        queryClient.invalidateQueries({ queryKey: ['sendTerms'] }),
+        queryClient.invalidateQueries({ queryKey: TERMS_QUERY_KEY }),
       );
     },
     /** Resolves to null when the outcome is unknown. */

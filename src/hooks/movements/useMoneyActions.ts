@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Send from 'lucide-react-native/icons/send';
 import { useIsOnline } from '../useIsOnline';
 
@@ -10,6 +11,7 @@ const MONEY_ACTIONS = [
     detail: 'Between your accounts at this bank',
   },
   { routeName: 'Pay', icon: Send, detail: 'A company or a person' },
+  { routeName: 'Deposit', icon: ScanLine, detail: 'Photograph a check' },
 ] as const;
 
 /** The actions that Home and the tab bar's sheet both offer. */

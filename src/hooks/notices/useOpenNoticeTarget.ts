@@ -20,6 +20,8 @@ export function useOpenNoticeTarget(): (target: NoticeTarget) => void {
       case 'transfer':
       case 'payment':
         return navigation.navigate('MovementDetail', { type, id });
+      case 'deposit':
+        return navigation.navigate('DepositDetail', { depositId: id });
       case 'payee':
         return openPayee(id);
       case 'institution':

@@ -7,6 +7,7 @@ import {
   utf8ToBytes,
 } from '@noble/ciphers/utils.js';
 import { Buffer } from 'buffer';
+import { encodeBase64 } from '../../utils/base64';
 import type { SecretStore } from '../deviceServices';
 
 const SECRET_NAME = 'storageKey';
@@ -52,7 +53,7 @@ export function createRecordCipher(secretStore: SecretStore): RecordCipher {
     },
     async encrypt(recordKey, text) {
       const cipher = createCipher(await loadKey(), utf8ToBytes(recordKey));
-      return Buffer.from(cipher.encrypt(utf8ToBytes(text))).toString('base64');
+      return encodeBase64(cipher.encrypt(utf8ToBytes(text)));
     },
     async decrypt(recordKey, base64) {
       const cipher = createCipher(await loadKey(), utf8ToBytes(recordKey));

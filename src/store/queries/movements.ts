@@ -11,6 +11,7 @@ import { useServices } from '../../services/ServicesContext';
 import type { Loadable } from '../../types/loadable';
 import { deriveLoadable } from '../../utils/loadable';
 import { useLiveQuery } from './liveQuery';
+import { getTermsQueryOptions } from './requestKeys';
 
 type Constraints = Omit<DocumentQuery, 'collection' | 'userId'>;
 
@@ -84,10 +85,7 @@ export function useMovementQuery({
 export function useSendTermsQuery(sendOn: CalendarDate) {
   const { backend } = useServices();
   return useQuery({
-    queryKey: ['sendTerms', sendOn],
+    ...getTermsQueryOptions(sendOn),
     queryFn: () => backend.call('getSendTerms', { sendOn }),
-    retry: true,
-    // Each order changes what is left, so a closed form's result is not reused.
-    gcTime: 0,
   });
 }

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { z } from 'zod';
 import { photoSchema } from '../../../domain/photos';
 import { useServices } from '../../services/ServicesContext';
-import { toDataUri } from '../../utils/toDataUri';
+import { encodeBase64, toJpegDataUri } from '../../utils/base64';
 import { useCustomerScope } from '../customerScope';
 import { useLiveQuery } from './liveQuery';
 import { useOutboxList } from './outboxList';
@@ -25,7 +25,7 @@ export function usePhotoUriQuery(storageKey: string | undefined) {
     queryFn: storageKey
       ? async () => {
           const jpeg = await mediaStore?.get(storageKey);
-          return jpeg ? toDataUri('image/jpeg', jpeg) : null;
+          return jpeg ? toJpegDataUri(encodeBase64(jpeg)) : null;
         }
       : skipToken,
     networkMode: 'always',

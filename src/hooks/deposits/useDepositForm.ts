@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { z } from 'zod';
+import {
+  type CheckSide,
+  findPossibleDuplicate,
+} from '../../../domain/deposits';
+import { describeLimit } from '../../../domain/limits';
+import { amountTextSchema } from '../../../domain/parseAmount';
+import {
+  useDepositsQuery,
+  useDepositTermsQuery,
+} from '../../store/queries/deposits';
+import type { OrderOptions } from '../movements/useOrderOptions';
+import { useSchemaForm } from '../useSchemaForm';
+
+const depositFormSchema = z.object({
+  accountId: z.string(),
+  amount: amountTextSchema,
+});
+
+export interface CheckPhoto {
+  jpeg: Uint8Array;
+  /** Encoded once, for both the preview and the request. */
+  jpegBase64: string;
+}
+
+export type DepositForm = ReturnType<typeof useDepositForm>;
+
+export function useDepositForm(
+  { today, fundingAccounts }: OrderOptions,
+  onSubmit: () => void,
+) {
+  const terms = useDepositTermsQuery().data;
+  const deposits = useDepositsQuery().data ?? [];
+  const [photos, setPhotos] = useState<Partial<Record<CheckSide, CheckPhoto>>>(
+    {},
+  );
+  const form = useSchemaForm({
+    schema: depositFormSchema,
+    initialValues: { accountId: fundingAccounts[0]?.id ?? '', amount: '' },
+    onSubmit,
+  });
+  const amount = amountTextSchema.safeParse(form.values.amount).data;
+  const limitHint = terms && describeLimit(terms.dailyLimit, 'today');
+  const isOverLimit =
+    amount !== undefined &&
+    terms !== undefined &&
+    amount > terms.dailyLimit.remaining;
+
+  return {
+    ...form,
+    accounts: fundingAccounts,
+    amount,
+    amountError: isOverLimit
+      ? `Only ${limitHint}`
+      : form.getFieldError('amount'),
+    limitHint,
+    isOverLimit,
+    receivedOn: terms?.receivedOn,
+    possibleDuplicate:
+      amount === undefined
+        ? undefined
+        : findPossibleDuplicate(deposits, amount, today),
+    photos,
+    setPhoto: (side: CheckSide, photo: CheckPhoto) =>
+      setPhotos(current => ({ ...current, [side]: photo })),
+  };
+}

@@ -1,0 +1,11 @@
+import { Buffer } from 'buffer';
+
+export function encodeBase64(bytes: Uint8Array): string {
+  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength).toString(
+    'base64',
+  );
+}
+
+export function toJpegDataUri(base64: string): string {
+  return `data:image/jpeg;base64,${base64}`;
+}
