@@ -32,7 +32,7 @@ export interface SpecimenOptions {
 
 const CHECK_WIDTH_FRACTION = 0.8;
 const CUT_OFF_SHIFT_FRACTION = 0.22;
-const BLUR_RADIUS_FRACTION = 0.005;
+const BLUR_RADIUS_FRACTION = 0.007;
 const DARK_GAIN = 0.1;
 const THUMB_COLOR: Color = [205, 150, 122];
 const DESK_COLORS = {

@@ -5,7 +5,7 @@ import { orderCorners, scaleCorners } from './geometry';
 import { createLineProfile } from './lineProfile';
 import { findLines } from './lines';
 import { findOutlines } from './outlines';
-import { isPaper } from './paper';
+import { isWholeSheet } from './paper';
 import { isBlurry } from './sharpness';
 import { createThumbnail } from './thumbnail';
 import type { PhotoVerdict, RgbaImage } from './types';
@@ -25,8 +25,8 @@ export function analyzeCheckPhoto(image: RgbaImage): PhotoVerdict {
   );
   const outline = findOutlines(profiles, thumbnail)
     .slice(0, MAX_OUTLINE_COUNT)
-    .find(candidate => isPaper(thumbnail, candidate.corners));
-  if (!outline || !areCornersVisible(outline, edges)) {
+    .find(candidate => isWholeSheet(thumbnail, edges, candidate.corners));
+  if (!outline || !areCornersVisible(outline.corners, edges)) {
     return { verdict: 'retake', reason: 'corners', corners: null };
   }
   const corners = scaleCorners(orderCorners(outline.corners), thumbnail, image);

@@ -1,33 +1,28 @@
 import type { EdgeMap } from './edges';
-import { getDistance, getQuadrilateralSize, isInFrame } from './geometry';
-import { createEdgeSampler } from './lineProfile';
-import type { Outline, Side } from './outlines';
-import type { Point } from './types';
+import { MIN_RELATIVE_CONTRAST, sampleEdgeContrasts } from './edgeSampler';
+import { getQuadrilateralSize, getRotations, isInFrame } from './geometry';
+import { getMedian } from './statistics';
+import type { Corners, Point } from './types';
 
 // Fractions of the sheet's short side.
 const INSPECTED_FRACTION = 0.5;
 /** A corner that curls up from the desk strays this far from its side's line. */
-const CURL_FRACTION = 0.015;
+const CURL_FRACTION = 0.012;
 /** Both sides' gaps together. Allows a worn tip, but no thumb or fold. */
 const MAX_GAP_FRACTION = 0.2;
+/** The gradient turns at every corner, which leaves a gap this short. */
+const MAX_TIP_GAP_PX = 2;
 
-/** Whether the paper's edge runs into each corner from both of its sides. */
-export function areCornersVisible(
-  { corners, sides }: Outline,
-  edges: EdgeMap,
-): boolean {
+/** Whether the paper's edge runs into each corner. */
+export function areCornersVisible(corners: Corners, edges: EdgeMap): boolean {
   const { width, height } = getQuadrilateralSize(corners);
   const shortSidePx = Math.min(width, height);
-  return corners.every(corner => {
-    const [firstGapPx = 0, secondGapPx = 0] = sides
-      .filter(
-        side =>
-          getDistance(side.start, corner) < 1 ||
-          getDistance(side.end, corner) < 1,
-      )
-      .map(side => measureGap(edges, side, corner, shortSidePx));
+  return getRotations(corners).every(([corner, next, , previous]) => {
+    const firstGapPx = measureGap(edges, corner, next, shortSidePx);
+    const secondGapPx = measureGap(edges, corner, previous, shortSidePx);
+    // A gap on one side alone is a stretch of desk that matches the paper.
     const isHidden =
-      Math.min(firstGapPx, secondGapPx) > 3 &&
+      Math.min(firstGapPx, secondGapPx) > MAX_TIP_GAP_PX &&
       firstGapPx + secondGapPx > MAX_GAP_FRACTION * shortSidePx;
     return isInFrame(corner, edges) && !isHidden;
   });
@@ -36,35 +31,28 @@ export function areCornersVisible(
 /** The length from `corner` over which missing edge pixels most outnumber present ones. */
 function measureGap(
   edges: EdgeMap,
-  side: Side,
   corner: Point,
+  neighbor: Point,
   shortSidePx: number,
 ): number {
-  const farEnd = getDistance(side.start, corner) < 1 ? side.end : side.start;
-  const lengthPx = getDistance(corner, farEnd);
-  const dx = (farEnd[0] - corner[0]) / lengthPx;
-  const dy = (farEnd[1] - corner[1]) / lengthPx;
-  const getEdgeContrast = createEdgeSampler(
+  const contrasts = sampleEdgeContrasts(
     edges,
-    side.profile,
+    corner,
+    neighbor,
     Math.ceil(CURL_FRACTION * shortSidePx),
   );
+  const minContrast = MIN_RELATIVE_CONTRAST * getMedian(contrasts);
   let deficit = 0;
   let maxDeficit = 0;
   let gapPx = 0;
-  for (
-    let distance = 1;
-    distance < INSPECTED_FRACTION * shortSidePx;
-    distance++
-  ) {
-    deficit +=
-      getEdgeContrast(corner[0] + dx * distance, corner[1] + dy * distance) > 0
-        ? -1
-        : 1;
-    if (deficit > maxDeficit) {
-      maxDeficit = deficit;
-      gapPx = distance;
-    }
-  }
+  contrasts
+    .subarray(0, INSPECTED_FRACTION * shortSidePx)
+    .forEach((contrast, index) => {
+      deficit += contrast > minContrast ? -1 : 1;
+      if (deficit > maxDeficit) {
+        maxDeficit = deficit;
+        gapPx = index + 1;
+      }
+    });
   return gapPx;
 }

@@ -6,6 +6,9 @@ const MIN_EDGE_CONTRAST = 2.5;
 /** The Sobel kernel's response to a step of one level. */
 const SOBEL_GAIN = 4;
 
+/** Noise and a textured desk turn the gradient along a straight edge this far. */
+export const MAX_ANGLE_ERROR_DEGREES = 20;
+
 export interface EdgeMap extends Size {
   /** The indices of the edge pixels. */
   indices: number[];

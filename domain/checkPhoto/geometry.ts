@@ -5,6 +5,36 @@ export interface Size {
   height: number;
 }
 
+/** The points where x·normalX + y·normalY = offset, with a unit normal. */
+export interface Line {
+  normalX: number;
+  normalY: number;
+  offset: number;
+}
+
+/** The same quadrilateral, starting from each of its corners. */
+export function getRotations([a, b, c, d]: Corners): Corners[] {
+  return [
+    [a, b, c, d],
+    [b, c, d, a],
+    [c, d, a, b],
+    [d, a, b, c],
+  ];
+}
+
+/** A negative `distancePx` leads away from `target`. */
+export function moveToward(
+  start: Point,
+  target: Point,
+  distancePx: number,
+): Point {
+  return interpolatePoint(
+    start,
+    target,
+    distancePx / getDistance(start, target),
+  );
+}
+
 export function getDistance(start: Point, end: Point): number {
   return Math.hypot(end[0] - start[0], end[1] - start[1]);
 }
@@ -18,7 +48,11 @@ export function isInFrame(point: Point, size: Size, marginPx = 0): boolean {
   );
 }
 
-function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+export function interpolatePoint(
+  start: Point,
+  end: Point,
+  fraction: number,
+): Point {
   return [
     start[0] + (end[0] - start[0]) * fraction,
     start[1] + (end[1] - start[1]) * fraction,
@@ -73,16 +107,37 @@ export function scaleCorners(
 export function orderCorners([a, b, c, d]: Corners): Corners {
   const isCounterclockwise =
     (b[0] - a[0]) * (c[1] - b[1]) < (b[1] - a[1]) * (c[0] - b[0]);
-  const [second, fourth] = isCounterclockwise ? [d, b] : [b, d];
-  const rotations: Corners[] = [
-    [a, second, c, fourth],
-    [second, c, fourth, a],
-    [c, fourth, a, second],
-    [fourth, a, second, c],
-  ];
+  const rotations = getRotations(
+    isCounterclockwise ? [a, d, c, b] : [a, b, c, d],
+  );
   const getTopSideCosine = ([start, end]: Corners) =>
     (end[0] - start[0]) / getDistance(start, end);
   return rotations.reduce((best, rotation) =>
     getTopSideCosine(rotation) > getTopSideCosine(best) ? rotation : best,
   );
+}
+
+/** Total least squares. */
+export function fitLine(points: Point[]): Line {
+  let sumX = 0;
+  let sumY = 0;
+  let sumXY = 0;
+  let sumSquareDifference = 0;
+  points.forEach(point => {
+    const x = point[0];
+    const y = point[1];
+    sumX += x;
+    sumY += y;
+    sumXY += x * y;
+    sumSquareDifference += x * x - y * y;
+  });
+  const meanX = sumX / points.length;
+  const meanY = sumY / points.length;
+  const covariance = sumXY / points.length - meanX * meanY;
+  const varianceDifference =
+    sumSquareDifference / points.length - meanX ** 2 + meanY ** 2;
+  const direction = Math.atan2(2 * covariance, varianceDifference) / 2;
+  const normalX = -Math.sin(direction);
+  const normalY = Math.cos(direction);
+  return { normalX, normalY, offset: meanX * normalX + meanY * normalY };
 }

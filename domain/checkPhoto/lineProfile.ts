@@ -1,5 +1,7 @@
 import type { EdgeMap } from './edges';
-import { getAxisDifference, MAX_ANGLE_ERROR_DEGREES, type Line } from './lines';
+import { createEdgeSampler, MIN_RELATIVE_CONTRAST } from './edgeSampler';
+import type { Line } from './geometry';
+import type { EdgeLine } from './lines';
 import { getColorDistance, getPixelIndex, type Thumbnail } from './thumbnail';
 import type { Point } from './types';
 
@@ -22,7 +24,7 @@ export interface LineProfile extends Line {
 }
 
 export function createLineProfile(
-  line: Line,
+  line: EdgeLine,
   thumbnail: Thumbnail,
   edges: EdgeMap,
 ): LineProfile {
@@ -44,7 +46,7 @@ export function createLineProfile(
     if (x >= 1 && y >= 1 && x <= width - 2 && y <= height - 2) {
       visibleCount++;
       const contrast = getEdgeContrast(x, y);
-      if (contrast > 0) {
+      if (contrast > MIN_RELATIVE_CONTRAST * line.contrast) {
         edgeCount++;
         if (
           getSurfaceContrast(thumbnail, line, x, y) >=
@@ -66,34 +68,6 @@ export function createLineProfile(
     visibleSums,
     edgeSums,
     boundarySums,
-  };
-}
-
-/** The sampler returns the contrast of the strongest nearby edge parallel to the line, or 0. */
-export function createEdgeSampler(
-  { width, contrasts, anglesDegrees }: EdgeMap,
-  { normalX, normalY }: Line,
-  radiusPx: number,
-): (x: number, y: number) => number {
-  const normalDegrees = Math.round(
-    (Math.atan2(normalY, normalX) * 180) / Math.PI,
-  );
-  const stride = Math.abs(normalX) > Math.abs(normalY) ? 1 : width;
-  return (x, y) => {
-    const centerIndex = Math.round(y) * width + Math.round(x);
-    let maxContrast = 0;
-    for (let distance = -radiusPx; distance <= radiusPx; distance++) {
-      const index = centerIndex + distance * stride;
-      const contrast = contrasts[index] ?? 0;
-      if (
-        contrast > maxContrast &&
-        getAxisDifference(anglesDegrees[index] ?? 0, normalDegrees) <=
-          MAX_ANGLE_ERROR_DEGREES
-      ) {
-        maxContrast = contrast;
-      }
-    }
-    return maxContrast;
   };
 }
 

@@ -18,17 +18,15 @@ const GAP_SCORE = -0.7;
 const OVERSHOOT_SCORE = -2;
 const OVERSHOOT_LENGTH_PX = 16;
 
-export interface Side {
-  profile: LineProfile;
+interface Side {
   start: Point;
   end: Point;
   score: number;
 }
 
-export interface Outline {
+interface Outline {
   /** In cyclic order, from any corner and in either direction. */
   corners: Corners;
-  sides: readonly Side[];
   score: number;
 }
 
@@ -88,7 +86,6 @@ function findOutlinesBetween(
       if (top && bottom) {
         outlines.push({
           corners: [top.start, top.end, bottom.end, bottom.start],
-          sides: [top, right, bottom, left],
           score: top.score + right.score + bottom.score + left.score,
         });
       }
@@ -140,7 +137,7 @@ function createSide(
   );
   if (
     Math.abs(end.position - start.position) < minSidePx ||
-    edgeCount <= visibleCount * MIN_EDGE_COVERAGE
+    edgeCount < visibleCount * MIN_EDGE_COVERAGE
   ) {
     return null;
   }
@@ -154,5 +151,5 @@ function createSide(
     BOUNDARY_SCORE * countBetween(profile.boundarySums, low, high) +
     GAP_SCORE * (visibleCount - edgeCount) +
     OVERSHOOT_SCORE * overshootCount;
-  return { profile, start: start.point, end: end.point, score };
+  return { start: start.point, end: end.point, score };
 }

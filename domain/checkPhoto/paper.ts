@@ -1,4 +1,12 @@
-import { getInteriorPoint } from './geometry';
+import type { EdgeMap } from './edges';
+import { MIN_RELATIVE_CONTRAST, sampleEdgeContrasts } from './edgeSampler';
+import {
+  getInteriorPoint,
+  getRotations,
+  interpolatePoint,
+  moveToward,
+} from './geometry';
+import { getMedian } from './statistics';
 import { getColorDistance, getPixelIndex, type Thumbnail } from './thumbnail';
 import type { Corners, Point } from './types';
 
@@ -10,8 +18,86 @@ const MAX_RELATIVE_CHANGE = 0.12;
 /** The remainder allows for bold print and the rim of a shadow. */
 const MIN_UNIFORM_FRACTION = 0.7;
 
+/** Longer than the margin outside a check's printed border. */
+const CONTINUATION_LENGTH_PX = 14;
+const SURFACE_DISTANCE_PX = 5;
+/** Two points on one sheet, either side of a printed rule, differ by less. */
+const MAX_RELATIVE_STEP = 0.06;
+
+/** Whether `corners` enclose paper, and all of it rather than a ruled part. */
+export function isWholeSheet(
+  thumbnail: Thumbnail,
+  edges: EdgeMap,
+  corners: Corners,
+): boolean {
+  return (
+    isPaper(thumbnail, corners) &&
+    !getRotations(corners).some(rotation =>
+      isTopSideInsideSheet(thumbnail, edges, rotation),
+    )
+  );
+}
+
+/** Equal surfaces alone prove nothing, because the desk may be as white as the paper. */
+function isTopSideInsideSheet(
+  thumbnail: Thumbnail,
+  edges: EdgeMap,
+  corners: Corners,
+): boolean {
+  const [topLeft, topRight, bottomRight, bottomLeft] = corners;
+  return (
+    measureTopSideStep(thumbnail, corners) < MAX_RELATIVE_STEP &&
+    (isEdgeContinued(edges, bottomLeft, topLeft) ||
+      isEdgeContinued(edges, bottomRight, topRight))
+  );
+}
+
+/** The median relative change of color across the top side, ignoring ink. */
+function measureTopSideStep(
+  thumbnail: Thumbnail,
+  [topLeft, topRight, bottomRight, bottomLeft]: Corners,
+): number {
+  const steps = Array.from({ length: GRID_SIZE }, (_, index) => {
+    const fraction = (index + 0.5) / GRID_SIZE;
+    const top = interpolatePoint(topLeft, topRight, fraction);
+    const bottom = interpolatePoint(bottomLeft, bottomRight, fraction);
+    return getRelativeChange(
+      thumbnail,
+      findBrightestPixel(
+        thumbnail,
+        moveToward(top, bottom, SURFACE_DISTANCE_PX),
+      ),
+      findBrightestPixel(
+        thumbnail,
+        moveToward(top, bottom, -SURFACE_DISTANCE_PX),
+      ),
+    );
+  });
+  return getMedian(steps);
+}
+
+/** Whether the edge from `start` to `end` runs on beyond `end`. */
+function isEdgeContinued(edges: EdgeMap, start: Point, end: Point): boolean {
+  const beyond = moveToward(end, start, -CONTINUATION_LENGTH_PX);
+  return (
+    getMedian(sampleEdgeContrasts(edges, end, beyond, 1)) >
+    MIN_RELATIVE_CONTRAST * getMedian(sampleEdgeContrasts(edges, start, end, 1))
+  );
+}
+
+function getRelativeChange(
+  thumbnail: Thumbnail,
+  firstIndex: number,
+  secondIndex: number,
+): number {
+  return (
+    getColorDistance(thumbnail, firstIndex, secondIndex) /
+    (thumbnail.green[firstIndex] || 1)
+  );
+}
+
 /** Whether the interior is one smoothly lit surface once ink is ignored. */
-export function isPaper(thumbnail: Thumbnail, corners: Corners): boolean {
+function isPaper(thumbnail: Thumbnail, corners: Corners): boolean {
   const indices: number[] = [];
   for (let row = 0.5; row < GRID_SIZE; row++) {
     for (let column = 0.5; column < GRID_SIZE; column++) {
@@ -24,8 +110,7 @@ export function isPaper(thumbnail: Thumbnail, corners: Corners): boolean {
     }
   }
   const isSimilar = (first = 0, second = 0) =>
-    getColorDistance(thumbnail, first, second) <=
-    MAX_RELATIVE_CHANGE * (thumbnail.green[first] ?? 0);
+    getRelativeChange(thumbnail, first, second) <= MAX_RELATIVE_CHANGE;
   const comparisons: boolean[] = [];
   indices.forEach((pixelIndex, gridIndex) => {
     if (gridIndex % GRID_SIZE > 0) {

@@ -6,7 +6,7 @@ export const PATCH_SIZE = 18;
 /** Sampling relative to the sheet makes sharpness independent of resolution. */
 const SAMPLES_PER_LONG_SIDE = 400;
 /** Keeps the patches off the desk, which can be sharp when the check is not. */
-const MARGIN_SAMPLE_COUNT = 10;
+const MARGIN_SAMPLE_COUNT = 8;
 /** Every third sample is enough to tell print from blank paper. */
 const SURVEY_STRIDE = 3;
 

@@ -8,8 +8,11 @@ const BLANK_PATCH_COUNT = 5;
 /** Camera shake widens only the edges that face one direction. */
 const DIRECTION_COUNT = 6;
 /** Not every patch has strokes in every direction. */
-const SLOPE_QUANTILE = 0.75;
-const MIN_SHARPNESS = 0.2;
+const INK_QUANTILE = 0.9;
+/** Blur turns a thin stroke into a faint band with crisp rims, so faint ink counts less. */
+const PAPER_LEVEL_WEIGHT = 0.4;
+/** Sharp photos measure 0.17 and more (median 0.30), blurred ones up to 0.12 (0.06). */
+const MIN_SHARPNESS = 0.14;
 
 interface PatchMeasurement {
   paperLevel: number;
@@ -18,36 +21,42 @@ interface PatchMeasurement {
   slopes: Float32Array;
 }
 
-export function feat(image: RgbaImage, corners: Corners) {
-  const patches = findPatches(image, corners);
-  const inked = patches
-    .slice(0, INK_PATCH_COUNT)
-    .map(patch => measurePatch(image, patch));
-  const blank = patches
-    .slice(-BLANK_PATCH_COUNT)
-    .map(patch => measurePatch(image, patch));
-  const noise = getMedian(blank.flatMap(({ slopes }) => [...slopes]));
-  const slopes = Array.from({ length: DIRECTION_COUNT }, (_, direction) =>
-    getQuantile(
-      inked.map(patch => patch.slopes[direction] ?? 0),
-      SLOPE_QUANTILE,
-    ),
-  );
-  return {
-    s: Math.min(...slopes),
-    S: Math.max(...slopes),
-    n: noise,
-    c: getQuantile(
-      inked.map(p => p.contrast),
-      SLOPE_QUANTILE,
-    ),
-    p: getMedian(inked.map(p => p.paperLevel)),
-  };
+export function isBlurry(image: RgbaImage, corners: Corners): boolean {
+  return measureSharpness(image, corners) < MIN_SHARPNESS;
 }
 
-export function isBlurry(image: RgbaImage, corners: Corners): boolean {
-  const { s, n, c } = feat(image, corners);
-  return s - n <= MIN_SHARPNESS * c;
+/**
+ * The slope of the ink's edges in their softest direction, relative to the
+ * ink's contrast. It does not depend on how much ink there is.
+ */
+function measureSharpness(image: RgbaImage, corners: Corners): number {
+  const patches = findPatches(image, corners);
+  const inkPatches = patches
+    .slice(0, INK_PATCH_COUNT)
+    .map(patch => measurePatch(image, patch));
+  const blankPatches = patches
+    .slice(-BLANK_PATCH_COUNT)
+    .map(patch => measurePatch(image, patch));
+  const slopesByDirection = Array.from(
+    { length: DIRECTION_COUNT },
+    (_, direction) =>
+      getQuantile(
+        inkPatches.map(({ slopes }) => slopes[direction] ?? 0),
+        INK_QUANTILE,
+      ),
+  );
+  const noiseSlope = getMedian(
+    blankPatches.map(({ slopes }) => getMedian(slopes)),
+  );
+  const inkSlope = Math.sqrt(
+    Math.max(0, Math.min(...slopesByDirection) ** 2 - noiseSlope ** 2),
+  );
+  const contrast = getQuantile(
+    inkPatches.map(patch => patch.contrast),
+    INK_QUANTILE,
+  );
+  const paperLevel = getMedian(inkPatches.map(patch => patch.paperLevel));
+  return inkSlope / Math.max(1, contrast + PAPER_LEVEL_WEIGHT * paperLevel);
 }
 
 function measurePatch(image: RgbaImage, patch: Patch): PatchMeasurement {
