@@ -7,6 +7,7 @@ const ESM_PACKAGES = [
   '@reduxjs',
   '@shopify',
   'csv-stringify',
+  'exifreader',
   'immer',
   'lucide-react-native',
   'p-limit',

@@ -1,12 +1,10 @@
-import {
-  limitPhotoSize,
-  type PixelSize,
-} from '../../src/services/device/photoEncoding';
+import type { Size } from '../../domain/checkPhoto/geometry';
+import { limitPhotoSize } from '../../src/services/device/photoEncoding';
 
 export function createCanvasContext({
   width,
   height,
-}: PixelSize): OffscreenCanvasRenderingContext2D {
+}: Size): OffscreenCanvasRenderingContext2D {
   const context = new OffscreenCanvas(width, height).getContext('2d');
   if (!context) {
     throw new Error(`No 2D context for a ${width}x${height} canvas`);
@@ -16,7 +14,7 @@ export function createCanvasContext({
 
 export function drawResizedImage(
   image: CanvasImageSource,
-  size: PixelSize,
+  size: Size,
 ): OffscreenCanvasRenderingContext2D {
   const context = createCanvasContext(size);
   context.imageSmoothingQuality = 'high';

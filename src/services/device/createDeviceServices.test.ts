@@ -1,13 +1,16 @@
 import './fileSystem.test.mocks';
 import './nativeModules.test.mocks';
 import { Linking, Platform } from 'react-native';
+import { VisionCamera } from 'react-native-vision-camera';
 import { androidBiometrics } from './biometrics/androidBiometrics';
 import { iosBiometrics } from './biometrics/iosBiometrics';
 import { createDeviceServices } from './createDeviceServices';
 
 jest.mock('react-native-nitro-image', () => ({}));
 jest.mock('react-native-nitro-modules', () => ({}));
-jest.mock('react-native-vision-camera', () => ({}));
+jest.mock('react-native-vision-camera', () => ({
+  VisionCamera: { requestCameraPermission: jest.fn() },
+}));
 
 test('allows only HTTPS in the web view', () => {
   expect(createDeviceServices().webViewUrlPrefixes).toEqual(['https://']);
@@ -20,6 +23,12 @@ test.each([
   jest.replaceProperty(Platform, 'OS', platform);
 
   expect(createDeviceServices().biometrics).toBe(expected);
+});
+
+test.each([true, false])('reports camera access as %s', async isAllowed => {
+  VisionCamera.requestCameraPermission.mockResolvedValue(isAllowed);
+
+  expect(await createDeviceServices().requestCameraAccess()).toBe(isAllowed);
 });
 
 test('opens a URL in another app', async () => {

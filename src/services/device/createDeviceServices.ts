@@ -1,9 +1,11 @@
 import { Linking, Platform } from 'react-native';
+import { VisionCamera } from 'react-native-vision-camera';
 import type { DeviceServices } from '../deviceServices';
 import { appStateLifecycle } from './appStateLifecycle';
 import { asyncStorageStore } from './asyncStorageStore';
 import { androidBiometrics } from './biometrics/androidBiometrics';
 import { iosBiometrics } from './biometrics/iosBiometrics';
+import { CheckCamera } from './CheckCamera';
 import { DatePicker } from './DatePicker';
 import { keychainSecretStore } from './keychainSecretStore';
 import { createNetInfoNetwork } from './netInfoNetwork';
@@ -25,6 +27,8 @@ export function createDeviceServices(): DeviceServices {
       openSettings: () => Linking.openSettings(),
     },
     photoPicker: systemPhotoPicker,
+    requestCameraAccess: () => VisionCamera.requestCameraPermission(),
+    CheckCamera,
     fileSharer: systemFileSharer,
     DatePicker,
     ProviderWebView,

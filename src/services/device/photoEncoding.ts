@@ -1,20 +1,14 @@
+import { limitSize } from '../../../domain/checkPhoto/analysisSize';
+import type { Size } from '../../../domain/checkPhoto/geometry';
 import { MAX_CHECK_JPEG_BYTES } from '../../../domain/deposits';
 
-/** Large enough to read a long receipt. */
+/** Enough to read a long receipt, and for 1,200 pixels across a check. */
 export const MAX_PHOTO_SIDE_PX = 2048;
 export const JPEG_QUALITY = 0.8;
 const CHECK_JPEG_QUALITIES = [JPEG_QUALITY, 0.65, 0.5, 0.35, 0.2];
 
-export interface PixelSize {
-  width: number;
-  height: number;
-}
-
-/** Keeps the aspect ratio and never upscales. */
-export function limitPhotoSize({ width, height }: PixelSize): PixelSize {
-  const scale = Math.min(1, MAX_PHOTO_SIDE_PX / Math.max(width, height));
-  const scaleSide = (sidePx: number) => Math.max(1, Math.round(sidePx * scale));
-  return { width: scaleSide(width), height: scaleSide(height) };
+export function limitPhotoSize(size: Size): Size {
+  return limitSize(size, MAX_PHOTO_SIDE_PX);
 }
 
 /** Lowers the quality, never the resolution, until the JPEG fits the limit. */

@@ -11,17 +11,11 @@ import {
   launchImageLibrary,
   type OptionsCommon,
 } from 'react-native-image-picker';
-import { Images } from 'react-native-nitro-image';
 import { VisionCamera } from 'react-native-vision-camera';
 import type { PhotoPicker, PickedPhoto } from '../deviceServices';
-import {
-  JPEG_QUALITY,
-  limitPhotoSize,
-  MAX_PHOTO_SIDE_PX,
-} from './photoEncoding';
+import { JPEG_QUALITY, MAX_PHOTO_SIDE_PX } from './photoEncoding';
+import { reencodePhoto } from './reencodePhoto';
 
-// A `quality` below 1 makes the library re-encode even a small photo, which
-// drops all of its metadata except the orientation.
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
   maxWidth: MAX_PHOTO_SIDE_PX,
@@ -30,37 +24,15 @@ const PICKER_OPTIONS: OptionsCommon = {
   includeBase64: true,
 };
 const ANDROID_TEMPORARY_FILE_PREFIX = 'rn_image_picker_lib_temp_';
-const JPEG_SIGNATURE_HEX = 'ffd8ff';
 
 function getAssetPath({ uri = '' }: Asset): string {
   return decodeURIComponent(uri.replace('file://', ''));
 }
 
-async function encodeJpeg(path: string): Promise<Uint8Array> {
-  const image = await Images.loadFromFileAsync(path);
-  const { width, height } = limitPhotoSize(image);
-  const resizedImage = await image.resizeAsync(width, height);
-  const { buffer } = await resizedImage.toEncodedImageDataAsync(
-    'jpg',
-    JPEG_QUALITY * 100,
-  );
-  return new Uint8Array(buffer);
-}
-
-/**
- * The library keeps the format of a PNG or GIF, and returns the original if
- * resizing fails. Only those are encoded again, because `encodeJpeg` ignores
- * the orientation tag on Android.
- */
-async function readJpeg(asset: Asset): Promise<Uint8Array> {
-  const { base64 = '', width = 0, height = 0 } = asset;
-  const bytes = Buffer.from(base64, 'base64');
-  const isReencodedJpeg =
-    bytes.toString('hex', 0, 3) === JPEG_SIGNATURE_HEX &&
-    Math.max(width, height) <= MAX_PHOTO_SIDE_PX;
-  return isReencodedJpeg
-    ? new Uint8Array(bytes)
-    : encodeJpeg(getAssetPath(asset));
+/** Always re-encodes: if its resize fails, the picker returns the original. */
+function readJpeg(asset: Asset): Promise<Uint8Array> {
+  const fileBytes = Buffer.from(asset.base64 ?? '', 'base64');
+  return reencodePhoto(getAssetPath(asset), fileBytes);
 }
 
 async function readResponse(
