@@ -10,6 +10,7 @@ import { addDays } from '../../domain/calendar';
 import { MAX_SIGN_IN_ATTEMPTS } from '../../domain/session';
 import { HOUR_MS } from '../../domain/time';
 import { signInAs } from '../support/callers';
+import { CHECK_IMAGE_SIDE_PX, createCheckImage } from '../support/checkImages';
 import { collections, listUserDocuments } from '../support/collections';
 import { generateCustomer } from '../support/customers';
 import { expect, test } from './support/fixtures';
@@ -67,6 +68,46 @@ async function addPayee(session) {
     },
   });
 }
+
+test.describe('check deposits', () => {
+  test.beforeEach(async ({ customer }) => {
+    const session = await signInAs(customer);
+    await session.call('submitDeposit', {
+      requestKey: randomUUID(),
+      accountId: customer.checkingId,
+      amount: 120_00,
+      front: createCheckImage(),
+      back: createCheckImage(),
+    });
+  });
+
+  test('shows both images', async ({ page }) => {
+    for (const name of ['Front of the check', 'Back of the check']) {
+      await expect(page.getByRole('img', { name })).toHaveJSProperty(
+        'naturalWidth',
+        CHECK_IMAGE_SIDE_PX,
+      );
+    }
+  });
+
+  test('credits an accepted deposit', async ({ page }) => {
+    await runPanelAction(page, 'Check deposits', 'Start review');
+    await runPanelAction(page, 'Check deposits', 'Accept');
+
+    await expect(getPanel(page, 'Accounts')).toContainText('$1,962.09');
+  });
+
+  test('rejects a deposit with a reason', async ({ page, customer }) => {
+    await runPanelAction(page, 'Check deposits', 'Start review');
+    await runPanelAction(page, 'Check deposits', 'Reject', {
+      Reason: 'It is postdated.',
+    });
+
+    await expect
+      .poll(() => listUserDocuments(collections.deposits, customer.userId))
+      .toMatchObject([{ status: 'rejected', reason: 'It is postdated.' }]);
+  });
+});
 
 test.describe('processing payments', () => {
   test.beforeEach(async ({ customer }) => {
