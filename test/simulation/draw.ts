@@ -4,6 +4,8 @@ import { getToday, shiftDate } from './model/dates';
 import type { ModelItem, ModelOrder, ModelRequest } from './model/state';
 import type { World } from './world';
 
+export const RECENT_COUNT = 20;
+
 export function drawElement<Element>(
   { drawInteger }: World,
   elements: readonly Element[],

@@ -5,6 +5,7 @@ import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
 import type { IsolatedBank } from '../support/isolatedBank';
+import { getDepositUsage } from './model/deposits';
 import { EXECUTED_STATUSES } from './model/orders';
 import { DAILY_LIMITS, type Model } from './model/state';
 
@@ -18,6 +19,8 @@ async function readDatabase({ collections }: IsolatedBank) {
     transactions: await readAll(collections.transactions),
     transfers: await readAll(collections.transfers),
     payments: await readAll(collections.payments),
+    deposits: await readAll(collections.deposits),
+    checkImageHashes: await readAll(collections.checkImageHashes),
     requestKeys: await readAll(collections.requestKeys),
     limitUsage: await readAll(collections.limitUsage),
     notices: await readAll(collections.notices),
@@ -101,23 +104,64 @@ const INVARIANTS: Record<string, (database: Database, model: Model) => void> = {
     }
     assert.equal(transfers.length + payments.length, model.items.length);
   },
-  'each request key has one effect': ({ requestKeys, transfers, payments }) => {
+  'deposits match the model': ({ deposits }, model) => {
+    const listStatuses = (entries: { id: string; status: string }[]) =>
+      Array.from(entries, ({ id, status }) => `${id} ${status}`).sort();
+    assert.deepEqual(listStatuses(deposits), listStatuses(model.deposits));
+  },
+  'deposit usage equals the sum of unrejected deposits': (
+    { limitUsage },
+    model,
+  ) => {
+    for (const { userId, date, deposits } of limitUsage) {
+      assert.equal(deposits?.used ?? 0, getDepositUsage(model, userId, date));
+    }
+  },
+  'each reserved image belongs to one unrejected deposit': ({
+    deposits,
+    checkImageHashes,
+  }) => {
+    const expectedHashes = deposits
+      .filter(({ status }) => status !== 'rejected')
+      .flatMap(({ imageHashes }) => Object.values(imageHashes));
+    assert.deepEqual(
+      checkImageHashes.map(({ id }) => id).sort(),
+      expectedHashes.sort(),
+    );
+  },
+  'each request key has one effect': ({
+    requestKeys,
+    transfers,
+    payments,
+    deposits,
+  }) => {
     const receiptIds = requestKeys.flatMap(
       ({ result }) => result?.receipt.id ?? [],
     );
     const submittedIds = [...transfers, ...payments]
       .filter(({ repeat, sendOn }) => !repeat || repeat.startOn === sendOn)
       .map(({ id }) => id);
-    assert.deepEqual(submittedIds.sort(), receiptIds.sort());
+    const depositIds = deposits.map(({ id }) => id);
+    assert.deepEqual(
+      [...submittedIds, ...depositIds].sort(),
+      receiptIds.sort(),
+    );
   },
-  'each failure has one notice': ({ notices, transfers, payments }) => {
+  'each failure and deposit decision has one notice': ({
+    notices,
+    transfers,
+    payments,
+    deposits,
+  }) => {
     const targetIds = notices
       .filter(({ target }) => target?.type !== 'payee')
       .map(({ target }) => target?.id);
-    const failedIds = [...transfers, ...payments]
-      .filter(({ status }) => status === 'failed')
+    const expectedIds = [...transfers, ...payments, ...deposits]
+      .filter(({ status }) =>
+        ['failed', 'accepted', 'rejected'].includes(status),
+      )
       .map(({ id }) => id);
-    assert.deepEqual(targetIds.sort(), failedIds.sort());
+    assert.deepEqual(targetIds.sort(), expectedIds.sort());
   },
 };
 

@@ -41,6 +41,7 @@ export async function runSimulation({
       lastDate: getToday(world.model),
       stepCounts: countBy(stepNames),
       statusCounts: countBy(world.model.items, 'status'),
+      depositStatusCounts: countBy(world.model.deposits, 'status'),
     };
   } catch (cause) {
     throw new Error(

@@ -9,18 +9,18 @@ import {
   createSubmitCommand,
   JOB_COMMAND,
 } from './commands';
+import { DEPOSIT_GENERATORS } from './depositSteps';
 import {
   drawBoolean,
   drawCancelCommand,
   drawElement,
   drawRequest,
+  RECENT_COUNT,
 } from './draw';
 import { listProcessingPayments } from './model/orders';
 import { listScheduledItems } from './model/schedule';
 import { RACE_GENERATORS } from './races';
 import type { StepGenerator, World } from './world';
-
-const RECENT_COUNT = 20;
 
 function hasRequests({ requests }: World): boolean {
   return requests.length > 0;
@@ -120,6 +120,7 @@ const STEP_GENERATORS: Record<string, StepGenerator> = {
     },
   },
   ...RACE_GENERATORS,
+  ...DEPOSIT_GENERATORS,
 };
 
 export function drawStep(world: World): { name: string; commands: Command[] } {

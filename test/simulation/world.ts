@@ -25,6 +25,7 @@ export interface World {
   model: Model;
   /** Every request generated so far, whatever its outcome. */
   requests: ModelRequest[];
+  depositRequestCount: number;
   drawInteger: DrawInteger;
 }
 
@@ -57,11 +58,17 @@ export async function createWorld(
     accounts: [],
     payees: [],
     items: [],
+    deposits: [],
     keys: new Map(),
     externalTotal: 0,
   };
   for (let index = 0; index < CUSTOMER_COUNT; index++) {
     await addCustomer(bank, model);
   }
-  return { model, requests: [], drawInteger: createRandomSource(seed) };
+  return {
+    model,
+    requests: [],
+    depositRequestCount: 0,
+    drawInteger: createRandomSource(seed),
+  };
 }

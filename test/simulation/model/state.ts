@@ -31,18 +31,39 @@ export interface ModelRequest {
   order: ModelOrder;
 }
 
+export interface ModelDepositRequest {
+  userId: string;
+  requestKey: string;
+  accountId: string;
+  amount: number;
+  /** Equal seeds stand for equal images. */
+  imageSeeds: [front: string, back: string];
+}
+
+export interface ModelDeposit {
+  id: string;
+  request: ModelDepositRequest;
+  status: 'submitted' | 'underReview' | 'accepted' | 'rejected';
+  submittedOn: string;
+}
+
 export interface Model {
   now: number;
   accounts: { id: string; userId: string; type: string; balance: number }[];
   payees: { id: string; userId: string; kind: 'person' | 'company' }[];
   items: ModelItem[];
+  deposits: ModelDeposit[];
   /** By request key. Null marks a voided key. */
   keys: Map<string, { order: ModelOrder; itemId: string } | null>;
   /** The sum of everything that the bank posted from outside. */
   externalTotal: number;
 }
 
-export const DAILY_LIMITS = { transfers: 100_000, personPayments: 50_000 };
+export const DAILY_LIMITS = {
+  transfers: 100_000,
+  personPayments: 50_000,
+  deposits: 60_000,
+};
 
 export function getById<Entry extends { id: string }>(
   entries: Entry[],
