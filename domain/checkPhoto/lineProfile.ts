@@ -12,7 +12,7 @@ const MIN_PERSISTENT_CONTRAST = 0.5;
 const SEARCH_RADIUS_PX = 1;
 
 /** Prefix sums of what lies on a line, indexed by position along it. */
-export interface LineProfile extends Line {
+export interface LineProfile extends EdgeLine {
   /** The position of the line's point nearest to the image's origin. */
   originPosition: number;
   /** Positions inside the frame. */
@@ -61,9 +61,7 @@ export function createLineProfile(
     boundarySums[position] = boundaryCount;
   }
   return {
-    normalX,
-    normalY,
-    offset,
+    ...line,
     originPosition,
     visibleSums,
     edgeSums,

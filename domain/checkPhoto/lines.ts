@@ -14,6 +14,8 @@ const MIN_PARALLEL_COSINE = 0.9;
 export interface EdgeLine extends Line {
   /** The typical contrast of the line's edge, in levels of 255. */
   contrast: number;
+  /** Whether the edge ends before it reaches the frame. */
+  isClearOfFrame: boolean;
 }
 
 /** Returns the most prominent straight edges and the four sides of the frame. */
@@ -40,7 +42,11 @@ export function findLines(edges: EdgeMap): EdgeLine[] {
     }
   }
   return [
-    ...selected.map(({ line, contrast }) => ({ ...line, contrast })),
+    ...selected.map(({ line, contrast, isClearOfFrame }) => ({
+      ...line,
+      contrast,
+      isClearOfFrame,
+    })),
     ...getFrameLines(edges),
   ];
 }
@@ -48,11 +54,11 @@ export function findLines(edges: EdgeMap): EdgeLine[] {
 /** These close the outline of a cut-off check, with corners just outside the frame. */
 function getFrameLines({ width, height }: Size): EdgeLine[] {
   return [
-    { normalX: 1, normalY: 0, offset: -1, contrast: 0 },
-    { normalX: 1, normalY: 0, offset: width, contrast: 0 },
-    { normalX: 0, normalY: 1, offset: -1, contrast: 0 },
-    { normalX: 0, normalY: 1, offset: height, contrast: 0 },
-  ];
+    { normalX: 1, normalY: 0, offset: -1 },
+    { normalX: 1, normalY: 0, offset: width },
+    { normalX: 0, normalY: 1, offset: -1 },
+    { normalX: 0, normalY: 1, offset: height },
+  ].map(line => ({ ...line, contrast: 0, isClearOfFrame: false }));
 }
 
 function areParallel(first: Line, second: Line): boolean {

@@ -13,7 +13,10 @@ const MAX_OUT_OF_FRAME_PX = 80;
 /** Scores per pixel of a side. A boundary also scores as an edge. */
 const EDGE_SCORE = 0.4;
 const BOUNDARY_SCORE = 0.6;
+/** Discounts an edge that leaves the frame, as stripes and planks do. */
+const FRAME_CONTACT_FACTOR = 0.5;
 const GAP_SCORE = -0.7;
+const OUT_OF_FRAME_SCORE = -0.3;
 /** The edge of a sheet ends at its corners, unlike a stripe or a desk's edge. */
 const OVERSHOOT_SCORE = -2;
 const OVERSHOOT_LENGTH_PX = 16;
@@ -43,7 +46,7 @@ interface LineNode {
   intersections: (Intersection | null)[];
 }
 
-/** Returns the quadrilaterals that the lines form, highest score first. */
+/** Returns the quadrilaterals with a corner in the frame, highest score first. */
 export function findOutlines(profiles: LineProfile[], size: Size): Outline[] {
   const minSidePx = MIN_SIDE_FRACTION * Math.max(size.width, size.height);
   const nodes = profiles.map((profile, index) => ({
@@ -63,6 +66,7 @@ export function findOutlines(profiles: LineProfile[], size: Size): Outline[] {
           findOutlinesBetween(first, opposite, crossingNodes, minSidePx),
         );
     })
+    .filter(({ corners }) => corners.some(corner => isInFrame(corner, size)))
     .sort((first, second) => second.score - first.score);
 }
 
@@ -146,10 +150,13 @@ function createSide(
   const overshootCount =
     countBetween(profile.boundarySums, low - OVERSHOOT_LENGTH_PX, low) +
     countBetween(profile.boundarySums, high, high + OVERSHOOT_LENGTH_PX);
-  const score =
+  const edgeScore =
     EDGE_SCORE * edgeCount +
-    BOUNDARY_SCORE * countBetween(profile.boundarySums, low, high) +
+    BOUNDARY_SCORE * countBetween(profile.boundarySums, low, high);
+  const score =
+    edgeScore * (profile.isClearOfFrame ? 1 : FRAME_CONTACT_FACTOR) +
     GAP_SCORE * (visibleCount - edgeCount) +
+    OUT_OF_FRAME_SCORE * (high - low - visibleCount) +
     OVERSHOOT_SCORE * overshootCount;
   return { start: start.point, end: end.point, score };
 }

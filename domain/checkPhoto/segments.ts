@@ -17,6 +17,7 @@ export interface Segment {
   contrast: number;
   /** Grows with length and, more slowly, with contrast. */
   weight: number;
+  isClearOfFrame: boolean;
 }
 
 export function findSegments(edges: EdgeMap): Segment[] {
@@ -88,5 +89,5 @@ function createSegment(edges: EdgeMap, indices: number[]): Segment {
     points.length *
     Math.sqrt(contrast) *
     (isClearOfFrame ? 1 : FRAME_CONTACT_WEIGHT);
-  return { points, line: fitLine(points), contrast, weight };
+  return { points, line: fitLine(points), contrast, weight, isClearOfFrame };
 }

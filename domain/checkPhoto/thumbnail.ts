@@ -2,9 +2,6 @@ import { limitSize } from './analysisSize';
 import type { Size } from './geometry';
 import type { RgbaImage } from './types';
 
-/** Just separates a check's printed border from the edge of the paper. */
-const THUMBNAIL_LONG_SIDE_PX = 360;
-
 /** The reduced photo, one plane per channel. Green serves as brightness. */
 export interface Thumbnail extends Size {
   red: Uint8Array;
@@ -13,8 +10,11 @@ export interface Thumbnail extends Size {
 }
 
 /** Averages 2×2 samples a pixel, so the cost is independent of `image`'s size. */
-export function createThumbnail(image: RgbaImage): Thumbnail {
-  const { width, height } = limitSize(image, THUMBNAIL_LONG_SIDE_PX);
+export function createThumbnail(
+  image: RgbaImage,
+  longSidePx: number,
+): Thumbnail {
+  const { width, height } = limitSize(image, longSidePx);
   const { data } = image;
   const red = new Uint8Array(width * height);
   const green = new Uint8Array(width * height);
@@ -28,23 +28,27 @@ export function createThumbnail(image: RgbaImage): Thumbnail {
     for (let x = 0; x < width; x++, index++) {
       const left = columnOffsets[2 * x] ?? 0;
       const right = columnOffsets[2 * x + 1] ?? 0;
-      const a = top + left;
-      const b = top + right;
-      const c = bottom + left;
-      const d = bottom + right;
+      const topLeft = top + left;
+      const topRight = top + right;
+      const bottomLeft = bottom + left;
+      const bottomRight = bottom + right;
       red[index] =
-        ((data[a] ?? 0) + (data[b] ?? 0) + (data[c] ?? 0) + (data[d] ?? 0)) / 4;
+        ((data[topLeft] ?? 0) +
+          (data[topRight] ?? 0) +
+          (data[bottomLeft] ?? 0) +
+          (data[bottomRight] ?? 0)) /
+        4;
       green[index] =
-        ((data[a + 1] ?? 0) +
-          (data[b + 1] ?? 0) +
-          (data[c + 1] ?? 0) +
-          (data[d + 1] ?? 0)) /
+        ((data[topLeft + 1] ?? 0) +
+          (data[topRight + 1] ?? 0) +
+          (data[bottomLeft + 1] ?? 0) +
+          (data[bottomRight + 1] ?? 0)) /
         4;
       blue[index] =
-        ((data[a + 2] ?? 0) +
-          (data[b + 2] ?? 0) +
-          (data[c + 2] ?? 0) +
-          (data[d + 2] ?? 0)) /
+        ((data[topLeft + 2] ?? 0) +
+          (data[topRight + 2] ?? 0) +
+          (data[bottomLeft + 2] ?? 0) +
+          (data[bottomRight + 2] ?? 0)) /
         4;
     }
   }
