@@ -7,6 +7,7 @@ import { minorUnitsSchema } from './money';
 const bankConfigSchema = z.strictObject({
   name: z.string().min(1),
   supportPhone: z.string().min(1),
+  lostCardPhone: z.string().min(1),
   timeZone: z
     .string()
     .regex(/^[A-Za-z]+(\/[\w+-]+)+$/, 'expected an IANA zone'),

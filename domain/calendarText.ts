@@ -56,3 +56,8 @@ export function formatDayPhrase(
 ): string {
   return date === today ? 'today' : `on ${formatDate(date, today)}`;
 }
+
+/** Formats `YYYY-MM` as "January 2027". */
+export function formatMonth(month: string): string {
+  return `${getMonthName(month)} ${month.slice(0, 4)}`;
+}

@@ -12,6 +12,9 @@ const refusalCodeSchema = z.enum([
   'incorrectCredentials',
   'accountLocked',
   'notEnrolled',
+  'codeRequired',
+  'incorrectCode',
+  'tooManyCodes',
   // Linking
   'linkIncomplete',
   'linkExpired',

@@ -22,3 +22,8 @@ export const credentialsSchema = z.strictObject({
   password: passwordSchema,
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const signInCodeSchema = z
+  .string()
+  .overwrite(text => text.replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'Enter the 6-digit code.');

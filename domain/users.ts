@@ -10,5 +10,7 @@ export const userSchema = z.object({
   email: z.string(),
   mailingAddress: z.string(),
   enrolled: z.boolean(),
+  /** Only the bank sets or lifts `required`. */
+  twoStepSignIn: z.enum(['off', 'on', 'required']),
 });
 export type User = z.infer<typeof userSchema>;

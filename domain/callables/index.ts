@@ -1,10 +1,13 @@
 import type { z } from 'zod';
 import { bankCallables } from './bank';
 import { calendarCallables } from './calendar';
+import { cardCallables } from './cards';
 import { depositCallables } from './deposits';
+import { finderCallables } from './finder';
 import { linkingCallables } from './linking';
 import { movementCallables } from './movements';
 import { sessionCallables } from './session';
+import { statementCallables } from './statements';
 
 /** Every callable function, by its deployed name. App and server share it. */
 export const callables = {
@@ -13,6 +16,9 @@ export const callables = {
   ...linkingCallables,
   ...movementCallables,
   ...depositCallables,
+  ...cardCallables,
+  ...statementCallables,
+  ...finderCallables,
   ...bankCallables,
 };
 

@@ -1,12 +1,18 @@
 import { z } from 'zod';
 import { idSchema } from '../ids';
-import { credentialsSchema } from '../session';
+import { credentialsSchema, signInCodeSchema } from '../session';
 import { type CallableDefinitions, emptySchema } from './definition';
 
 export const sessionCallables = {
+  // With two-step sign-in, a call from an unknown device without `code` emails
+  // a new code and is refused with `codeRequired`.
   signIn: {
     caller: 'anyone',
-    request: credentialsSchema,
+    request: credentialsSchema.extend({
+      /** A random secret from the keychain. Without it the device is unknown. */
+      deviceSecret: z.hex().length(32).optional(),
+      code: signInCodeSchema.optional(),
+    }),
     result: z.object({
       customToken: z.string(),
       userId: idSchema,
@@ -18,6 +24,11 @@ export const sessionCallables = {
   confirmPassword: {
     caller: 'customer',
     request: credentialsSchema.pick({ password: true }),
+    result: emptySchema,
+  },
+  setTwoStepSignIn: {
+    caller: 'customer',
+    request: z.strictObject({ isEnabled: z.boolean() }),
     result: emptySchema,
   },
   // The app deletes its tokens before this call, so the unguessable

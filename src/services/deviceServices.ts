@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { CalendarDate } from '../../domain/calendar';
+import type { BankLocation, Coordinates } from '../../domain/locations';
 import type { Unsubscribe } from '../types/subscription';
 import type { CheckCameraProps } from './checkCamera';
 
@@ -63,6 +64,34 @@ export interface ExternalApps {
   openUrl(url: string): Promise<void>;
   /** Opens this app's page in the phone's settings. */
   openSettings(): Promise<void>;
+  /** Opens the phone's own maps app. */
+  openDirections(destination: BankLocation): Promise<void>;
+}
+
+export interface Locator {
+  /** Prompts if the customer has not decided yet. Never rejects or hangs. */
+  getPosition(): Promise<Coordinates | 'denied' | 'unavailable'>;
+}
+
+export interface Notifier {
+  /** Never prompts. */
+  isAllowed(): Promise<boolean>;
+  /** Prompts if the customer has not decided yet. Resolves to true if allowed. */
+  requestAccess(): Promise<boolean>;
+  showNotification(notification: {
+    id: string;
+    title: string;
+    body: string;
+  }): Promise<void>;
+  /** Also reports a tap that came earlier, such as the one that opened the app. */
+  watchTaps(onTap: (notificationId: string) => void): Unsubscribe;
+  clearNotifications(): Promise<void>;
+}
+
+/** Fills its parent. */
+export interface PdfViewProps {
+  pdf: Uint8Array;
+  onError(): void;
 }
 
 export type PhotoSource = 'camera' | 'library';
@@ -125,6 +154,9 @@ export interface DeviceServices {
   requestCameraAccess(): Promise<boolean>;
   CheckCamera: ComponentType<CheckCameraProps>;
   fileSharer: FileSharer;
+  locator: Locator;
+  notifier: Notifier;
+  PdfView: ComponentType<PdfViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   ProviderWebView: ComponentType<ProviderWebViewProps>;
   /** The web view loads only URLs that start with one of these. */
