@@ -25,7 +25,11 @@ const DEFAULT_STATE: DeviceState = {
   // Tests run the production build and enroll biometrics when they need them.
   biometryType: import.meta.env.DEV ? 'faceId' : null,
   isEnrollmentChanged: false,
-  permissions: { camera: import.meta.env.DEV ? 'prompt' : 'granted' },
+  permissions: {
+    camera: import.meta.env.DEV ? 'prompt' : 'granted',
+    location: 'prompt',
+    notifications: 'prompt',
+  },
   visibility: 'active',
   elapsedOffsetMs: 0,
   wallClockOffsetMs: 0,
@@ -33,9 +37,14 @@ const DEFAULT_STATE: DeviceState = {
 
 const listeners = new Set<(previousState: DeviceState) => void>();
 
+const storedState: Partial<DeviceState> = JSON.parse(
+  localStorage.getItem(STORAGE_KEY) ?? '{}',
+);
+
 let state: DeviceState = {
   ...DEFAULT_STATE,
-  ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),
+  ...storedState,
+  permissions: { ...DEFAULT_STATE.permissions, ...storedState.permissions },
 };
 
 export function getDeviceState(): DeviceState {

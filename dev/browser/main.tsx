@@ -15,8 +15,11 @@ import { createDisconnectableBackend } from './standIns/disconnectableBackend';
 import { externalApps } from './standIns/externalApps';
 import { fileSharer } from './standIns/fileSharer';
 import { lifecycle } from './standIns/lifecycle';
+import { locator } from './standIns/locator';
 import { mediaStore } from './standIns/mediaStore';
 import { network } from './standIns/network';
+import { notifier } from './standIns/notifier';
+import { PdfView } from './standIns/PdfView';
 import { photoPicker } from './standIns/photoPicker';
 import { ProviderWebView } from './standIns/ProviderWebView';
 import { secretStore } from './standIns/secretStore';
@@ -39,6 +42,9 @@ const services: Services = {
   requestCameraAccess: () => requestPermission('camera'),
   CheckCamera,
   fileSharer,
+  locator,
+  notifier,
+  PdfView,
   DatePicker,
   ProviderWebView,
   webViewUrlPrefixes: [`http://${LOOPBACK_HOST}:${ports.provider}/`],

@@ -1,4 +1,8 @@
-export const PERMISSION_LABELS = { camera: 'Camera' };
+export const PERMISSION_LABELS = {
+  camera: 'Camera',
+  location: 'Location',
+  notifications: 'Notifications',
+};
 export type PermissionName = keyof typeof PERMISSION_LABELS;
 
 export const PERMISSION_STATE_LABELS = {

@@ -15,6 +15,10 @@ export function setPermission(
   });
 }
 
+export function isPermissionGranted(name: PermissionName): boolean {
+  return getDeviceState().permissions[name] === 'granted';
+}
+
 /** Prompts only once, as iOS does. Resolves to true if access is granted. */
 export async function requestPermission(
   name: PermissionName,
@@ -27,5 +31,5 @@ export async function requestPermission(
     });
     setPermission(name, state ?? 'denied');
   }
-  return getDeviceState().permissions[name] === 'granted';
+  return isPermissionGranted(name);
 }

@@ -145,3 +145,62 @@ div:has(+ input[role='switch']:checked) {
     }
   }
 }
+
+.system-notifications {
+  color-scheme: light dark;
+  inset: 0 0 auto;
+  width: auto;
+  padding: 0 8px;
+  border: 0;
+  overflow: visible;
+  background: none;
+
+  .framed & {
+    top: 47px;
+  }
+
+  div {
+    display: grid;
+    grid-template-columns: 1fr 44px;
+    margin-top: 8px;
+    border-radius: 18px;
+    background: light-dark(#f2f2f7, #2c2c2e);
+    box-shadow: 0 4px 20px rgb(0 0 0 / 30%);
+  }
+
+  button {
+    padding: 12px 0 12px 16px;
+    border: 0;
+    background: none;
+    font-size: 15px;
+    line-height: 1.3;
+    text-align: start;
+    overflow-wrap: anywhere;
+    cursor: pointer;
+  }
+
+  strong {
+    display: block;
+    font-weight: 600;
+  }
+
+  .dismiss {
+    padding: 0;
+    font-size: 20px;
+    text-align: center;
+  }
+}
+
+.pdf-view {
+  flex: 1 1 0;
+  padding: 0 8px;
+  overflow-y: auto;
+  outline-offset: -2px;
+
+  canvas {
+    display: block;
+    width: 100%;
+    margin: 8px 0;
+    box-shadow: 0 1px 3px rgb(0 0 0 / 25%);
+  }
+}

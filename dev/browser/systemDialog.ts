@@ -4,7 +4,7 @@ interface SystemDialogOptions<Result> {
   resultsByLabel: Record<string, Result>;
 }
 
-function createTextElement(tagName: string, text: string): HTMLElement {
+export function createTextElement(tagName: string, text: string): HTMLElement {
   const element = document.createElement(tagName);
   element.textContent = text;
   return element;

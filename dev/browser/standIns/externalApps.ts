@@ -1,3 +1,4 @@
+import { buildAppleMapsUrl } from '../../../src/services/device/directionsUrl';
 import type { ExternalApps } from '../../../src/services/deviceServices';
 import { showSystemDialog } from '../systemDialog';
 
@@ -9,6 +10,9 @@ export const externalApps: ExternalApps = {
       resultsByLabel: { Close: null },
     });
   },
+
+  openDirections: destination =>
+    externalApps.openUrl(buildAppleMapsUrl(destination)),
 
   async openSettings() {
     await showSystemDialog({
