@@ -25,6 +25,10 @@ service cloud.firestore {
       return hasLiveSession() && resource.data.userId == request.auth.uid;
     }
 
+    function getChangedFields() {
+      return request.resource.data.diff(resource.data).affectedKeys();
+    }
+
     match /sessions/{sessionId} {
       function isCurrentSession() {
         return hasSessionClaim()
@@ -34,7 +38,7 @@ service cloud.firestore {
 
       function isHeartbeat() {
         return request.resource.data.lastActiveAt == request.time
-          && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['lastActiveAt']);
+          && getChangedFields().hasOnly(['lastActiveAt']);
       }
 
       allow get: if isCurrentSession();
@@ -77,11 +81,24 @@ service cloud.firestore {
       allow read: if isOwner();
     }
 
+    match /cards/{cardId} {
+      allow read: if isOwner();
+    }
+
+    match /statements/{statementId} {
+      allow read: if isOwner();
+    }
+
     match /notices/{noticeId} {
+      function isUnchangedOrTrue(field) {
+        return !(field in getChangedFields()) || request.resource.data[field] == true;
+      }
+
       allow read: if isOwner();
       allow update: if isOwner()
-        && request.resource.data.isSeen == true
-        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['isSeen']);
+        && getChangedFields().hasOnly(['isSeen', 'isPushShown'])
+        && isUnchangedOrTrue('isSeen')
+        && isUnchangedOrTrue('isPushShown');
     }
 
     // A client transaction reads a document before it creates it.
@@ -124,6 +141,46 @@ service cloud.firestore {
 
     function hasNoDuplicates(items) {
       return items.toSet().size() == items.size();
+    }
+
+    match /alerts/{alertId} {
+      // The range of threshold equals customerAmountSchema in domain/parseAmount.ts.
+      function hasValidSettings(data) {
+        return data.threshold is int
+          && data.threshold > 0
+          && data.threshold < 100000000000
+          && data.channel in ['push', 'email']
+          && data.enabled is bool
+          && isIdList([alertId, data.accountId], 2)
+          && get(/databases/$(database)/documents/accounts/$(data.accountId)).data.userId == request.auth.uid;
+      }
+
+      allow get, delete: if isOwnerOrAbsent();
+      allow list: if isOwner();
+      allow create: if hasLiveSession()
+        && hasExactFields(request.resource.data, ['id', 'userId', 'accountId', 'threshold', 'channel', 'enabled'])
+        && request.resource.data.id == alertId
+        && request.resource.data.userId == request.auth.uid
+        && hasValidSettings(request.resource.data);
+      allow update: if isOwner()
+        && getChangedFields().hasOnly(['accountId', 'threshold', 'channel', 'enabled'])
+        && hasValidSettings(request.resource.data);
+    }
+
+    match /preferences/{userId} {
+      function isValidPreferences(data) {
+        return hasExactFields(data, ['id', 'userId', 'isPushEnabled', 'emailsUnseenPush'])
+          && data.id == userId
+          && data.userId == userId
+          && data.isPushEnabled is bool
+          && data.emailsUnseenPush is bool;
+      }
+
+      allow get: if hasLiveSession() && userId == request.auth.uid;
+      allow list: if isOwner();
+      allow create, update: if hasLiveSession()
+        && userId == request.auth.uid
+        && isValidPreferences(request.resource.data);
     }
 
     match /annotations/{transactionId} {

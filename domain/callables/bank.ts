@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { accountTypeSchema } from '../accounts';
 import { calendarDateSchema } from '../calendar';
+import { orderStatusSchema } from '../cards';
 import { depositSchema } from '../deposits';
 import { idSchema } from '../ids';
 import { limitKindSchema } from '../limits';
@@ -20,11 +21,16 @@ const customerOperationSchema = operationSchema.extend({ userId: idSchema });
 /** Text for the customer. */
 const reasonSchema = z.string().trim().min(1).max(200);
 const checkImageSchema = z.object({ jpegBase64: z.string() });
+const maskSchema = z.string().regex(/^\d{4}$/);
+const descriptionSchema = z.string().trim().min(1).max(MAX_DESCRIPTION_LENGTH);
+const purchaseAmountSchema = minorUnitsSchema
+  .positive()
+  .max(MAX_POSTING_AMOUNT);
 
 const postingSchema = z.strictObject({
   /** Defaults to today in the bank's time zone. */
   date: calendarDateSchema.optional(),
-  description: z.string().trim().min(1).max(MAX_DESCRIPTION_LENGTH),
+  description: descriptionSchema,
   amount: minorUnitsSchema.min(-MAX_POSTING_AMOUNT).max(MAX_POSTING_AMOUNT),
   /** Defaults to `other`. */
   kind: z.enum(TRANSACTION_KINDS).optional(),
@@ -65,6 +71,13 @@ export const bankCallables = {
     request: customerOperationSchema,
     result: emptySchema,
   },
+  // Lifting the requirement leaves two-step sign-in on; the customer can then
+  // turn it off.
+  requireTwoStepSignIn: {
+    caller: 'bank',
+    request: customerOperationSchema.extend({ isRequired: z.boolean() }),
+    result: emptySchema,
+  },
   // An account opens at zero; an opening balance is a posted transaction.
   openAccount: {
     caller: 'bank',
@@ -72,7 +85,7 @@ export const bankCallables = {
       .extend({
         name: z.string().trim().min(1).max(100),
         type: accountTypeSchema.exclude(['other']),
-        mask: z.string().regex(/^\d{4}$/),
+        mask: maskSchema,
         creditLimit: minorUnitsSchema
           .positive()
           .max(MAX_POSTING_AMOUNT)
@@ -153,6 +166,58 @@ export const bankCallables = {
           error: 'required when status is "rejected", and allowed only then',
         },
       ),
+    result: emptySchema,
+  },
+  // The card is active at once.
+  issueCard: {
+    caller: 'bank',
+    request: operationSchema.extend({ accountId: idSchema, mask: maskSchema }),
+    result: z.object({ cardId: idSchema }),
+  },
+  // A decline is a result, not a refusal. An approval posts a hold.
+  authorizePurchase: {
+    caller: 'bank',
+    request: operationSchema.extend({
+      cardId: idSchema,
+      amount: purchaseAmountSchema,
+      description: descriptionSchema,
+    }),
+    result: z.object({
+      isApproved: z.boolean(),
+      declineReason: z
+        .enum([
+          'cardOff',
+          'cardClosed',
+          'cardNotActivated',
+          'insufficientFunds',
+        ])
+        .nullable(),
+      transactionId: idSchema.nullable(),
+    }),
+  },
+  // Checks neither the card nor the funds. A merchant may settle late, so a
+  // released or expired hold can be settled too.
+  settleHold: {
+    caller: 'bank',
+    request: operationSchema.extend({
+      transactionId: idSchema,
+      /** Defaults to the authorized amount. */
+      amount: purchaseAmountSchema.optional(),
+    }),
+    result: emptySchema,
+  },
+  releaseHold: {
+    caller: 'bank',
+    request: operationSchema.extend({ transactionId: idSchema }),
+    result: emptySchema,
+  },
+  // `cardId` is the replacement's. An order only moves forward.
+  advanceCardOrder: {
+    caller: 'bank',
+    request: operationSchema.extend({
+      cardId: idSchema,
+      status: orderStatusSchema.exclude(['received']),
+    }),
     result: emptySchema,
   },
 } satisfies CallableDefinitions;

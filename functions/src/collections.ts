@@ -9,14 +9,18 @@ import type { Digest } from '../../domain/history/digest';
 import type { Institution } from '../../domain/institutions';
 import type { Payee } from '../../domain/payees';
 import type { Photo } from '../../domain/photos';
+import type { Preferences } from '../../domain/preferences';
 import type { Transaction } from '../../domain/transactions';
+import type { AlertRecord } from './alerts/records';
 import type { UserRecord } from './bank/customers';
 import type { AuditRecord, OperationRecord } from './bank/operation';
+import type { CardRecord } from './cards/records';
 import type {
   CheckImageHashRecord,
   CheckImageRecord,
   DepositRecord,
 } from './deposits/records';
+import type { LocationRecord } from './finder/records';
 import type { DigestAliases } from './history/digestParts';
 import type { LimitUsage } from './limits/dailyLimits';
 import type { PaymentRecord, TransferRecord } from './movements/records';
@@ -24,7 +28,14 @@ import type { NoticeRecord } from './notices/createNotice';
 import type { RequestKeyRecord } from './requestKeys/requestKeys';
 import type { SignInAttempts } from './session/attempts';
 import type { StoredCredential } from './session/credentials';
+import type { KnownDevice } from './session/knownDevices';
 import type { Session } from './session/sessions';
+import type { SignInCodeRecord } from './session/signInCodes';
+import type {
+  StatementPart,
+  StatementRecord,
+  StatementRun,
+} from './statements/records';
 
 /** Every collection, typed. The rules tests require a row for each key. */
 export function getCollections(firestore: Firestore) {
@@ -46,16 +57,25 @@ export function getCollections(firestore: Firestore) {
     annotations: getCollection<Annotation>('annotations'),
     photos: getCollection<Photo>('photos'),
     notices: getCollection<NoticeRecord>('notices'),
+    alerts: getCollection<AlertRecord>('alerts'),
+    preferences: getCollection<Preferences>('preferences'),
+    cards: getCollection<CardRecord>('cards'),
     payees: getCollection<Payee>('payees'),
     transfers: getCollection<TransferRecord>('transfers'),
     payments: getCollection<PaymentRecord>('payments'),
     deposits: getCollection<DepositRecord>('deposits'),
     checkImages: getCollection<CheckImageRecord>('checkImages'),
     checkImageHashes: getCollection<CheckImageHashRecord>('checkImageHashes'),
+    statements: getCollection<StatementRecord>('statements'),
+    statementParts: getCollection<StatementPart>('statementParts'),
+    statementRuns: getCollection<StatementRun>('statementRuns'),
+    locations: getCollection<LocationRecord>('locations'),
     requestKeys: getCollection<RequestKeyRecord>('requestKeys'),
     limitUsage: getCollection<LimitUsage>('limitUsage'),
     credentials: getCollection<StoredCredential>('credentials'),
     signInAttempts: getCollection<SignInAttempts>('signInAttempts'),
+    signInCodes: getCollection<SignInCodeRecord>('signInCodes'),
+    knownDevices: getCollection<KnownDevice>('knownDevices'),
     bankOperations: getCollection<OperationRecord>('bankOperations'),
     auditRecords: getCollection<AuditRecord>('auditRecords'),
   };

@@ -1,5 +1,9 @@
 import { type CallableName, callables } from '../../domain/callables';
 import { createWebhookFunction } from './aggregation/webhook';
+import {
+  createAlertSettingsTrigger,
+  createBalanceTrigger,
+} from './alerts/triggers';
 import { createCallable } from './callables/createCallable';
 import type { ServerContext } from './context';
 import { createNoticeMailTrigger } from './notices/noticeMail';
@@ -13,5 +17,7 @@ export function createFunctions(context: ServerContext) {
     ),
     receiveProviderWebhook: createWebhookFunction(context),
     mailNewNotice: createNoticeMailTrigger(context),
+    evaluateBalanceChange: createBalanceTrigger(context),
+    evaluateAlertSettings: createAlertSettingsTrigger(context),
   };
 }

@@ -1,11 +1,14 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { bankConfig } from '../../domain/bankConfig';
 import { syncDueInstitutions } from './aggregation/syncJob';
+import { sendHeldAlerts } from './alerts/triggers';
+import { releaseExpiredHolds } from './cards/holds';
 import type { ServerContext } from './context';
 import { runDueMovements } from './movements/dueJob';
 import { mailDueNotices } from './notices/noticeMail';
 import { deleteStaleSignInAttempts } from './session/attempts';
 import { deleteIdleSessions } from './session/sessions';
+import { closeStatements } from './statements/closeJob';
 
 const JOB_TIMEOUT_SECONDS = 540;
 
@@ -23,7 +26,13 @@ export const jobs: Record<string, Job> = {
     run: syncDueInstitutions,
   },
   runDueMovements: { schedule: 'every 10 minutes', run: runDueMovements },
+  releaseExpiredHolds: {
+    schedule: 'every 10 minutes',
+    run: releaseExpiredHolds,
+  },
+  sendHeldAlerts: { schedule: 'every 1 minutes', run: sendHeldAlerts },
   mailDueNotices: { schedule: 'every 1 minutes', run: mailDueNotices },
+  closeStatements: { schedule: 'every 10 minutes', run: closeStatements },
   deleteStaleSignInAttempts: {
     schedule: 'every day 03:00',
     run: deleteStaleSignInAttempts,

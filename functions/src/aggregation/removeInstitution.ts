@@ -20,6 +20,7 @@ async function deleteInstitution(
     collections.transactions,
     collections.annotations,
     collections.photos,
+    collections.alerts,
   ];
   const { docs } = await accounts
     .where('institutionId', '==', institutionId)

@@ -1,3 +1,5 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Account } from '../../../domain/accounts';
 import { bankConfig } from '../../../domain/bankConfig';
 import type { CallableRequest } from '../../../domain/callables';
 import { type MinorUnits, toMinorUnits } from '../../../domain/money';
@@ -7,6 +9,19 @@ import type { CallableHandler } from '../context';
 import { postToAccounts } from '../ledger/postToAccounts';
 import { readCustomer } from './customers';
 import { runOperation } from './operation';
+
+export async function readAccount(
+  firestore: Firestore,
+  transaction: Transaction,
+  accountId: string,
+): Promise<Account> {
+  const { accounts } = getCollections(firestore);
+  const account = (await transaction.get(accounts.doc(accountId))).data();
+  if (!account) {
+    throw new Refusal('notFound', `No account has id "${accountId}".`);
+  }
+  return account;
+}
 
 function getInitialAvailableBalance({
   type,
@@ -63,15 +78,11 @@ export const postTransactions: CallableHandler<'postTransactions'> = (
 ) => {
   const { firestore } = context;
   const { accountId, postings } = request;
-  const reference = getCollections(firestore).accounts.doc(accountId);
   return runOperation(
     context,
     { name: 'postTransactions', request, caller },
     async (transaction, now) => {
-      const account = (await transaction.get(reference)).data();
-      if (!account) {
-        throw new Refusal('notFound', `No account has id "${accountId}".`);
-      }
+      const account = await readAccount(firestore, transaction, accountId);
       const transactionIds = await postToAccounts(firestore, transaction, {
         postings: postings.map(posting => ({ ...posting, account })),
         postedAt: now,

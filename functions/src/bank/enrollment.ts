@@ -45,6 +45,7 @@ export const enrollCustomer: CallableHandler<'enrollCustomer'> = async (
         email,
         mailingAddress,
         enrolled: true,
+        twoStepSignIn: previous?.twoStepSignIn ?? 'off',
         ownInstitutionId:
           previous?.ownInstitutionId ??
           createOwnInstitution(firestore, transaction, userId, now),
@@ -115,6 +116,7 @@ export const unlockCustomer: CallableHandler<'unlockCustomer'> = (
     async transaction => {
       const user = await readCustomer(firestore, transaction, request.userId);
       transaction.delete(getAttemptsReference(firestore, user.username));
+      transaction.delete(getCollections(firestore).signInCodes.doc(user.id));
       return {};
     },
   );

@@ -3,7 +3,12 @@ import uniqBy from 'lodash/uniqBy';
 import type { Account } from '../../../domain/accounts';
 import type { CalendarDate } from '../../../domain/calendar';
 import type { HistoryRow } from '../../../domain/history/digest';
-import { type MinorUnits, sumAmounts } from '../../../domain/money';
+import {
+  type MinorUnits,
+  negateAmount,
+  sumAmounts,
+  toMinorUnits,
+} from '../../../domain/money';
 import { Refusal } from '../../../domain/refusals';
 import { getBankDate } from '../clock';
 import { getCollections } from '../collections';
@@ -18,6 +23,10 @@ export interface Posting {
   amount: MinorUnits;
   /** Defaults to `other`. */
   kind?: HistoryRow['kind'];
+  /** Defaults to `posted`. `pending` is a hold, which is always a debit. */
+  status?: HistoryRow['status'];
+  /** The hold that this posting replaces, as read in the same transaction. */
+  previous?: HistoryRow;
 }
 
 interface PostingRequest {
@@ -40,18 +49,34 @@ function assertPostable(
   }
 }
 
+/** Returns `balance` after `writes`, counting only rows in `countedStatuses`. */
+function applyWrites(
+  balance: MinorUnits | null,
+  writes: readonly RowWrite[],
+  countedStatuses: readonly HistoryRow['status'][],
+): MinorUnits | null {
+  const getCountedAmount = (row: HistoryRow | null) =>
+    row && countedStatuses.includes(row.status) ? row.amount : toMinorUnits(0);
+  const amounts = writes.flatMap(({ row, previous }) => [
+    getCountedAmount(row),
+    negateAmount(getCountedAmount(previous)),
+  ]);
+  return balance === null ? null : sumAmounts([balance, ...amounts]);
+}
+
 function getBalanceUpdate(
   account: Account,
-  { postings, postedAt }: PostingRequest,
+  allWrites: readonly RowWrite[],
+  postedAt: number,
 ) {
-  const amounts = postings
-    .filter(posting => posting.account.id === account.id)
-    .map(posting => posting.amount);
-  const addAmounts = (balance: MinorUnits | null) =>
-    balance === null ? null : sumAmounts([balance, ...amounts]);
+  const { currentBalance, availableBalance } = account;
+  const writes = allWrites.filter(({ row }) => row.accountId === account.id);
   return {
-    currentBalance: addAmounts(account.currentBalance),
-    availableBalance: addAmounts(account.availableBalance),
+    currentBalance: applyWrites(currentBalance, writes, ['posted']),
+    availableBalance: applyWrites(availableBalance, writes, [
+      'posted',
+      'pending',
+    ]),
     balanceUpdatedAt: postedAt,
     balanceVersion: account.balanceVersion + 1,
   };
@@ -75,14 +100,14 @@ export async function postToAccounts(
 
   const writes = postings.map((posting): RowWrite => ({
     userId: posting.account.userId,
-    previous: null,
+    previous: posting.previous ? { ...posting.previous, alias: null } : null,
     row: {
-      id: transactions.doc().id,
+      id: posting.previous?.id ?? transactions.doc().id,
       accountId: posting.account.id,
       date: posting.date ?? postedOn,
       description: posting.description,
       amount: posting.amount,
-      status: 'posted',
+      status: posting.status ?? 'posted',
       kind: posting.kind ?? 'other',
       alias: null,
     },
@@ -91,7 +116,7 @@ export async function postToAccounts(
   for (const { account } of uniqBy(postings, posting => posting.account.id)) {
     transaction.update(
       accounts.doc(account.id),
-      getBalanceUpdate(account, request),
+      getBalanceUpdate(account, writes, postedAt),
     );
   }
   return writes.map(({ row }) => row.id);

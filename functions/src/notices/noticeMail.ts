@@ -30,6 +30,10 @@ async function acquireMailLease(
     if (!notice || notice.mailDueAt === null || notice.mailDueAt > now) {
       return null;
     }
+    if (notice.channel === 'push' && (notice.isPushShown || notice.isSeen)) {
+      transaction.update(reference, { mailDueAt: null });
+      return null;
+    }
     const lease = {
       mailDueAt: now + MAIL_LEASE_MS,
       mailAttemptCount: notice.mailAttemptCount + 1,

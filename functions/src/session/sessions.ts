@@ -46,6 +46,18 @@ export function createSession(
   return id;
 }
 
+export async function hasLiveSession(
+  firestore: Firestore,
+  userId: string,
+): Promise<boolean> {
+  const { empty } = await getCollections(firestore)
+    .sessions.where('userId', '==', userId)
+    .where('lastActiveAt', '>', getIdleCutoff())
+    .limit(1)
+    .get();
+  return !empty;
+}
+
 export async function isSessionLive(
   firestore: Firestore,
   sessionId: string,

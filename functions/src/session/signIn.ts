@@ -1,11 +1,17 @@
-import type { Firestore } from 'firebase-admin/firestore';
 import { bankConfig } from '../../../domain/bankConfig';
 import { Refusal } from '../../../domain/refusals';
+import type { UserRecord } from '../bank/customers';
 import { getCollections } from '../collections';
-import type { CallableHandler } from '../context';
+import type { CallableHandler, ServerContext } from '../context';
 import { checkPassword } from './checkPassword';
 import type { VerifiedCredential } from './credentials';
+import {
+  type DeviceCredential,
+  isDeviceKnown,
+  registerNewDevice,
+} from './knownDevices';
 import { createSession } from './sessions';
+import { consumeSignInCode, requestSignInCode } from './signInCodes';
 
 const REFUSAL_MESSAGES = {
   incorrectCredentials: 'Incorrect username or password',
@@ -16,22 +22,53 @@ function createRefusal(code: keyof typeof REFUSAL_MESSAGES): Refusal {
   return new Refusal(code, REFUSAL_MESSAGES[code]);
 }
 
+function assertCanSignIn(
+  user: UserRecord | undefined,
+  { credentialVersion }: VerifiedCredential,
+): asserts user is UserRecord {
+  if (!user?.enrolled) {
+    throw createRefusal('notEnrolled');
+  }
+  if (user.credentialVersion !== credentialVersion) {
+    throw createRefusal('incorrectCredentials');
+  }
+}
+
+/** Refuses unless two-step sign-in is off or `code` is correct. */
+async function verifyNewDevice(
+  context: ServerContext,
+  credential: VerifiedCredential,
+  code: string | undefined,
+): Promise<void> {
+  const { users } = getCollections(context.firestore);
+  const user = (await users.doc(credential.userId).get()).data();
+  assertCanSignIn(user, credential);
+  if (user.twoStepSignIn === 'off') {
+    return;
+  }
+  if (code === undefined) {
+    throw await requestSignInCode(context, user);
+  }
+  await consumeSignInCode(context, user, code);
+}
+
 /**
  * Reads the user in the session's transaction, so a password change or
  * un-enrollment during the slow password check leaves no session behind.
  */
-function startSession(
-  firestore: Firestore,
-  { userId, credentialVersion }: VerifiedCredential,
+async function startSession(
+  { firestore, clock }: ServerContext,
+  credential: DeviceCredential,
+  isNewDevice: boolean,
 ): Promise<string> {
+  const { userId } = credential;
   const { users } = getCollections(firestore);
+  const now = await clock.getEpochMs();
   return firestore.runTransaction(async transaction => {
     const user = (await transaction.get(users.doc(userId))).data();
-    if (!user?.enrolled) {
-      throw createRefusal('notEnrolled');
-    }
-    if (user.credentialVersion !== credentialVersion) {
-      throw createRefusal('incorrectCredentials');
+    assertCanSignIn(user, credential);
+    if (isNewDevice) {
+      registerNewDevice(firestore, transaction, credential, now);
     }
     return createSession(firestore, transaction, userId);
   });
@@ -39,18 +76,23 @@ function startSession(
 
 export const signIn: CallableHandler<'signIn'> = async (
   context,
-  credentials,
+  { username, password, deviceSecret, code },
 ) => {
   const { firestore, auth } = context;
-  const { username } = credentials;
 
-  const verified = await checkPassword(context, credentials);
+  const verified = await checkPassword(context, { username, password });
   if (!verified) {
     throw createRefusal('incorrectCredentials');
   }
 
+  const credential = { ...verified, deviceSecret };
+  const isNewDevice = !(await isDeviceKnown(firestore, credential));
+  if (isNewDevice) {
+    await verifyNewDevice(context, credential, code);
+  }
+
   const { userId } = verified;
-  const sessionId = await startSession(firestore, verified);
+  const sessionId = await startSession(context, credential, isNewDevice);
   const customToken = await auth.createCustomToken(userId, { sessionId });
   return { customToken, userId, username, sessionId };
 };

@@ -1,0 +1,81 @@
+import { orderStatusSchema } from '../../../domain/cards';
+import { isDepositAccount } from '../../../domain/netTotal';
+import { Refusal } from '../../../domain/refusals';
+import { readAccount } from '../bank/accounts';
+import { runOperation } from '../bank/operation';
+import type { CallableHandler } from '../context';
+import { createNotice } from '../notices/createNotice';
+import { createCard, readCard, saveCard } from './records';
+
+const ORDER_STATUSES = orderStatusSchema.options;
+
+export const issueCard: CallableHandler<'issueCard'> = (
+  context,
+  request,
+  caller,
+) => {
+  const { firestore } = context;
+  const { accountId, mask } = request;
+  return runOperation(
+    context,
+    { name: 'issueCard', request, caller },
+    async (transaction, now) => {
+      const account = await readAccount(firestore, transaction, accountId);
+      if (account.source !== 'own' || !isDepositAccount(account)) {
+        throw new Refusal(
+          'invalidAccount',
+          'A debit card needs a checking or savings account at this bank.',
+        );
+      }
+      const cardId = createCard(firestore, transaction, {
+        userId: account.userId,
+        accountId,
+        mask,
+        order: null,
+        createdAt: now,
+      });
+      return { cardId };
+    },
+  );
+};
+
+export const advanceCardOrder: CallableHandler<'advanceCardOrder'> = (
+  context,
+  request,
+  caller,
+) => {
+  const { firestore } = context;
+  const { cardId, status } = request;
+  return runOperation(
+    context,
+    { name: 'advanceCardOrder', request, caller },
+    async (transaction, now) => {
+      const card = await readCard(firestore, transaction, cardId);
+      const { order } = card;
+      if (!order) {
+        throw new Refusal('conflict', `Card "${cardId}" has no order.`);
+      }
+      if (
+        ORDER_STATUSES.indexOf(status) <= ORDER_STATUSES.indexOf(order.status)
+      ) {
+        throw new Refusal(
+          'conflict',
+          `The order of card "${cardId}" is already ${order.status}.`,
+        );
+      }
+      saveCard(firestore, transaction, {
+        ...card,
+        order: { ...order, status },
+      });
+      createNotice(firestore, transaction, {
+        id: `card-${status}-${cardId}`,
+        userId: card.userId,
+        title: `Replacement card ${status}`,
+        body: `Your new card ending in ${card.mask} was ${status}. Activate it in the app once you have it.`,
+        target: { type: 'card', id: cardId },
+        createdAt: now,
+      });
+      return {};
+    },
+  );
+};

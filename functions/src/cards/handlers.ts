@@ -1,0 +1,16 @@
+import { authorizePurchase } from './authorizePurchase';
+import { advanceCardOrder, issueCard } from './bankOperations';
+import { activateCard, switchCard } from './controls';
+import { releaseHold, settleHold } from './holds';
+import { reorderCard } from './reorderCard';
+
+export const cardHandlers = {
+  switchCard,
+  reorderCard,
+  activateCard,
+  issueCard,
+  advanceCardOrder,
+  authorizePurchase,
+  settleHold,
+  releaseHold,
+};

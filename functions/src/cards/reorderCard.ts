@@ -1,0 +1,104 @@
+import { randomInt } from 'node:crypto';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { bankConfig } from '../../../domain/bankConfig';
+import type { Card, ReorderReason } from '../../../domain/cards';
+import { Refusal } from '../../../domain/refusals';
+import { readCustomer } from '../bank/customers';
+import type { CallableHandler } from '../context';
+import { createNotice } from '../notices/createNotice';
+import { createCard, readOwnedCard, saveCard } from './records';
+
+const MASK_LENGTH = 4;
+const FRAUD_WARNING = `If this wasn’t you, call ${bankConfig.lostCardPhone} right away.`;
+
+interface CardReport {
+  card: Card;
+  reason: ReorderReason;
+  now: number;
+}
+
+/** Differs from `previousMask`, so the customer can tell the two cards apart. */
+function generateMask(previousMask: string): string {
+  let mask: string;
+  do {
+    mask = String(randomInt(10 ** MASK_LENGTH)).padStart(MASK_LENGTH, '0');
+  } while (mask === previousMask);
+  return mask;
+}
+
+async function orderReplacement(
+  firestore: Firestore,
+  transaction: Transaction,
+  { card, reason, now }: CardReport,
+): Promise<void> {
+  const { userId, accountId } = card;
+  const { mailingAddress } = await readCustomer(firestore, transaction, userId);
+  const isDamaged = reason === 'damaged';
+  saveCard(firestore, transaction, {
+    ...card,
+    lifecycle: isDamaged ? 'reordered' : 'closed',
+    reorderReason: reason,
+    reorderedAt: now,
+  });
+  const replacementId = createCard(firestore, transaction, {
+    userId,
+    accountId,
+    mask: generateMask(card.mask),
+    order: { replacesCardId: card.id, status: 'received', mailingAddress },
+    createdAt: now,
+  });
+  const outcome = isDamaged
+    ? 'stays open until you activate the new one'
+    : 'is closed';
+  createNotice(firestore, transaction, {
+    id: `card-ordered-${replacementId}`,
+    userId,
+    title: 'Replacement card ordered',
+    body: `We’ll mail a new card to your address on file. Your card ending in ${card.mask} ${outcome}. ${FRAUD_WARNING}`,
+    target: { type: 'card', id: replacementId },
+    createdAt: now,
+  });
+}
+
+function closeReorderedCard(
+  firestore: Firestore,
+  transaction: Transaction,
+  { card, reason, now }: CardReport,
+): void {
+  saveCard(firestore, transaction, {
+    ...card,
+    lifecycle: 'closed',
+    reorderReason: reason,
+  });
+  createNotice(firestore, transaction, {
+    id: `card-closed-${card.id}`,
+    userId: card.userId,
+    title: 'Card closed',
+    body: `Your card ending in ${card.mask} was reported ${reason} and is closed. Its replacement is already ordered. ${FRAUD_WARNING}`,
+    target: { type: 'card', id: card.id },
+    createdAt: now,
+  });
+}
+
+export const reorderCard: CallableHandler<'reorderCard'> = async (
+  { firestore, clock },
+  { cardId, reason },
+  { userId },
+) => {
+  const now = await clock.getEpochMs();
+  return firestore.runTransaction(async transaction => {
+    const card = await readOwnedCard(firestore, transaction, cardId, userId);
+    if (card.lifecycle === 'ordered') {
+      throw new Refusal(
+        'conflict',
+        `This card isn’t active yet. If it hasn’t arrived, call ${bankConfig.lostCardPhone}.`,
+      );
+    }
+    if (card.lifecycle === 'active') {
+      await orderReplacement(firestore, transaction, { card, reason, now });
+    } else if (card.lifecycle === 'reordered' && reason !== 'damaged') {
+      closeReorderedCard(firestore, transaction, { card, reason, now });
+    }
+    return {};
+  });
+};
