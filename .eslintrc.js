@@ -34,13 +34,16 @@ const FIREBASE_IMPORTS = {
 const NATIVE_IMPORTS = {
   group: [
     '@dr.pogodin/react-native-fs',
+    '@notifee/react-native',
     '@react-native-async-storage/*',
     '@react-native-community/*',
+    'react-native-blob-util',
     'react-native-get-random-values',
     'react-native-image-picker',
     'react-native-keychain',
     'react-native-modal-datetime-picker',
     'react-native-nitro-*',
+    'react-native-pdf',
     'react-native-sensitive-info',
     'react-native-share',
     'react-native-vision-camera',

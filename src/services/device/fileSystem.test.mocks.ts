@@ -1,4 +1,5 @@
 // Replaces react-native-fs with Node's file system, in a temporary directory.
+// Writes are synchronous, so they complete under fake timers.
 // Import this before the adapter.
 import fs from 'node:fs';
 import os from 'node:os';
@@ -9,12 +10,12 @@ export const mockFileSystem = {
   CachesDirectoryPath: `${rootDirectory}/caches`,
   DocumentDirectoryPath: `${rootDirectory}/documents`,
   exists: async path => fs.existsSync(path),
-  mkdir: path => fs.promises.mkdir(path, { recursive: true }),
+  mkdir: async path => fs.mkdirSync(path, { recursive: true }),
   readDir: async path =>
     fs.readdirSync(path).map(name => ({ name, path: `${path}/${name}` })),
   readFile: fs.promises.readFile,
-  unlink: path => fs.promises.rm(path, { recursive: true }),
-  writeFile: jest.fn(fs.promises.writeFile),
+  unlink: async path => fs.rmSync(path, { recursive: true }),
+  writeFile: jest.fn(async (...args) => fs.writeFileSync(...args)),
 };
 
 jest.mock('@dr.pogodin/react-native-fs', () => mockFileSystem);

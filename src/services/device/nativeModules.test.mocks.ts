@@ -35,6 +35,25 @@ export const nativeShare = {
   open: jest.fn(),
 };
 
+export const nativeGeolocation = {
+  setConfiguration: jest.fn(),
+  getCurrentPosition: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};
+
+export const nativeNotifee = {
+  cancelDisplayedNotifications: jest.fn(),
+  createChannel: jest.fn(),
+  displayNotification: jest.fn(),
+  getInitialNotification: jest.fn(),
+  getNotificationSettings: jest.fn(),
+  isChannelBlocked: jest.fn(),
+  requestPermission: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};
+
 const modules = {
   RNKeychainManager: nativeKeychain,
   EnrollmentKeyAndroid: nativeEnrollmentKey,
@@ -43,6 +62,8 @@ const modules = {
   RNCWebViewModule: nativeWebView,
   ImagePicker: nativeImagePicker,
   RNShare: nativeShare,
+  RNCGeolocation: nativeGeolocation,
+  NotifeeApiModule: nativeNotifee,
 };
 Object.assign(NativeModules, modules);
 

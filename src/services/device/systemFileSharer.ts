@@ -1,23 +1,21 @@
-import { CachesDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
+import { mkdir } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import type { FileSharer } from '../deviceServices';
-import { deleteIfExists, writeBytes } from './files';
-
-const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;
+import { deleteIfExists, TEMPORARY_DIRECTORY, writeBytes } from './files';
 
 export const systemFileSharer: FileSharer = {
   // The file outlives this call: on Android, `Share.open` resolves before the
   // receiving app has read it.
   async shareFile({ name, mimeType, bytes }) {
-    await mkdir(SHARE_DIRECTORY);
-    await writeBytes(`${SHARE_DIRECTORY}/${name}`, bytes);
+    await mkdir(TEMPORARY_DIRECTORY);
+    await writeBytes(`${TEMPORARY_DIRECTORY}/${name}`, bytes);
     await Share.open({
-      url: `file://${SHARE_DIRECTORY}/${encodeURIComponent(name)}`,
+      url: `file://${TEMPORARY_DIRECTORY}/${encodeURIComponent(name)}`,
       type: mimeType,
       failOnCancel: false,
       useInternalStorage: true,
     });
   },
 
-  deleteTemporaryFiles: () => deleteIfExists(SHARE_DIRECTORY),
+  deleteTemporaryFiles: () => deleteIfExists(TEMPORARY_DIRECTORY),
 };
