@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { idSchema } from './ids';
 
+export const SEARCH_RADIUS_MILES = 100;
+export const MAX_NEARBY_LOCATIONS = 20;
+
 export const coordinatesSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),

@@ -8,8 +8,16 @@ export const FUNCTIONS_BUILD_OPTIONS = {
   format: 'cjs',
   target: 'node20',
   sourcemap: true,
-  // The runtime installs these from functions/package.json.
-  external: ['firebase-admin', 'firebase-functions'],
+  // The runtime installs these from functions/package.json. The PDF and ZIP
+  // packages read their own files, and every cold start would parse them if bundled.
+  external: [
+    'dejavu-fonts-ttf',
+    'firebase-admin',
+    'firebase-functions',
+    'fontkit',
+    'pdfkit',
+    'zipcodes',
+  ],
 } satisfies BuildOptions;
 
 /** Writes functions/lib. `metafile.inputs` lists the bundled source files. */

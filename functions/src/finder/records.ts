@@ -1,0 +1,5 @@
+import type { BankLocation } from '../../../domain/locations';
+
+export interface LocationRecord extends BankLocation {
+  geohash: string;
+}
