@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import kebabCase from 'lodash/kebabCase';
+import type { AlertSettings } from '../../domain/alerts';
 import {
   addMonths,
   type CalendarDate,
@@ -8,6 +9,7 @@ import {
   getMonth,
 } from '../../domain/calendar';
 import type { CallableInput } from '../../domain/callables';
+import { toMinorUnits } from '../../domain/money';
 import { getCollections } from '../../functions/src/collections';
 import { bank, signInAs } from '../../test/support/callers';
 import { getAdminFirestore } from '../emulators/controls';
@@ -17,6 +19,9 @@ import { HOUSEHOLD_PAYEES } from './householdPayees';
 import type { SamplePosting } from './postings';
 
 const SCHEDULED_BILL_NAMES = ['City Power & Light', 'Harbor Insurance'];
+const DEBIT_CARD_MASK = '7305';
+const PENDING_PURCHASE = { description: 'Lark Street Books', amount: 23_75 };
+const ALERT_THRESHOLD = toMinorUnits(500_00);
 
 function getPayeeId(name: string): string {
   return `sample-${kebabCase(name)}`;
@@ -98,5 +103,33 @@ export async function createHouseholdClient(
     });
   }
 
-  return { addPayees, payBill, scheduleOrders };
+  async function addCardWithPendingPurchase(): Promise<void> {
+    const { cardId } = await bank.call('issueCard', {
+      accountId: checkingId,
+      mask: DEBIT_CARD_MASK,
+    });
+    await bank.call('authorizePurchase', { cardId, ...PENDING_PURCHASE });
+  }
+
+  /** Writes only the owner's fields; the server's trigger adds the rest. */
+  async function addLowBalanceAlert(): Promise<void> {
+    const settings: AlertSettings = {
+      id: 'sample-low-balance',
+      userId: session.userId,
+      accountId: checkingId,
+      threshold: ALERT_THRESHOLD,
+      channel: 'push',
+      enabled: true,
+    };
+    const { alerts } = getCollections(getAdminFirestore());
+    await alerts.doc(settings.id).set(settings, { merge: true });
+  }
+
+  return {
+    addPayees,
+    payBill,
+    scheduleOrders,
+    addCardWithPendingPurchase,
+    addLowBalanceAlert,
+  };
 }

@@ -7,6 +7,7 @@ import {
 } from '../../domain/calendar';
 import { getBankDate } from '../../functions/src/clock';
 import { getCollections } from '../../functions/src/collections';
+import { closeMonths } from '../../functions/src/statements/closeMonths';
 import { createBankClient } from '../bankClient';
 import { getAdminFirestore, resetClock } from '../emulators/controls';
 import { getClockReference } from '../functions/offsetClock';
@@ -14,6 +15,7 @@ import { SAMPLE_LOGINS } from '../logins';
 import type { SampleAccount } from './household';
 import { createHouseholdClient } from './householdClient';
 import { isPayeeName } from './householdPayees';
+import { loadLocations, SAMPLE_LOCATIONS } from './loadLocations';
 import type { SamplePosting } from './postings';
 import {
   generateSampleCustomers,
@@ -103,6 +105,15 @@ function listPostingDates(
   return [...new Set([...monthEnds, ...bills.map(({ date }) => date)])].sort();
 }
 
+/** Bypasses the job, whose monthly pass may have run before the rows existed. */
+async function closePastMonths(): Promise<void> {
+  const firestore = getAdminFirestore();
+  const { docs } = await getCollections(firestore).accounts.get();
+  await Promise.all(
+    docs.map(document => closeMonths(firestore, document.data(), Date.now())),
+  );
+}
+
 export async function isBankEmpty(): Promise<boolean> {
   const { users } = getCollections(getAdminFirestore());
   return (await users.limit(1).get()).empty;
@@ -145,4 +156,10 @@ export async function seedBank(): Promise<void> {
   await resetClock();
   await postThroughDate(histories, today);
   await household.scheduleOrders(today);
+  await Promise.all([
+    household.addCardWithPendingPurchase(),
+    household.addLowBalanceAlert(),
+    closePastMonths(),
+    loadLocations(SAMPLE_LOCATIONS),
+  ]);
 }

@@ -35,6 +35,10 @@ export const finderCallables = {
           .max(MAX_LOCATIONS_PER_REQUEST)
           .default([]),
       })
+      .refine(
+        ({ locations, removedIds }) => locations.length + removedIds.length > 0,
+        'locations and removedIds must not both be empty',
+      )
       .refine(({ locations, removedIds }) => {
         const ids = [...locations.map(({ id }) => id), ...removedIds];
         return new Set(ids).size === ids.length;

@@ -1,49 +1,44 @@
-import type { Query } from 'firebase-admin/firestore';
-import { distanceBetween, geohashQueryBounds } from 'geofire-common';
-import omit from 'lodash/omit';
+import type { Firestore } from 'firebase-admin/firestore';
+import { distanceBetween } from 'geofire-common';
 import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
 import {
+  type BankLocation,
   type Coordinates,
   MAX_NEARBY_LOCATIONS,
-  type NearbyLocation,
   SEARCH_RADIUS_MILES,
 } from '../../../domain/locations';
 import { getCollections } from '../collections';
 import type { CallableHandler } from '../context';
-import type { LocationRecord } from './records';
+import { readPointsAround } from './locationIndex';
 import { getZipCentroid } from './zipCentroids';
 
 const KILOMETERS_PER_MILE = 1.609344;
-/** The search widens only while it has too few results. */
-const RADII_MILES = [2, 8, 30, SEARCH_RADIUS_MILES];
+const SEARCH_RADIUS_METERS = SEARCH_RADIUS_MILES * KILOMETERS_PER_MILE * 1000;
 
-async function readLocationsWithin(
-  query: Query<LocationRecord>,
-  { lat, lng }: Coordinates,
-  radiusMiles: number,
-): Promise<NearbyLocation[]> {
-  const bounds = geohashQueryBounds(
-    [lat, lng],
-    radiusMiles * KILOMETERS_PER_MILE * 1000,
+function addDistance<Point extends Coordinates>(
+  point: Point,
+  center: Coordinates,
+) {
+  const distanceKm = distanceBetween(
+    [center.lat, center.lng],
+    [point.lat, point.lng],
   );
-  const snapshots = await Promise.all(
-    bounds.map(([start, end]) =>
-      query.orderBy('geohash').startAt(start).endAt(end).get(),
-    ),
-  );
-  return uniqBy(
-    snapshots.flatMap(({ docs }) => docs),
-    'id',
-  )
-    .map(document => omit(document.data(), 'geohash'))
-    .map(location => ({
-      ...location,
-      distanceMiles:
-        distanceBetween([lat, lng], [location.lat, location.lng]) /
-        KILOMETERS_PER_MILE,
-    }))
-    .filter(({ distanceMiles }) => distanceMiles <= radiusMiles);
+  return { ...point, distanceMiles: distanceKm / KILOMETERS_PER_MILE };
+}
+
+/** Keeps the order of `ids`, and skips a location that was just removed. */
+async function readLocations(
+  firestore: Firestore,
+  ids: string[],
+): Promise<BankLocation[]> {
+  if (ids.length === 0) {
+    return [];
+  }
+  const { locations } = getCollections(firestore);
+  const snapshots = await firestore.getAll(...ids.map(id => locations.doc(id)));
+  return snapshots
+    .filter(snapshot => snapshot.exists)
+    .map(snapshot => snapshot.data() as BankLocation);
 }
 
 export const findLocations: CallableHandler<'findLocations'> = async (
@@ -51,21 +46,21 @@ export const findLocations: CallableHandler<'findLocations'> = async (
   { origin, kind },
 ) => {
   const center = 'zip' in origin ? await getZipCentroid(origin.zip) : origin;
-  const { locations } = getCollections(firestore);
-  const query =
-    kind === 'both' ? locations : locations.where('kind', '==', kind);
-  let matches: NearbyLocation[] = [];
-  for (const radiusMiles of RADII_MILES) {
-    matches = await readLocationsWithin(query, center, radiusMiles);
-    if (matches.length >= MAX_NEARBY_LOCATIONS) {
-      break;
-    }
-  }
+  const points = await readPointsAround(
+    firestore,
+    center,
+    SEARCH_RADIUS_METERS,
+  );
+  const matches = points
+    .filter(point => kind === 'both' || point.kind === kind)
+    .map(point => addDistance(point, center))
+    .filter(({ distanceMiles }) => distanceMiles <= SEARCH_RADIUS_MILES);
+  const nearestIds = sortBy(matches, 'distanceMiles', 'id')
+    .slice(0, MAX_NEARBY_LOCATIONS)
+    .map(({ id }) => id);
+  const locations = await readLocations(firestore, nearestIds);
   return {
     center,
-    locations: sortBy(matches, 'distanceMiles', 'id').slice(
-      0,
-      MAX_NEARBY_LOCATIONS,
-    ),
+    locations: locations.map(location => addDistance(location, center)),
   };
 };
