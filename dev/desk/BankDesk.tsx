@@ -7,6 +7,8 @@ import { SelectField } from './components/SelectField';
 import { callDesk } from './deskClient';
 import { AccessPanel } from './panels/AccessPanel';
 import { AccountsPanel } from './panels/AccountsPanel';
+import { CardPurchasesPanel } from './panels/CardPurchasesPanel';
+import { CardsPanel } from './panels/CardsPanel';
 import { DatePanel } from './panels/DatePanel';
 import { DepositsPanel } from './panels/DepositsPanel';
 import { DevicePanel } from './panels/DevicePanel';
@@ -17,6 +19,7 @@ import { MailPanel } from './panels/MailPanel';
 import { NewCustomerPanel } from './panels/NewCustomerPanel';
 import { PaymentsPanel } from './panels/PaymentsPanel';
 import { TransactionPanel } from './panels/TransactionPanel';
+import { TwoStepPanel } from './panels/TwoStepPanel';
 
 interface BankDeskProps {
   deviceControls: DeviceControls | null;
@@ -43,11 +46,14 @@ function CustomerPanels({ customer, today }: CustomerPanelsProps) {
       {details.ownAccounts.length > 0 && (
         <TransactionPanel accounts={details.ownAccounts} />
       )}
+      <CardsPanel accounts={details.ownAccounts} cards={details.cards} />
+      <CardPurchasesPanel cards={details.cards} holds={details.holds} />
       <PaymentsPanel payments={details.processingPayments} />
       <DepositsPanel deposits={details.pendingDeposits} />
       <LinksPanel institutions={details.linkedInstitutions} />
       <LinkedPurchasesPanel accounts={details.linkedAccounts} today={today} />
       <AccessPanel customer={customer} />
+      <TwoStepPanel customer={customer} />
     </>
   );
 }

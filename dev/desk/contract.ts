@@ -2,9 +2,11 @@ import type { Account } from '../../domain/accounts';
 import type { CalendarDate } from '../../domain/calendar';
 import type { CallableResult } from '../../domain/callables';
 import type { BankCallableName } from '../../domain/callables/bank';
+import type { Card } from '../../domain/cards';
 import type { Deposit } from '../../domain/deposits';
 import type { Institution, SyncFailure } from '../../domain/institutions';
 import type { Payment } from '../../domain/movements/movement';
+import type { Transaction } from '../../domain/transactions';
 import type { User } from '../../domain/users';
 import type { FakeTransaction } from '../../test/fakes/provider/history';
 import type { HistoryControls } from '../../test/fakes/provider/historyControls';
@@ -32,6 +34,8 @@ export interface CustomerDetails {
   processingPayments: Payment[];
   /** Those that are submitted or under review. */
   pendingDeposits: Deposit[];
+  cards: Card[];
+  holds: Transaction[];
 }
 
 /** Runs a control of the fake provider, then sends the provider's webhook. */
@@ -47,9 +51,12 @@ export interface LinkedTransactionOperations {
 }
 
 type BankOperations = {
-  [Name in Exclude<BankCallableName, 'listPayments' | 'listDeposits'>]: (
-    request: BankInput<Name>,
-  ) => Promise<CallableResult<Name>>;
+  [
+    Name in Exclude<
+      BankCallableName,
+      'listPayments' | 'listDeposits' | 'loadLocations'
+    >
+  ]: (request: BankInput<Name>) => Promise<CallableResult<Name>>;
 };
 
 /** Each operation is served at `POST {DESK_API_PATH}/{name}`. */

@@ -10,6 +10,7 @@ import { paymentSchema } from '../movements/movement';
 import { passwordSchema, usernameSchema } from '../session';
 import { MAX_DESCRIPTION_LENGTH, TRANSACTION_KINDS } from '../transactions';
 import { type CallableDefinitions, emptySchema } from './definition';
+import { finderCallables } from './finder';
 
 export const MAX_POSTINGS_PER_REQUEST = 400;
 const MAX_POSTING_AMOUNT = 100_000_000_000;
@@ -220,6 +221,7 @@ export const bankCallables = {
     }),
     result: emptySchema,
   },
+  loadLocations: finderCallables.loadLocations,
 } satisfies CallableDefinitions;
 
 export type BankCallableName = keyof typeof bankCallables;

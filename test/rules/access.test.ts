@@ -11,8 +11,10 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
+import { DEFAULT_PREFERENCES } from '../../domain/preferences';
 import { SESSION_IDLE_TIMEOUT_MS } from '../../domain/session';
 import { BANK_ROLE } from '../../functions/src/bank/role';
+import { generateAlert } from '../support/alerts';
 import { collections } from '../support/collections';
 import {
   connectAsVisitor,
@@ -26,7 +28,7 @@ const READ_ONLY = ['get', 'list'];
 const NONE = [];
 
 // What the owner may do under a live session; nobody else may do anything.
-// A collection that the owner writes also needs valid `fields`.
+// A collection that the owner writes also needs `getFields`.
 const COLLECTIONS = [
   { name: 'users', ownerOperations: READ_ONLY },
   { name: 'institutions', ownerOperations: READ_ONLY },
@@ -37,10 +39,22 @@ const COLLECTIONS = [
   { name: 'payments', ownerOperations: READ_ONLY },
   { name: 'deposits', ownerOperations: READ_ONLY },
   { name: 'payees', ownerOperations: READ_ONLY },
+  { name: 'cards', ownerOperations: READ_ONLY },
+  { name: 'statements', ownerOperations: READ_ONLY },
+  {
+    name: 'alerts',
+    ownerOperations: [...READ_ONLY, 'create', 'update', 'delete'],
+    getFields: ownerId => generateAlert(ownerId, `account-${ownerId}`),
+  },
+  {
+    name: 'preferences',
+    ownerOperations: [...READ_ONLY, 'update'],
+    getFields: () => DEFAULT_PREFERENCES,
+  },
   {
     name: 'notices',
     ownerOperations: [...READ_ONLY, 'update'],
-    fields: { isSeen: true, mailDueAt: null },
+    getFields: () => ({ isSeen: true, mailDueAt: null }),
   },
   // annotations.test.ts covers the valid writes to these two.
   { name: 'annotations', ownerOperations: READ_ONLY },
@@ -49,7 +63,7 @@ const COLLECTIONS = [
   {
     name: 'sessions',
     ownerOperations: NONE,
-    fields: { lastActiveAt: new Date() },
+    getFields: () => ({ lastActiveAt: new Date() }),
   },
   { name: 'credentials', ownerOperations: NONE },
   { name: 'signInAttempts', ownerOperations: NONE },
@@ -62,6 +76,11 @@ const COLLECTIONS = [
   { name: 'limitUsage', ownerOperations: NONE },
   { name: 'checkImages', ownerOperations: NONE },
   { name: 'checkImageHashes', ownerOperations: NONE },
+  { name: 'signInCodes', ownerOperations: NONE },
+  { name: 'knownDevices', ownerOperations: NONE },
+  { name: 'statementParts', ownerOperations: NONE },
+  { name: 'statementRuns', ownerOperations: NONE },
+  { name: 'locations', ownerOperations: NONE },
   { name: 'undeclaredCollection', ownerOperations: NONE },
 ];
 
@@ -133,29 +152,41 @@ describe.each(CALLERS)('$description', ({ connect, hasOwnerAccess }) => {
 
   beforeAll(async () => {
     firestore = await connect(ownerId);
+    await seedDocument(
+      'accounts',
+      { userId: ownerId, availableBalance: 0, balanceVersion: 0 },
+      `account-${ownerId}`,
+    );
   });
 
-  describe.each(COLLECTIONS)('$name', ({ name, ownerOperations, fields }) => {
-    const document = { ...fields, id: ownerId, userId: ownerId };
+  describe.each(COLLECTIONS)(
+    '$name',
+    ({ name, ownerOperations, getFields }) => {
+      const document = {
+        ...getFields?.(ownerId),
+        id: ownerId,
+        userId: ownerId,
+      };
 
-    beforeEach(() => seedDocument(name, document, document.id));
+      beforeEach(() => seedDocument(name, document, document.id));
 
-    for (const [operationName, runOperation] of Object.entries(OPERATIONS)) {
-      const isAllowed =
-        hasOwnerAccess && ownerOperations.includes(operationName);
-      const assertOutcome = isAllowed ? assertSucceeds : assertFails;
+      for (const [operationName, runOperation] of Object.entries(OPERATIONS)) {
+        const isAllowed =
+          hasOwnerAccess && ownerOperations.includes(operationName);
+        const assertOutcome = isAllowed ? assertSucceeds : assertFails;
 
-      test(`${isAllowed ? 'can' : 'cannot'} ${operationName}`, async () => {
-        await assertOutcome(
-          runOperation(collection(firestore, name), document),
-        );
+        test(`${isAllowed ? 'can' : 'cannot'} ${operationName}`, async () => {
+          await assertOutcome(
+            runOperation(collection(firestore, name), document),
+          );
+        });
+      }
+
+      test('cannot list without a userId filter', async () => {
+        await assertFails(getDocs(collection(firestore, name)));
       });
-    }
-
-    test('cannot list without a userId filter', async () => {
-      await assertFails(getDocs(collection(firestore, name)));
-    });
-  });
+    },
+  );
 });
 
 test.each([
@@ -163,7 +194,9 @@ test.each([
   ['accounts', { currentBalance: 1_000_000 }],
   ['transactions', { amount: 1_000_000 }],
   ['institutions', { linkStatus: 'active' }],
+  ['cards', { isOn: true }],
   ['users', { enrolled: true }],
+  ['users', { twoStepSignIn: 'off' }],
   ['users', { role: BANK_ROLE }],
 ])('the owner cannot update %s with %j', async (name, changes) => {
   const { firestore, userId } = await connectWithSession();

@@ -8,14 +8,14 @@ import {
 
 setUpRulesEnvironment();
 
-async function seedOwnNotice({ isSeen }) {
+async function seedOwnNotice(flags) {
   const { firestore, userId } = await connectWithSession();
   const notice = {
     id: userId,
     userId,
     title: 'Title',
     mailDueAt: null,
-    isSeen,
+    ...flags,
   };
   await seedDocument('notices', notice, notice.id);
   return doc(firestore, 'notices', notice.id);
@@ -36,9 +36,25 @@ test.each([false, 'true', deleteField()])(
   },
 );
 
+test('the owner can mark an unseen notice as shown', async () => {
+  const reference = await seedOwnNotice({ isSeen: false, isPushShown: false });
+
+  await assertSucceeds(updateDoc(reference, { isPushShown: true }));
+});
+
+test.each([false, 'true', deleteField()])(
+  'the owner cannot set isPushShown to %j',
+  async isPushShown => {
+    const reference = await seedOwnNotice({ isPushShown: true });
+
+    await assertFails(updateDoc(reference, { isPushShown }));
+  },
+);
+
 test.each([
   { title: 'Other' },
   { mailDueAt: 0 },
+  { channel: 'push' },
   { userId: 'other' },
   { extra: 1 },
 ])('the owner cannot also write %j', async changes => {

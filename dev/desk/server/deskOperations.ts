@@ -23,8 +23,16 @@ const bank = createBankClient();
 const provider = createFakeProviderControls(PROVIDER_URL);
 const firestore = getAdminFirestore();
 const clock = createOffsetClock(firestore);
-const { users, accounts, institutions, payments, deposits, sessions } =
-  getCollections(firestore);
+const {
+  users,
+  accounts,
+  institutions,
+  payments,
+  deposits,
+  cards,
+  transactions,
+  sessions,
+} = getCollections(firestore);
 
 function listLinkedAccounts(
   { id, userId, providerInstitutionId }: Institution,
@@ -54,6 +62,12 @@ export const deskOperations: DeskOperations = {
   settlePayment: request => bank.call('settlePayment', request),
   getDepositImages: request => bank.call('getDepositImages', request),
   reviewDeposit: request => bank.call('reviewDeposit', request),
+  issueCard: request => bank.call('issueCard', request),
+  advanceCardOrder: request => bank.call('advanceCardOrder', request),
+  authorizePurchase: request => bank.call('authorizePurchase', request),
+  settleHold: request => bank.call('settleHold', request),
+  releaseHold: request => bank.call('releaseHold', request),
+  requireTwoStepSignIn: request => bank.call('requireTwoStepSignIn', request),
 
   async getBankOverview() {
     const { docs } = await users.orderBy('fullName').get();
@@ -69,6 +83,8 @@ export const deskOperations: DeskOperations = {
       institutionSnapshot,
       paymentSnapshot,
       depositSnapshot,
+      cardSnapshot,
+      holdSnapshot,
     ] = await Promise.all([
       accounts.where('userId', '==', userId).get(),
       institutions.where('userId', '==', userId).get(),
@@ -79,6 +95,12 @@ export const deskOperations: DeskOperations = {
       deposits
         .where('userId', '==', userId)
         .where('status', 'in', ['submitted', 'underReview'])
+        .get(),
+      cards.where('userId', '==', userId).get(),
+      transactions
+        .where('userId', '==', userId)
+        .where('kind', '==', 'cardPurchase')
+        .where('status', '==', 'pending')
         .get(),
     ]);
     const allAccounts = accountSnapshot.docs
@@ -102,6 +124,12 @@ export const deskOperations: DeskOperations = {
       pendingDeposits: depositSnapshot.docs
         .map(document => document.data())
         .sort((left, right) => left.submittedAt - right.submittedAt),
+      cards: cardSnapshot.docs
+        .map(document => document.data())
+        .sort((left, right) => left.createdAt - right.createdAt),
+      holds: holdSnapshot.docs
+        .map(document => document.data())
+        .sort((left, right) => left.createdAt - right.createdAt),
     };
   },
 
