@@ -7,6 +7,7 @@ import type { Account } from '../../domain/accounts';
 import type { Annotation } from '../../domain/history/annotations';
 import type { Digest } from '../../domain/history/digest';
 import type { Institution } from '../../domain/institutions';
+import type { BankLocation } from '../../domain/locations';
 import type { Payee } from '../../domain/payees';
 import type { Photo } from '../../domain/photos';
 import type { Preferences } from '../../domain/preferences';
@@ -20,7 +21,7 @@ import type {
   CheckImageRecord,
   DepositRecord,
 } from './deposits/records';
-import type { LocationRecord } from './finder/records';
+import type { LocationCell } from './finder/locationIndex';
 import type { DigestAliases } from './history/digestParts';
 import type { LimitUsage } from './limits/dailyLimits';
 import type { PaymentRecord, TransferRecord } from './movements/records';
@@ -69,7 +70,8 @@ export function getCollections(firestore: Firestore) {
     statements: getCollection<StatementRecord>('statements'),
     statementParts: getCollection<StatementPart>('statementParts'),
     statementRuns: getCollection<StatementRun>('statementRuns'),
-    locations: getCollection<LocationRecord>('locations'),
+    locations: getCollection<BankLocation>('locations'),
+    locationCells: getCollection<LocationCell>('locationCells'),
     requestKeys: getCollection<RequestKeyRecord>('requestKeys'),
     limitUsage: getCollection<LimitUsage>('limitUsage'),
     credentials: getCollection<StoredCredential>('credentials'),
