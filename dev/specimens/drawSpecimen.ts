@@ -10,7 +10,7 @@ import {
   type Color,
 } from './raster';
 
-export interface SpecimenOptions {
+interface SpecimenOptions {
   side: 'front' | 'back';
   flaw:
     | 'none'

@@ -8,10 +8,8 @@ import type { Corners, Point } from './types';
 const INSPECTED_FRACTION = 0.5;
 /** A corner that curls up from the desk strays this far from its side's line. */
 const CURL_FRACTION = 0.02;
-/** Both sides' gaps together. Allows a worn tip, but no thumb or fold. */
-const MAX_GAP_FRACTION = 0.2;
-/** A printed border ends this far from the paper's corner. */
-const MAX_TIP_GAP_FRACTION = 0.07;
+/** Allows a worn tip or the margin outside a printed border, but no thumb or fold. */
+const MAX_GAP_FRACTION = 0.1;
 
 /** Whether the paper's edge runs into each corner. */
 export function areCornersVisible(corners: Corners, edges: EdgeMap): boolean {
@@ -22,8 +20,7 @@ export function areCornersVisible(corners: Corners, edges: EdgeMap): boolean {
     const secondGapPx = measureGap(edges, corner, previous, shortSidePx);
     // A gap on one side alone is a stretch of desk that matches the paper.
     const isHidden =
-      Math.min(firstGapPx, secondGapPx) > MAX_TIP_GAP_FRACTION * shortSidePx &&
-      firstGapPx + secondGapPx > MAX_GAP_FRACTION * shortSidePx;
+      Math.min(firstGapPx, secondGapPx) > MAX_GAP_FRACTION * shortSidePx;
     return isInFrame(corner, edges) && !isHidden;
   });
 }

@@ -3,7 +3,7 @@ import { fitLine, getDistance, interpolatePoint, type Line } from './geometry';
 import type { Point } from './types';
 
 /** An edge fainter than this fraction of its line's median is the desk's texture. */
-export const MIN_RELATIVE_CONTRAST = 0.25;
+export const MIN_RELATIVE_CONTRAST = 0.28;
 
 /** The sampler returns the contrast of the strongest nearby edge parallel to the line, or 0. */
 export function createEdgeSampler(

@@ -20,6 +20,8 @@ const MIN_UNIFORM_FRACTION = 0.7;
 
 /** Longer than the margin outside a check's printed border. */
 const CONTINUATION_LENGTH_PX = 14;
+/** The edge of a bent sheet drifts away from its line. */
+const EDGE_SEARCH_RADIUS_PX = 3;
 const SURFACE_DISTANCE_PX = 5;
 /** Two points on one sheet, either side of a printed rule, differ by less. */
 const MAX_RELATIVE_STEP = 0.06;
@@ -80,8 +82,9 @@ function measureTopSideStep(
 function isEdgeContinued(edges: EdgeMap, start: Point, end: Point): boolean {
   const beyond = moveToward(end, start, -CONTINUATION_LENGTH_PX);
   return (
-    getMedian(sampleEdgeContrasts(edges, end, beyond, 1)) >
-    MIN_RELATIVE_CONTRAST * getMedian(sampleEdgeContrasts(edges, start, end, 1))
+    getMedian(sampleEdgeContrasts(edges, end, beyond, EDGE_SEARCH_RADIUS_PX)) >
+    MIN_RELATIVE_CONTRAST *
+      getMedian(sampleEdgeContrasts(edges, start, end, EDGE_SEARCH_RADIUS_PX))
   );
 }
 

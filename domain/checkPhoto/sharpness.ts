@@ -11,8 +11,8 @@ const DIRECTION_COUNT = 6;
 const INK_QUANTILE = 0.9;
 /** Blur turns a thin stroke into a faint band with crisp rims, so faint ink counts less. */
 const PAPER_LEVEL_WEIGHT = 0.4;
-/** Sharp photos measure 0.17 and more (median 0.30), blurred ones up to 0.12 (0.06). */
-const MIN_SHARPNESS = 0.13;
+/** The median is 0.30 for sharp photos and 0.06 for blurred ones. */
+const MIN_SHARPNESS = 0.145;
 
 interface PatchMeasurement {
   paperLevel: number;
