@@ -3,12 +3,16 @@
 import { buffer } from 'node:stream/consumers';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-const data = new Uint8Array(await buffer(process.stdin));
-const pdf = await getDocument({ data }).promise;
-const pageTexts = [];
-for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
-  const page = await pdf.getPage(pageNumber);
-  const { items } = await page.getTextContent();
-  pageTexts.push(items.map(item => item.str).join(' '));
+async function printPageTexts() {
+  const data = new Uint8Array(await buffer(process.stdin));
+  const pdf = await getDocument({ data }).promise;
+  const pageTexts = [];
+  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+    const page = await pdf.getPage(pageNumber);
+    const { items } = await page.getTextContent();
+    pageTexts.push(items.map(item => item.str).join(' '));
+  }
+  process.stdout.write(JSON.stringify(pageTexts));
 }
-process.stdout.write(JSON.stringify(pageTexts));
+
+printPageTexts();
