@@ -19,7 +19,7 @@ async function fetchPageTexts(owner) {
   );
   const output = execFileSync(
     process.execPath,
-    [require.resolve('./extractPdfText.mjs')],
+    ['--import', 'tsx', require.resolve('./extractPdfText.mts')],
     {
       input: Buffer.from(pdfBase64, 'base64'),
       encoding: 'utf8',

@@ -10,7 +10,9 @@ async function printPageTexts() {
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
     const page = await pdf.getPage(pageNumber);
     const { items } = await page.getTextContent();
-    pageTexts.push(items.map(item => item.str).join(' '));
+    pageTexts.push(
+      items.map(item => ('str' in item ? item.str : '')).join(' '),
+    );
   }
   process.stdout.write(JSON.stringify(pageTexts));
 }
