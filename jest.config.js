@@ -43,6 +43,8 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'unit',
+      // Global lookups are slow in Jest's sandbox, and the photo tests do many.
+      sandboxInjectedGlobals: ['Math'],
       roots: ['domain', 'functions/src', 'dev', 'scripts', 'bench'],
     },
     { ...nodeProject, displayName: 'rules', roots: ['test/rules'] },

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import type { Account } from './accounts';
 import { idSchema } from './ids';
+import type { MinorUnits } from './money';
 import { customerAmountSchema } from './parseAmount';
 import { epochMsSchema } from './time';
 
@@ -23,3 +25,10 @@ export const alertSchema = alertSettingsSchema.extend({
   lastFiredAt: epochMsSchema.nullable().default(null),
 });
 export type BalanceAlert = z.infer<typeof alertSchema>;
+
+export function isBelowThreshold(
+  { availableBalance }: Pick<Account, 'availableBalance'>,
+  threshold: MinorUnits,
+): boolean {
+  return availableBalance !== null && availableBalance < threshold;
+}

@@ -37,7 +37,11 @@ export function negateAmount(amount: MinorUnits): MinorUnits {
   return toMinorUnits(-amount);
 }
 
-function getDecimalCount(currency: string): number {
+export function getCurrencySymbol(currency: string): string {
+  return CURRENCY_SYMBOLS[currency] ?? `${currency}\u00a0`;
+}
+
+export function getDecimalCount(currency: string): number {
   if (ZERO_DECIMAL_CURRENCIES.has(currency)) {
     return 0;
   }
@@ -59,8 +63,7 @@ export function formatMoney(amount: MinorUnits, currency = 'USD'): string {
     toMinorUnits(Math.abs(amount)),
     currency,
   ).replace(/\B(?=(\d{3})+(?!\d))/g, ',');
-  const symbol = CURRENCY_SYMBOLS[currency] ?? `${currency}\u00a0`;
-  return `${amount < 0 ? '−' : ''}${symbol}${groupedDigits}`;
+  return `${amount < 0 ? '−' : ''}${getCurrencySymbol(currency)}${groupedDigits}`;
 }
 
 /** Marks money in with a plus sign. */

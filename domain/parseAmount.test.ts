@@ -20,7 +20,7 @@ test.each([
   ['', 'Enter an amount'],
   ['.', 'Enter an amount'],
   ['0.00', 'above $0.00'],
-  ['0.004', 'two decimal places'],
+  ['0.004', '2 decimal places'],
   ['-5', 'negative'],
   ['1e3', 'only digits'],
   ['1 2', 'only digits'],
@@ -33,6 +33,10 @@ test.each([
     ok: false,
     message: expect.stringContaining(reason),
   });
+});
+
+test('parses a currency without decimals', () => {
+  expect(parseAmount('5,000', 'JPY')).toEqual({ ok: true, amount: 5000 });
 });
 
 test('parses whatever formatMoney produces', () => {

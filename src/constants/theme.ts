@@ -18,6 +18,7 @@ const sharedColors = {
   tabActive: '#06B6D4',
   tabActiveSurface: 'rgba(6, 182, 212, 0.14)',
   tabIdle: '#94A3B8',
+  cardChip: '#E3C578',
   camera: '#000000',
   scrim: 'rgba(5, 8, 20, 0.6)',
 };

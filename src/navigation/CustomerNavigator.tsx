@@ -1,4 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AlertFormScreen } from '../screens/alerts/AlertFormScreen';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { DepositDetailScreen } from '../screens/deposits/DepositDetailScreen';
 import { DepositHistoryScreen } from '../screens/deposits/DepositHistoryScreen';
 import { DepositScreen } from '../screens/deposits/DepositScreen';
@@ -15,6 +17,7 @@ import { RequestOutcomeScreen } from '../screens/movements/RequestOutcomeScreen'
 import { TransferScreen } from '../screens/movements/TransferScreen';
 import { PayScreen } from '../screens/payees/PayScreen';
 import { PayeeFormScreen } from '../screens/payees/PayeeFormScreen';
+import { StatementViewerScreen } from '../screens/statements/StatementViewerScreen';
 import type { CustomerRoutes } from '../types/routes';
 import { MainTabs } from './MainTabs';
 import { SCREEN_OPTIONS } from './screenOptions';
@@ -50,6 +53,9 @@ export function CustomerNavigator() {
       <Stack.Screen name="Deposit" component={DepositScreen} />
       <Stack.Screen name="DepositHistory" component={DepositHistoryScreen} />
       <Stack.Screen name="DepositDetail" component={DepositDetailScreen} />
+      <Stack.Screen name="Alerts" component={AlertsScreen} />
+      <Stack.Screen name="AlertForm" component={AlertFormScreen} />
+      <Stack.Screen name="StatementViewer" component={StatementViewerScreen} />
     </Stack.Navigator>
   );
 }

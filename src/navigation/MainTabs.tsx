@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { MainTabBar } from '../components/common/MainTabBar';
+import { CardsScreen } from '../screens/cards/CardsScreen';
 import type { TabRoutes } from '../types/routes';
 import { AccountsNavigator } from './AccountsNavigator';
 import { MoreNavigator } from './MoreNavigator';
@@ -18,6 +19,7 @@ export function MainTabs() {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
       <Tabs.Screen name="AccountsTab" component={AccountsNavigator} />
+      <Tabs.Screen name="CardsTab" component={CardsScreen} />
       <Tabs.Screen name="MoreTab" component={MoreNavigator} />
     </Tabs.Navigator>
   );

@@ -1,9 +1,10 @@
-import { QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
 import type { RecordStore } from '../services/storage/recordStore';
 import { runInBackground } from '../utils/errors';
 import { useRequiredContext } from '../utils/useRequiredContext';
 import type { Thunk } from '.';
+import { createQueryClient } from './queryClient';
 import { selectSessionId } from './slices/session';
 import { getSecurity } from './thunks/security';
 
@@ -20,16 +21,6 @@ export const CustomerScopeContext = createContext<CustomerScope | null>(null);
 
 export function useCustomerScope(): CustomerScope {
   return useRequiredContext(CustomerScopeContext, 'CustomerScopeContext');
-}
-
-export function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      queries: { retry: false },
-      // A paused mutation would run unprompted when the network returns.
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  });
 }
 
 export function createCustomerScope(): Thunk<CustomerScope> {

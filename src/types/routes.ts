@@ -1,14 +1,17 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BalanceAlert } from '../../domain/alerts';
 import type { LinkTarget } from '../../domain/callables/linking';
 import type { Receipt } from '../../domain/callables/movements';
 import type { TransactionReference } from '../../domain/history/annotations';
 import type { HistoryRow } from '../../domain/history/digest';
 import type { Movement } from '../../domain/movements/movement';
 import type { Payee, PayeeKind } from '../../domain/payees';
+import type { Statement } from '../../domain/statements';
 
 export type VisitorRoutes = {
   SignIn: undefined;
+  Finder: undefined;
 };
 
 export type AccountsRoutes = {
@@ -21,11 +24,14 @@ export type AccountsRoutes = {
 
 export type MoreRoutes = {
   More: undefined;
+  Statements: undefined;
+  Finder: undefined;
   Preferences: undefined;
 };
 
 export type TabRoutes = {
   AccountsTab: NavigatorScreenParams<AccountsRoutes> | undefined;
+  CardsTab: undefined;
   MoreTab: NavigatorScreenParams<MoreRoutes> | undefined;
 };
 
@@ -44,6 +50,10 @@ export type CustomerRoutes = {
   Movements: undefined;
   /** `listedMovement` is shown until the server answers, and offline. */
   MovementDetail: Pick<Movement, 'type' | 'id'> & { listedMovement?: Movement };
+  /** `accountId` preselects the account of a new alert. */
+  Alerts: { accountId: string } | undefined;
+  AlertForm: { alert?: BalanceAlert; accountId?: string };
+  StatementViewer: { statement: Statement };
   Deposit: undefined;
   DepositHistory: undefined;
   DepositDetail: { depositId: string };

@@ -9,3 +9,7 @@ export function encodeBase64(bytes: Uint8Array): string {
 export function toJpegDataUri(base64: string): string {
   return `data:image/jpeg;base64,${base64}`;
 }
+
+export function decodeBase64(base64: string): Uint8Array {
+  return Buffer.from(base64, 'base64');
+}

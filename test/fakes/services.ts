@@ -88,6 +88,10 @@ export function createFakeServices() {
       shareFile: jest.fn(async () => {}),
       deleteTemporaryFiles: jest.fn(async () => {}),
     },
+    notifier: {
+      watchTaps: () => () => {},
+      clearNotifications: jest.fn(async () => {}),
+    },
     DatePicker: () => null,
     ProviderWebView: () => null,
     webViewUrlPrefixes: ['https://'],

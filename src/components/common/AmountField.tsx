@@ -1,31 +1,35 @@
 import { createNumberMask, formatWithMask } from 'react-native-mask-input';
+import {
+  formatDecimal,
+  getCurrencySymbol,
+  getDecimalCount,
+} from '../../../domain/money';
 import { parseAmount } from '../../../domain/parseAmount';
 import { AppText } from './AppText';
 import { type ControlledTextFieldProps, TextField } from './TextField';
 
-const DOLLARS_MASK = createNumberMask({
-  delimiter: ',',
-  separator: '.',
-  precision: 2,
-});
+interface Props extends ControlledTextFieldProps {
+  currency?: string;
+}
 
 // Where the locale's decimal separator is a comma, that keypad has no period.
 const KEYBOARD_TYPE = (0.5).toLocaleString().includes('.')
   ? 'decimal-pad'
   : 'numbers-and-punctuation';
 
-function formatIfValid(text: string): string {
-  const parsed = parseAmount(text);
-  return parsed.ok
-    ? formatWithMask({
-        text: String(parsed.amount).padStart(3, '0'),
-        mask: DOLLARS_MASK,
-      }).masked
-    : text;
+function formatIfValid(text: string, currency: string): string {
+  const parsed = parseAmount(text, currency);
+  if (!parsed.ok) {
+    return text;
+  }
+  const precision = getDecimalCount(currency);
+  const mask = createNumberMask({ delimiter: ',', separator: '.', precision });
+  return formatWithMask({ text: formatDecimal(parsed.amount, currency), mask })
+    .masked;
 }
 
 /** The mask applies on blur: while typing, it would turn "25" into 0.25. */
-export function AmountField({ onBlur, ...props }: ControlledTextFieldProps) {
+export function AmountField({ currency = 'USD', onBlur, ...props }: Props) {
   return (
     <TextField
       keyboardType={KEYBOARD_TYPE}
@@ -33,11 +37,11 @@ export function AmountField({ onBlur, ...props }: ControlledTextFieldProps) {
       placeholder="0.00"
       leading={
         <AppText aria-hidden variant="amount" color="textMuted">
-          $
+          {getCurrencySymbol(currency)}{' '}
         </AppText>
       }
       onBlur={event => {
-        props.onChangeText(formatIfValid(props.value));
+        props.onChangeText(formatIfValid(props.value, currency));
         onBlur?.(event);
       }}
       {...props}

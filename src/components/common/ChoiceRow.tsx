@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { joinDetails, toSpokenText } from '../../utils/accountText';
@@ -15,7 +15,7 @@ interface Props extends RowContentProps {
 
 const INDICATORS = {
   checkbox: { checked: SquareCheckBig, unchecked: Square },
-  radio: { checked: CircleDot, unchecked: Circle },
+  radio: { checked: CircleCheck, unchecked: Circle },
 };
 
 export function ChoiceRow({

@@ -8,7 +8,7 @@ interface SwitchProps {
   isDisabled?: boolean;
 }
 
-function LabeledSwitch({
+export function LabeledSwitch({
   label,
   isOn,
   onChange,

@@ -7,10 +7,10 @@ import { ActionButton } from '../common/ActionButton';
 import { ActionRow } from '../common/ActionRow';
 import { Banner } from '../common/Banner';
 import { DiscardGuard } from '../common/DiscardGuard';
+import { OfflineReason } from '../common/OfflineReason';
 import { RowGroup } from '../common/RowGroup';
 import { ScreenContent, ScreenFooter } from '../common/ScreenLayout';
 import { StepHeader } from '../common/StepHeader';
-import { OfflineReason } from '../movements/OfflineReason';
 import { DepositFields } from './DepositFields';
 
 interface Props {

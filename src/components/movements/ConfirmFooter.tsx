@@ -3,8 +3,8 @@ import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { type Action, ActionButton } from '../common/ActionButton';
 import { Banner } from '../common/Banner';
+import { OfflineReason } from '../common/OfflineReason';
 import { ScreenFooter } from '../common/ScreenLayout';
-import { OfflineReason } from './OfflineReason';
 
 interface Props extends Action {
   request: KeyedRequest;

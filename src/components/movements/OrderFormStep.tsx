@@ -13,11 +13,11 @@ import { ActionButton } from '../common/ActionButton';
 import { AmountField } from '../common/AmountField';
 import { DateField } from '../common/DateField';
 import { DiscardGuard } from '../common/DiscardGuard';
+import { OfflineReason } from '../common/OfflineReason';
 import { ScreenContent, ScreenFooter } from '../common/ScreenLayout';
 import { SelectField } from '../common/SelectField';
 import { StepHeader } from '../common/StepHeader';
 import { TextField } from '../common/TextField';
-import { OfflineReason } from './OfflineReason';
 
 interface Props {
   form: OrderForm;

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStoreSelector } from '../../store';
 import {
-  useMarkNoticesSeenMutation,
+  useMarkNoticesMutation,
   useNoticesQuery,
 } from '../../store/queries/notices';
 import { selectIsContentVisible } from '../../store/slices/lock';
@@ -11,7 +11,7 @@ import { useIsOnline } from '../useIsOnline';
 /** Marks notices as seen once shown, but highlights them until the inbox closes. */
 export function useInbox() {
   const notices = useNoticesQuery();
-  const { mutate: markSeen } = useMarkNoticesSeenMutation();
+  const { mutate: markSeen } = useMarkNoticesMutation('isSeen');
   const [newNoticeIds, setNewNoticeIds] = useState<string[]>([]);
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();

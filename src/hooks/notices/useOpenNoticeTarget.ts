@@ -22,6 +22,25 @@ export function useOpenNoticeTarget(): (target: NoticeTarget) => void {
         return navigation.navigate('MovementDetail', { type, id });
       case 'deposit':
         return navigation.navigate('DepositDetail', { depositId: id });
+      case 'account':
+        return navigation.navigate(
+          'Tabs',
+          {
+            screen: 'AccountsTab',
+            params: {
+              screen: 'AccountDetail',
+              params: { accountId: id },
+              initial: false,
+            },
+          },
+          { pop: true },
+        );
+      case 'card':
+        return navigation.navigate(
+          'Tabs',
+          { screen: 'CardsTab' },
+          { pop: true },
+        );
       case 'payee':
         return openPayee(id);
       case 'institution':

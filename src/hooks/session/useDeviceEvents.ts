@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useStoreDispatch } from '../../store';
@@ -38,6 +38,7 @@ export function useDeviceEvents(): void {
         runInBackground('refreshConnection', dispatch(refreshConnection()));
       }
       dispatch(setVisibility(visibility));
+      focusManager.setFocused(visibility === 'active');
     });
   }, [clock, lifecycle, dispatch]);
 }

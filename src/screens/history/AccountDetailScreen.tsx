@@ -1,8 +1,10 @@
+import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { AppText } from '../../components/common/AppText';
 import { DeferWhileBlurred } from '../../components/common/DeferWhileBlurred';
 import { EmptyState } from '../../components/common/EmptyState';
 import { HeaderTotal } from '../../components/common/HeaderTotal';
+import { IconButton } from '../../components/common/IconButton';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -50,7 +52,18 @@ export function AccountDetailScreen({
         <ScreenHeader
           title={formatAccountName(account)}
           onBack={navigation.goBack}
-          actions={<ExportButton search={search} />}
+          actions={
+            <>
+              <ExportButton search={search} />
+              {account.availableBalance !== null && (
+                <IconButton
+                  icon={BellPlus}
+                  label="Low-balance alerts"
+                  onPress={() => navigation.navigate('Alerts', { accountId })}
+                />
+              )}
+            </>
+          }
         >
           <HeaderTotal text={balance.amount} />
           <AppText variant="detail" color="headerTextSecondary">

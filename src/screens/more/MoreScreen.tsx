@@ -1,3 +1,6 @@
+import Bell from 'lucide-react-native/icons/bell';
+import FileText from 'lucide-react-native/icons/file-text';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Settings from 'lucide-react-native/icons/settings';
 import { ActionRow } from '../../components/common/ActionRow';
 import { AppText } from '../../components/common/AppText';
@@ -27,9 +30,29 @@ export function MoreScreen({ navigation }: RouteProps<'More'>) {
       <ScreenContent>
         <RowGroup>
           <ActionRow
+            icon={Bell}
+            title="Alerts"
+            detail="Know when a balance is low"
+            onPress={() => navigation.navigate('Alerts')}
+          />
+          <ActionRow
+            icon={FileText}
+            title="Statements"
+            detail="View and save each month"
+            onPress={() => navigation.navigate('Statements')}
+          />
+          <ActionRow
+            icon={MapPin}
+            title="Branches and ATMs"
+            detail="Hours and directions"
+            onPress={() => navigation.navigate('Finder')}
+          />
+        </RowGroup>
+        <RowGroup>
+          <ActionRow
             icon={Settings}
             title="Settings"
-            detail="Passcode and unlocking"
+            detail="Security, notifications and contacts"
             onPress={() => navigation.navigate('Preferences')}
           />
           <SignOutRow />

@@ -6,13 +6,13 @@ import { Banner } from '../../components/common/Banner';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { IconButton } from '../../components/common/IconButton';
+import { OfflineReason } from '../../components/common/OfflineReason';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import {
   ScreenContent,
   ScreenFooter,
   ScreenLayout,
 } from '../../components/common/ScreenLayout';
-import { OfflineReason } from '../../components/movements/OfflineReason';
 import { AffectedPayments } from '../../components/payees/AffectedPayments';
 import { PayeeFields } from '../../components/payees/PayeeFields';
 import { PasswordSheet } from '../../components/session/PasswordSheet';

@@ -1,3 +1,4 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { bankConfig } from '../../../domain/bankConfig';
@@ -12,11 +13,20 @@ import {
   ScreenLayout,
 } from '../../components/common/ScreenLayout';
 import { TextField } from '../../components/common/TextField';
+import { SignInCodeSheet } from '../../components/session/SignInCodeSheet';
 import { useSignInForm } from '../../hooks/session/useSignInForm';
 import { useCallBank } from '../../hooks/useCallBank';
+import type { RouteProps } from '../../types/routes';
 
-export function SignInScreen() {
-  const { form, exitMessage, errorMessage, needsSupport } = useSignInForm();
+export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
+  const {
+    form,
+    exitMessage,
+    errorMessage,
+    needsSupport,
+    codeRequest,
+    cancelCodeRequest,
+  } = useSignInForm();
   const callBank = useCallBank();
   const passwordInput = useRef<TextInput>(null);
 
@@ -69,7 +79,16 @@ export function SignInScreen() {
           Enrollment in {bankConfig.name} digital banking is required. To enroll
           or reset your password, call {bankConfig.supportPhone}.
         </AppText>
+        <ActionButton
+          variant="text"
+          icon={MapPin}
+          label="Find a branch or ATM"
+          onPress={() => navigation.navigate('Finder')}
+        />
       </ScreenContent>
+      {codeRequest && (
+        <SignInCodeSheet {...codeRequest} onClose={cancelCodeRequest} />
+      )}
     </ScreenLayout>
   );
 }

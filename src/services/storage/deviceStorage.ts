@@ -1,9 +1,13 @@
+import { hkdf } from '@noble/hashes/hkdf.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { DeviceServices } from '../deviceServices';
 import { createDeviceSecurityStore } from './deviceSecurity';
 import { createRecordCipher } from './recordCipher';
 import { createRecordStore, type RecordStore } from './recordStore';
 
 const FORMAT_VERSION = 1;
+const DEVICE_SECRET_BYTES = 16;
 const INSTALL_MARKER_KEY = 'installed';
 
 export type DeviceStorage = ReturnType<typeof createDeviceStorage>;
@@ -30,6 +34,20 @@ export function createDeviceStorage({
   return {
     security,
     loadEncryptionKey: cipher.loadKey,
+
+    /** Identifies this installation to two-step sign-in. */
+    async getDeviceSecret(): Promise<string> {
+      const key = await cipher.loadKey();
+      return bytesToHex(
+        hkdf(
+          sha256,
+          key,
+          undefined,
+          utf8ToBytes('deviceSecret'),
+          DEVICE_SECRET_BYTES,
+        ),
+      );
+    },
 
     /** Copies of server data, which are safe to delete. */
     getCache: (userId: string) => getRecordStore(userId, 'cache'),

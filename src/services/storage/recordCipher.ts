@@ -7,7 +7,7 @@ import {
   utf8ToBytes,
 } from '@noble/ciphers/utils.js';
 import { Buffer } from 'buffer';
-import { encodeBase64 } from '../../utils/base64';
+import { decodeBase64, encodeBase64 } from '../../utils/base64';
 import type { SecretStore } from '../deviceServices';
 
 const SECRET_NAME = 'storageKey';
@@ -57,9 +57,7 @@ export function createRecordCipher(secretStore: SecretStore): RecordCipher {
     },
     async decrypt(recordKey, base64) {
       const cipher = createCipher(await loadKey(), utf8ToBytes(recordKey));
-      return Buffer.from(
-        cipher.decrypt(Buffer.from(base64, 'base64')),
-      ).toString('utf8');
+      return Buffer.from(cipher.decrypt(decodeBase64(base64))).toString('utf8');
     },
   };
 }

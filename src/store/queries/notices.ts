@@ -18,13 +18,13 @@ export function useNoticesQuery() {
   });
 }
 
-export function useMarkNoticesSeenMutation() {
+export function useMarkNoticesMutation(field: 'isSeen' | 'isPushShown') {
   const { backend } = useServices();
   return useMutation({
     mutationFn: (noticeIds: string[]) =>
       backend.runTransaction(async transaction =>
         noticeIds.forEach(id =>
-          transaction.update('notices', id, { isSeen: true }),
+          transaction.update('notices', id, { [field]: true }),
         ),
       ),
   });

@@ -8,12 +8,13 @@ import { unlockApp } from '../slices/lock';
 import { selectSecurity, setPhase, setSecurity } from '../slices/session';
 import { clearLocalCopies } from './clearLocalCopies';
 
-export function signIn(credentials: Credentials): Thunk {
+export function signIn(credentials: Credentials, code?: string): Thunk {
   return async (dispatch, getState, { backend, clock, storage }) => {
-    const { customToken, ...identity } = await backend.call(
-      'signIn',
-      credentials,
-    );
+    const { customToken, ...identity } = await backend.call('signIn', {
+      ...credentials,
+      deviceSecret: await storage.getDeviceSecret(),
+      ...(code && { code }),
+    });
     const previous = selectSecurity(getState());
     const isSameCustomer = previous?.userId === identity.userId;
     if (previous && !isSameCustomer) {

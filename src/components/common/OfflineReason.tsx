@@ -1,5 +1,5 @@
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { Banner } from '../common/Banner';
+import { Banner } from './Banner';
 
 export function OfflineReason() {
   return useIsOnline() ? null : (

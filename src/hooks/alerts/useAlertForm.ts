@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { z } from 'zod';
+import type { Account } from '../../../domain/accounts';
+import { type BalanceAlert, channelSchema } from '../../../domain/alerts';
+import { formatDecimal } from '../../../domain/money';
+import { createAmountTextSchema } from '../../../domain/parseAmount';
+import { useCustomerScope } from '../../store/customerScope';
+import { useSaveAlertMutation } from '../../store/queries/alerts';
+import { generateId } from '../../utils/generateId';
+import { useSchemaForm } from '../useSchemaForm';
+
+export function useAlertForm(
+  account: Account,
+  alert: BalanceAlert | undefined,
+) {
+  const { userId } = useCustomerScope();
+  const saveMutation = useSaveAlertMutation();
+  const [id] = useState(() => alert?.id ?? generateId());
+  const schema = z.object({
+    threshold: createAmountTextSchema(account.currency),
+    channel: channelSchema,
+  });
+  const form = useSchemaForm({
+    schema,
+    initialValues: {
+      threshold: alert ? formatDecimal(alert.threshold, account.currency) : '',
+      channel: alert?.channel ?? 'push',
+    },
+    onSubmit: settings =>
+      saveMutation.mutateAsync({
+        ...settings,
+        id,
+        userId,
+        accountId: account.id,
+        enabled: alert?.enabled ?? true,
+      }),
+  });
+  return {
+    ...form,
+    threshold: schema.safeParse(form.values).data?.threshold,
+    isSaved: saveMutation.isSuccess,
+  };
+}

@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import { statementSchema } from '../../../domain/statements';
+import { useServices } from '../../services/ServicesContext';
+import { createStatementCopies } from '../../services/storage/statementCopies';
+import { decodeBase64 } from '../../utils/base64';
+import { logFailure, runInBackground } from '../../utils/errors';
+import { useCustomerScope } from '../customerScope';
+import { useLiveQuery } from './liveQuery';
+
+export function useStatementsQuery() {
+  return useLiveQuery({
+    name: 'statements',
+    query: { collection: 'statements' },
+    schema: statementSchema,
+  });
+}
+
+/** Uses the stored copy if there is one, and otherwise downloads and stores it. */
+export function useStatementPdfQuery(statementId: string) {
+  const { backend, mediaStore } = useServices();
+  const { outbox } = useCustomerScope();
+  const copies = mediaStore && createStatementCopies(mediaStore, outbox);
+  return useQuery({
+    queryKey: ['statementPdf', statementId],
+    async queryFn({ signal }) {
+      const copy = await copies
+        ?.readCopy(statementId)
+        .catch(error => logFailure('readCopy', error));
+      if (copy) {
+        return copy;
+      }
+      const pdf = decodeBase64(
+        (await backend.call('getStatementPdf', { statementId })).pdfBase64,
+      );
+      // Signing out aborts the query, and no copy may be stored after that.
+      if (copies && !signal.aborted) {
+        runInBackground('saveCopy', copies.saveCopy(statementId, pdf));
+      }
+      return pdf;
+    },
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}

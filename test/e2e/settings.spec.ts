@@ -1,0 +1,62 @@
+import { listCaughtMail } from '../../dev/emulators/controls';
+import { expect, test } from './support/fixtures';
+import {
+  getField,
+  getHeading,
+  getNetTotal,
+  listDocuments,
+  openSettings,
+  pressSheetButton,
+  signInAndSetUp,
+  signOut,
+  submitCredentials,
+} from './support/steps';
+
+test.beforeEach(async ({ page, customer }) => {
+  await signInAndSetUp(page, customer);
+  await openSettings(page);
+});
+
+test('a notification preference is saved', async ({ page, customer }) => {
+  await page.getByRole('switch', { name: 'Email missed alerts' }).click();
+
+  await expect
+    .poll(() => listDocuments('preferences', customer))
+    .toMatchObject([{ isPushEnabled: true, emailsUnseenPush: false }]);
+});
+
+test.describe('with two-step sign-in', () => {
+  test.beforeEach(async ({ page, customer }) => {
+    await page.getByRole('switch', { name: 'Two-step sign-in' }).click();
+    await expect
+      .poll(() => listDocuments('users', customer))
+      .toMatchObject([{ twoStepSignIn: 'on' }]);
+  });
+
+  test('this device needs no code', async ({ page, customer }) => {
+    await signOut(page);
+    await submitCredentials(page, customer);
+
+    await expect(getNetTotal(page)).toBeVisible();
+  });
+
+  test('a new device needs the emailed code', async ({
+    page,
+    device,
+    customer,
+  }) => {
+    await device.reinstall();
+    await submitCredentials(page, customer);
+    await expect(getHeading(page, 'Check your email')).toBeVisible();
+    const messages = await listCaughtMail(customer.email);
+    const [code] = messages
+      .map(message => message.text)
+      .join()
+      .match(/\b\d{6}\b/);
+
+    await getField(page, 'Code').fill(code);
+    await pressSheetButton(page, 'Continue');
+
+    await expect(getHeading(page, 'Create a passcode')).toBeVisible();
+  });
+});
