@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { bankConfig } from '../../../domain/bankConfig';
 import type { CalendarDate } from '../../../domain/calendar';
-import { addBusinessDays, isBusinessDay } from '../businessDays';
+import { addBusinessDays, isBusinessDay } from '../../../domain/businessDays';
 import { getBankDate } from '../clock';
 
 /** Returns the business day on which a deposit at `submittedAt` is received. */

@@ -16,7 +16,7 @@ import {
   type PayeeDetails,
   storedPayeeDetailsSchema,
 } from '../../../domain/payees';
-import { addBusinessDays } from '../businessDays';
+import { addBusinessDays } from '../../../domain/businessDays';
 import { getCollections } from '../collections';
 
 interface ServerFields {

@@ -1,13 +1,20 @@
-import { isAHoliday } from '@18f/us-federal-holidays';
-import { addDays, type CalendarDate, getWeekday } from '../../domain/calendar';
+import { allForYear } from '@18f/us-federal-holidays';
+import memoize from 'lodash/memoize';
+import { addDays, type CalendarDate, getWeekday } from './calendar';
 
 const WEEKEND_DAYS = [0, 6];
+
+const listHolidays = memoize((year: number) =>
+  // The Federal Reserve stays open on the Friday before a Saturday holiday.
+  allForYear(year, { shiftSaturdayHolidays: false }).map(
+    holiday => holiday.dateString,
+  ),
+);
 
 export function isBusinessDay(date: CalendarDate): boolean {
   return (
     !WEEKEND_DAYS.includes(getWeekday(date)) &&
-    // The Federal Reserve stays open on the Friday before a Saturday holiday.
-    !isAHoliday(new Date(date), { shiftSaturdayHolidays: false, utc: true })
+    !listHolidays(Number(date.slice(0, 4))).includes(date)
   );
 }
 
