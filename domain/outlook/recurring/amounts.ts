@@ -1,7 +1,7 @@
 import { getQuantile } from '../../checkPhoto/statistics';
 import { toMinorUnits } from '../../money';
 import type { RecurringSeries } from '../series';
-import { groupByMagnitude, type Posting } from './postings';
+import { groupByMagnitude, isEvenlySpaced, type Posting } from './postings';
 
 const MINIMUM_REPEAT_PROBABILITY = 0.02;
 const SIMILAR_AMOUNT_RATIO = 1.35;
@@ -19,7 +19,7 @@ function getRepeatFraction(postings: Posting[], lag = 1): number {
   return repeats.length / Math.max(1, postings.length - lag);
 }
 
-function hasFixedAmount(postings: Posting[]): boolean {
+export function hasFixedAmount(postings: Posting[]): boolean {
   return getRepeatFraction(postings) >= 0.5;
 }
 
@@ -37,33 +37,36 @@ export function hasShoppingSpread(postings: Posting[]): boolean {
   );
 }
 
+/** How often `postings` repeat an amount by chance, as at a cafe with a menu. */
+function estimateRepeatProbability(postings: Posting[]): number {
+  const repeats = groupByMagnitude(postings)
+    .filter(group => group.length > 1 && !isEvenlySpaced(group))
+    .flat();
+  return Math.max(
+    MINIMUM_REPEAT_PROBABILITY,
+    repeats.length / (postings.length + 1),
+  );
+}
+
 /**
- * Returns the log odds that the amounts of `postings` belong to a series. An
- * exact repeat means little where the merchant's `otherPostings` repeat too.
+ * Returns the log odds that the amounts of `postings` belong to a series,
+ * given the merchant's `otherPostings`.
  */
 export function scoreAmounts(
   postings: Posting[],
   otherPostings: Posting[],
 ): number {
-  const repeatCount =
-    otherPostings.length - groupByMagnitude(otherPostings).length;
-  const repeatProbability = Math.max(
-    MINIMUM_REPEAT_PROBABILITY,
-    repeatCount / (otherPostings.length + RECENT_POSTING_COUNT),
-  );
-  const repeatLogOdds = Math.max(
-    -Math.log(repeatProbability),
-    2 * SIMILAR_AMOUNT_LOG_ODDS,
-  );
+  const repeatLogOdds = -Math.log(estimateRepeatProbability(otherPostings));
+  // Similarity is no evidence in a minority that was selected for it.
+  const similarLogOdds =
+    otherPostings.length > postings.length ? 0 : SIMILAR_AMOUNT_LOG_ODDS;
   return postings.slice(1).reduce((sum, { magnitude }, index) => {
     const ratio = magnitude / (postings[index]?.magnitude ?? magnitude);
     if (ratio === 1) {
       return sum + repeatLogOdds;
     }
     const isSimilar = Math.max(ratio, 1 / ratio) <= SIMILAR_AMOUNT_RATIO;
-    return (
-      sum + (isSimilar ? SIMILAR_AMOUNT_LOG_ODDS : DISSIMILAR_AMOUNT_LOG_ODDS)
-    );
+    return sum + (isSimilar ? similarLogOdds : DISSIMILAR_AMOUNT_LOG_ODDS);
   }, 0);
 }
 

@@ -1,6 +1,7 @@
 import type { Posting } from './postings';
 import {
   findOccurrenceIndex,
+  isBankOpen,
   type Schedule,
   SHIFT_DIRECTIONS,
   type ShiftDirection,
@@ -8,6 +9,8 @@ import {
   TOLERANCE_DAYS,
 } from './schedules';
 
+const MAXIMUM_CLOSED_DAY_FRACTION = 0.1;
+const MAXIMUM_EARLY_DAYS = 12;
 const MISS_PROBABILITY = 0.06;
 const MAXIMUM_MISSES_PER_MATCH = 0.5;
 const MINIMUM_MATCHED_FRACTION = 0.45;
@@ -44,14 +47,32 @@ function matchOccurrences(postings: Posting[], schedule: Schedule): Match[] {
     const occurrenceIndex = findOccurrenceIndex(schedule, posting.epochDay);
     const dueDay = schedule.getDueDay(occurrenceIndex);
     const previous = matches.get(occurrenceIndex);
+    const offsetDays = posting.epochDay - dueDay;
     const limitDays = previous
       ? Math.abs(previous.posting.epochDay - dueDay)
       : TOLERANCE_DAYS;
-    if (Math.abs(posting.epochDay - dueDay) <= limitDays) {
+    // An early payment of the next bill must not leave it in the forecast.
+    const isNextPaidEarly =
+      !previous &&
+      posting === postings[postings.length - 1] &&
+      matches.has(occurrenceIndex - 1) &&
+      offsetDays < 0 &&
+      offsetDays >= -MAXIMUM_EARLY_DAYS;
+    if (Math.abs(offsetDays) <= limitDays || isNextPaidEarly) {
       matches.set(occurrenceIndex, { posting, occurrenceIndex, dueDay });
     }
   }
   return [...matches.values()];
+}
+
+/** A counterparty that posts while banks are closed does not shift. */
+function listShiftDirections(matches: Match[]): readonly ShiftDirection[] {
+  const closedDayCount = matches.filter(
+    ({ posting }) => !isBankOpen(posting.epochDay),
+  ).length;
+  return closedDayCount > matches.length * MAXIMUM_CLOSED_DAY_FRACTION
+    ? [0]
+    : SHIFT_DIRECTIONS;
 }
 
 /** Finds the shift direction and offset profile that best explain `matches`. */
@@ -60,7 +81,7 @@ function fitOffsets(matches: Match[]) {
     shiftDirection: 0,
     logLikelihood: -Infinity,
   };
-  for (const shiftDirection of SHIFT_DIRECTIONS) {
+  for (const shiftDirection of listShiftDirections(matches)) {
     const offsets = matches.map(({ posting, dueDay }) =>
       Math.abs(posting.epochDay - shiftDueDay(dueDay, shiftDirection)),
     );

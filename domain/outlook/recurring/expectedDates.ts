@@ -5,7 +5,7 @@ import {
   type RecurringSeries,
 } from '../series';
 import type { DateFit } from './dateFit';
-import { shiftDueDay, TOLERANCE_DAYS } from './schedules';
+import { findOccurrenceIndex, shiftDueDay, TOLERANCE_DAYS } from './schedules';
 
 /** Consecutive misses after which a series has stopped. */
 const STOPPING_MISS_COUNTS: Record<Cadence, number> = {
@@ -16,14 +16,31 @@ const STOPPING_MISS_COUNTS: Record<Cadence, number> = {
   yearly: 1,
 };
 
+const DRIFT_POSTING_COUNT = 3;
+
+/** Returns the offset from the due date that the latest postings all share. */
+function getDriftDays({ schedule, shiftDirection, postings }: DateFit): number {
+  const [first = 0, ...others] = postings
+    .slice(-DRIFT_POSTING_COUNT)
+    .map(({ epochDay }) => {
+      const dueDay = schedule.getDueDay(
+        findOccurrenceIndex(schedule, epochDay),
+      );
+      return epochDay - shiftDueDay(dueDay, shiftDirection);
+    });
+  return others.every(offsetDays => offsetDays === first) ? first : 0;
+}
+
 /** Returns null when the series has stopped. */
 export function listExpectedDates(
-  { schedule, shiftDirection, lastOccurrenceIndex }: DateFit,
+  fit: DateFit,
   todayEpochDay: number,
 ): RecurringSeries['expectedDates'] | null {
+  const { schedule, shiftDirection, lastOccurrenceIndex } = fit;
+  const driftDays = getDriftDays(fit);
   const getExpectedDay = (index: number) =>
     shiftDueDay(
-      schedule.getDueDay(lastOccurrenceIndex + 1 + index),
+      schedule.getDueDay(lastOccurrenceIndex + 1 + index) + driftDays,
       shiftDirection,
     );
   const graceDays = Math.min(TOLERANCE_DAYS, schedule.periodDays / 2);

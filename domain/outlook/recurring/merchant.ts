@@ -18,7 +18,7 @@ const MINIMUM_ABBREVIATION_LENGTH = 3;
 
 /** Keeps the name in "SPOTIFY123" and "1PASSWORD"; drops a code like "P1A2B3". */
 function stripReference(token: string): string {
-  return /^(?:\d[a-z]{4,}$|[a-z]{5,}(?=\d{3,}$))/i.exec(token)?.[0] ?? '';
+  return /^(?:\d[a-z]{4,}$|[a-z]{5,}(?=\d+$))/i.exec(token)?.[0] ?? '';
 }
 
 /** Returns `description` without reference numbers and dates. */

@@ -1,16 +1,18 @@
+import mean from 'lodash/mean';
 import memoize from 'lodash/memoize';
 import { isBusinessDay } from '../../businessDays';
 import { fromEpochDay, getDayOfMonth } from '../../calendar';
 import { getMedian } from '../../checkPhoto/statistics';
 import { DAY_MS } from '../../time';
 import type { Cadence } from '../series';
-import { listGapDays, type Posting } from './postings';
+import { getMeanGapDays, listGapDays, type Posting } from './postings';
 
 /** How far a posting may be from its due date. */
 export const TOLERANCE_DAYS = 5;
 const YEAR_DAYS = 365.25;
 const MONTH_DAYS = YEAR_DAYS / 12;
 const LONGEST_MONTH_DAYS = 31;
+const SMOOTHING_RUN_LENGTH = 5;
 
 export interface Schedule {
   cadence: Cadence;
@@ -25,7 +27,7 @@ export interface Schedule {
 export const SHIFT_DIRECTIONS = [0, -1, 1] as const;
 export type ShiftDirection = (typeof SHIFT_DIRECTIONS)[number];
 
-const isBankOpen = memoize((epochDay: number) =>
+export const isBankOpen = memoize((epochDay: number) =>
   isBusinessDay(fromEpochDay(epochDay)),
 );
 
@@ -83,16 +85,32 @@ function listDayIndexes(postings: Posting[]): number[] {
   return postings.map(({ row }) => getDayOfMonth(row.date) - 1);
 }
 
+/**
+ * Scattered weekly dates fill every weekday, so no phase stands out. Averaging
+ * runs of consecutive postings narrows the scatter.
+ */
+function smoothEpochDays(epochDays: number[]): number[] {
+  return epochDays
+    .slice(SMOOTHING_RUN_LENGTH - 1)
+    .map((_, index) =>
+      Math.round(mean(epochDays.slice(index, index + SMOOTHING_RUN_LENGTH))),
+    );
+}
+
 function proposeInterval(
   postings: Posting[],
   cadence: Cadence,
   periodDays: number,
   priorOdds = periodDays,
 ): Schedule[] {
-  return findPhases(
-    postings.map(posting => posting.epochDay),
-    periodDays,
-  ).map(phase => ({
+  const epochDays = postings.map(posting => posting.epochDay);
+  const phases = new Set([
+    ...findPhases(epochDays, periodDays),
+    ...(cadence === 'weekly'
+      ? findPhases(smoothEpochDays(epochDays), periodDays)
+      : []),
+  ]);
+  return [...phases].map(phase => ({
     cadence,
     periodDays,
     priorOdds,
@@ -144,7 +162,7 @@ function proposeYearly(postings: Posting[]): Schedule[] {
     return {
       cadence: 'yearly',
       periodDays: YEAR_DAYS,
-      priorOdds: 150,
+      priorOdds: 100,
       getDueDay: index =>
         getDayInMonth(index * 12 + date.getUTCMonth(), date.getUTCDate() - 1),
     };
@@ -152,23 +170,28 @@ function proposeYearly(postings: Posting[]): Schedule[] {
 }
 
 /** Returns the schedules that the typical gap between `postings` allows. */
-export function proposeSchedules(postings: Posting[]): Schedule[] {
+export function proposeSchedules(
+  postings: Posting[],
+  { includesShortPeriods }: { includesShortPeriods: boolean },
+): Schedule[] {
   const gapDays = getMedian(listGapDays(postings));
-  const spanDays =
-    (postings[postings.length - 1]?.epochDay ?? 0) -
-    (postings[0]?.epochDay ?? 0);
-  const meanGapDays = spanDays / (postings.length - 1);
+  const meanGapDays = getMeanGapDays(postings);
   const schedules: Schedule[] = [];
-  if (gapDays > YEAR_DAYS - MONTH_DAYS) {
+  if (Math.abs(gapDays - YEAR_DAYS) < 2 * TOLERANCE_DAYS) {
     return proposeYearly(postings);
   }
   if (postings.length < 3) {
     return schedules;
   }
-  if (meanGapDays >= 5 && gapDays >= 5 && gapDays <= 10) {
+  if (includesShortPeriods && gapDays >= 5 && gapDays <= 10) {
     schedules.push(...proposeInterval(postings, 'weekly', 7));
   }
-  if (meanGapDays >= 10 && gapDays >= 11 && gapDays <= 20) {
+  if (
+    includesShortPeriods &&
+    meanGapDays >= 10 &&
+    gapDays >= 11 &&
+    gapDays <= 20
+  ) {
     schedules.push(
       ...proposeInterval(postings, 'everyTwoWeeks', 14),
       ...proposeTwiceMonthly(postings),
