@@ -116,6 +116,10 @@ service cloud.firestore {
       return value is int && value >= 0 && value <= 9007199254740991;
     }
 
+    function isOwnAccount(accountId) {
+      return get(/databases/$(database)/documents/accounts/$(accountId)).data.userId == request.auth.uid;
+    }
+
     function isOnOwnTransaction(data, transactionId) {
       let row = get(/databases/$(database)/documents/transactions/$(transactionId)).data;
       return data.userId == request.auth.uid
@@ -152,7 +156,7 @@ service cloud.firestore {
           && data.channel in ['push', 'email']
           && data.enabled is bool
           && isIdList([alertId, data.accountId], 2)
-          && get(/databases/$(database)/documents/accounts/$(data.accountId)).data.userId == request.auth.uid;
+          && isOwnAccount(data.accountId);
       }
 
       allow get, delete: if isOwnerOrAbsent();
@@ -181,6 +185,23 @@ service cloud.firestore {
       allow create, update: if hasLiveSession()
         && userId == request.auth.uid
         && isValidPreferences(request.resource.data);
+    }
+
+    match /dismissals/{dismissalId} {
+      function isValidDismissal(data) {
+        return hasExactFields(data, ['id', 'userId', 'kind', 'targetId', 'accountId'])
+          && data.kind in ['series', 'pairing']
+          && isIdList([data.targetId, data.accountId], 2)
+          && data.userId == request.auth.uid
+          && data.id == dismissalId
+          && dismissalId == [data.userId, data.kind, data.targetId].join('_')
+          && isOwnAccount(data.accountId);
+      }
+
+      allow read: if isOwner();
+      allow create: if hasLiveSession() && isValidDismissal(request.resource.data);
+      allow update: if isOwner() && isValidDismissal(request.resource.data);
+      allow delete: if isOwnerOrAbsent();
     }
 
     match /annotations/{transactionId} {

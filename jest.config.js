@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   '@shopify',
   'csv-stringify',
   'exifreader',
+  'd3-(path|shape)',
   'immer',
   'lucide-react-native',
   'p-limit',

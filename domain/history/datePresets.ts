@@ -8,10 +8,7 @@ import {
 } from '../calendar';
 import type { DateRange } from './search';
 
-export function getMonthRange(
-  firstMonth: string,
-  lastMonth = firstMonth,
-): DateRange {
+function getMonthRange(firstMonth: string, lastMonth = firstMonth): DateRange {
   return {
     from: getFirstDayOfMonth(firstMonth),
     to: getLastDayOfMonth(lastMonth),

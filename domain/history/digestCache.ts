@@ -1,3 +1,4 @@
+import uniqueId from 'lodash/uniqueId';
 import { foldForSearch } from '../text';
 import { decodeDigestRows, type Digest, type HistoryRow } from './digest';
 
@@ -18,3 +19,6 @@ export const getDigestRows =
 export const getFoldedDescriptions = memoizeByDigest(digest =>
   getDigestRows(digest).map(row => foldForSearch(row.description)),
 );
+
+/** A short key that differs between any two versions of any digests. */
+export const getDigestRevision = memoizeByDigest(() => uniqueId());

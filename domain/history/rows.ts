@@ -64,3 +64,10 @@ export function sumRowsByCurrency(
   }
   return totals;
 }
+
+/** Leaves out tombstones. */
+export function listCountedRows(digests: readonly Digest[]): HistoryRow[] {
+  return digests.flatMap(digest =>
+    getDigestRows(digest).filter(row => row.status !== 'removed'),
+  );
+}

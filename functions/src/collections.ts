@@ -8,6 +8,7 @@ import type { Annotation } from '../../domain/history/annotations';
 import type { Digest } from '../../domain/history/digest';
 import type { Institution } from '../../domain/institutions';
 import type { BankLocation } from '../../domain/locations';
+import type { Dismissal } from '../../domain/outlook/dismissals';
 import type { Payee } from '../../domain/payees';
 import type { Photo } from '../../domain/photos';
 import type { Preferences } from '../../domain/preferences';
@@ -59,6 +60,7 @@ export function getCollections(firestore: Firestore) {
     photos: getCollection<Photo>('photos'),
     notices: getCollection<NoticeRecord>('notices'),
     alerts: getCollection<AlertRecord>('alerts'),
+    dismissals: getCollection<Dismissal>('dismissals'),
     preferences: getCollection<Preferences>('preferences'),
     cards: getCollection<CardRecord>('cards'),
     payees: getCollection<Payee>('payees'),

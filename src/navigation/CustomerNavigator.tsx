@@ -4,6 +4,7 @@ import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { DepositDetailScreen } from '../screens/deposits/DepositDetailScreen';
 import { DepositHistoryScreen } from '../screens/deposits/DepositHistoryScreen';
 import { DepositScreen } from '../screens/deposits/DepositScreen';
+import { AccountDetailScreen } from '../screens/history/AccountDetailScreen';
 import { TransactionDetailScreen } from '../screens/history/TransactionDetailScreen';
 import { AccountSelectionScreen } from '../screens/linking/AccountSelectionScreen';
 import { InstitutionSearchScreen } from '../screens/linking/InstitutionSearchScreen';
@@ -15,6 +16,9 @@ import { MovementsScreen } from '../screens/movements/MovementsScreen';
 import { PaymentScreen } from '../screens/movements/PaymentScreen';
 import { RequestOutcomeScreen } from '../screens/movements/RequestOutcomeScreen';
 import { TransferScreen } from '../screens/movements/TransferScreen';
+import { PairingsScreen } from '../screens/outlook/PairingsScreen';
+import { SeriesDetailScreen } from '../screens/outlook/SeriesDetailScreen';
+import { TransactionGroupScreen } from '../screens/outlook/TransactionGroupScreen';
 import { PayScreen } from '../screens/payees/PayScreen';
 import { PayeeFormScreen } from '../screens/payees/PayeeFormScreen';
 import { StatementViewerScreen } from '../screens/statements/StatementViewerScreen';
@@ -56,6 +60,14 @@ export function CustomerNavigator() {
       <Stack.Screen name="Alerts" component={AlertsScreen} />
       <Stack.Screen name="AlertForm" component={AlertFormScreen} />
       <Stack.Screen name="StatementViewer" component={StatementViewerScreen} />
+      <Stack.Screen name="SeriesDetail" component={SeriesDetailScreen} />
+      <Stack.Screen
+        name="TransactionGroup"
+        component={TransactionGroupScreen}
+      />
+      <Stack.Screen name="Pairings" component={PairingsScreen} />
+      {/* Also here, so that a notification can open it above any flow. */}
+      <Stack.Screen name="AccountDetail" component={AccountDetailScreen} />
     </Stack.Navigator>
   );
 }

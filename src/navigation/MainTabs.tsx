@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { MainTabBar } from '../components/common/MainTabBar';
 import { CardsScreen } from '../screens/cards/CardsScreen';
+import { OutlookScreen } from '../screens/outlook/OutlookScreen';
 import type { TabRoutes } from '../types/routes';
 import { AccountsNavigator } from './AccountsNavigator';
 import { MoreNavigator } from './MoreNavigator';
@@ -19,6 +20,7 @@ export function MainTabs() {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
       <Tabs.Screen name="AccountsTab" component={AccountsNavigator} />
+      <Tabs.Screen name="OutlookTab" component={OutlookScreen} />
       <Tabs.Screen name="CardsTab" component={CardsScreen} />
       <Tabs.Screen name="MoreTab" component={MoreNavigator} />
     </Tabs.Navigator>

@@ -6,6 +6,8 @@ import type { Receipt } from '../../domain/callables/movements';
 import type { TransactionReference } from '../../domain/history/annotations';
 import type { HistoryRow } from '../../domain/history/digest';
 import type { Movement } from '../../domain/movements/movement';
+import type { Pairing } from '../../domain/outlook/pairing';
+import type { RecurringSeries } from '../../domain/outlook/series';
 import type { Payee, PayeeKind } from '../../domain/payees';
 import type { Statement } from '../../domain/statements';
 
@@ -31,6 +33,7 @@ export type MoreRoutes = {
 
 export type TabRoutes = {
   AccountsTab: NavigatorScreenParams<AccountsRoutes> | undefined;
+  OutlookTab: undefined;
   CardsTab: undefined;
   MoreTab: NavigatorScreenParams<MoreRoutes> | undefined;
 };
@@ -42,7 +45,12 @@ export type CustomerRoutes = {
   ProviderSignIn: { institutionName: string; target: LinkTarget };
   AccountSelection: { institutionId: string; institutionName: string };
   ChangePasscode: undefined;
-  Transfer: undefined;
+  SeriesDetail: { series: RecurringSeries };
+  TransactionGroup: { title: string; rows: HistoryRow[] };
+  Pairings: { pairings: Pairing[] };
+  Transfer:
+    | { fromAccountId: string; destinationId: string; amount: string }
+    | undefined;
   Pay: undefined;
   /** Without `payee`, the form adds one. */
   PayeeForm: { kind: PayeeKind; payee?: Payee };
@@ -54,6 +62,7 @@ export type CustomerRoutes = {
   Alerts: { accountId: string } | undefined;
   AlertForm: { alert?: BalanceAlert; accountId?: string };
   StatementViewer: { statement: Statement };
+  AccountDetail: AccountsRoutes['AccountDetail'];
   Deposit: undefined;
   DepositHistory: undefined;
   DepositDetail: { depositId: string };

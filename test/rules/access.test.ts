@@ -56,6 +56,8 @@ const COLLECTIONS = [
     ownerOperations: [...READ_ONLY, 'update'],
     getFields: () => ({ isSeen: true, mailDueAt: null }),
   },
+  // dismissals.test.ts covers the valid writes.
+  { name: 'dismissals', ownerOperations: [...READ_ONLY, 'delete'] },
   // annotations.test.ts covers the valid writes to these two.
   { name: 'annotations', ownerOperations: READ_ONLY },
   { name: 'photos', ownerOperations: READ_ONLY },
@@ -81,6 +83,7 @@ const COLLECTIONS = [
   { name: 'statementParts', ownerOperations: NONE },
   { name: 'statementRuns', ownerOperations: NONE },
   { name: 'locations', ownerOperations: NONE },
+  { name: 'locationCells', ownerOperations: NONE },
   { name: 'undeclaredCollection', ownerOperations: NONE },
 ];
 

@@ -21,6 +21,7 @@ async function deleteInstitution(
     collections.annotations,
     collections.photos,
     collections.alerts,
+    collections.dismissals,
   ];
   const { docs } = await accounts
     .where('institutionId', '==', institutionId)

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Menu from 'lucide-react-native/icons/menu';
@@ -14,6 +15,7 @@ import { Touchable } from './Touchable';
 
 const TABS: Record<keyof TabRoutes, { label: string; icon: LucideIcon }> = {
   AccountsTab: { label: 'Accounts', icon: Landmark },
+  OutlookTab: { label: 'Outlook', icon: ChartLine },
   CardsTab: { label: 'Cards', icon: CreditCard },
   MoreTab: { label: 'More', icon: Menu },
 };

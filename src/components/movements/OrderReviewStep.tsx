@@ -7,6 +7,7 @@ import { useServices } from '../../services/ServicesContext';
 import { ScreenContent } from '../common/ScreenLayout';
 import { StepHeader } from '../common/StepHeader';
 import { SummaryBox } from '../common/SummaryBox';
+import { OrderShortfall } from '../outlook/ShortfallWarnings';
 import { ConfirmFooter } from './ConfirmFooter';
 import { OrderDetails } from './OrderDetails';
 
@@ -45,6 +46,8 @@ export function OrderReviewStep({ order, form, request, onEdit }: Props) {
           payee={form.payee}
           expectedOn={form.expectedOn}
         />
+        {/* Once it is sent, the order would be counted a second time. */}
+        {!request.mayHaveReachedBank && <OrderShortfall order={order} />}
       </ScreenContent>
       <ConfirmFooter
         request={request}

@@ -9,6 +9,7 @@ import {
   ScreenLayout,
 } from '../../components/common/ScreenLayout';
 import { RefusedEdits } from '../../components/history/RefusedEdits';
+import { UpcomingShortfalls } from '../../components/outlook/ShortfallWarnings';
 import { usePortfolio } from '../../hooks/accounts/usePortfolio';
 import { useRefresh } from '../../hooks/accounts/useRefresh';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -30,6 +31,7 @@ export function AccountsScreen({ navigation }: RouteProps<'Accounts'>) {
       <OfflineNotice />
       <ScreenContent refresh={refresh}>
         <RefusedEdits />
+        <UpcomingShortfalls />
         <LoadableContent source={portfolio} subject="your accounts">
           {({ groups }) => (
             <>

@@ -2,12 +2,12 @@ import { MoneyFlowLayout } from '../../components/movements/MoneyFlowLayout';
 import { OrderFlow } from '../../components/movements/OrderFlow';
 import type { RouteProps } from '../../types/routes';
 
-export function TransferScreen({ navigation }: RouteProps<'Transfer'>) {
+export function TransferScreen({ navigation, route }: RouteProps<'Transfer'>) {
   return (
     <MoneyFlowLayout title="Transfer" needsTwoAccounts>
       {options => (
         <OrderFlow
-          preset={{ type: 'transfer' }}
+          preset={{ type: 'transfer', ...route.params }}
           options={options}
           onDone={navigation.goBack}
         />

@@ -4,7 +4,10 @@ import { sortDigestsNewestFirst } from '../../../domain/history/rows';
 import type { Loadable } from '../../types/loadable';
 import { deriveLoadable } from '../../utils/loadable';
 import { useStoreSelector } from '..';
-import { selectIsFullHistoryRequested } from '../slices/history';
+import {
+  selectIsFullHistoryRequested,
+  selectIsOutlookRequested,
+} from '../slices/history';
 import { useLiveQuery } from './liveQuery';
 
 const RECENT_DIGEST_COUNT = 30;
@@ -39,4 +42,35 @@ export function useAllDigestsQuery(): Loadable<Digest[]> {
     [all.data],
   );
   return hasOlderDigests ? deriveLoadable(sortedDigests, [all]) : recent;
+}
+
+/** The digests from `firstMonth` on, newest first. */
+export function useOutlookDigestsQuery(
+  firstMonth: string,
+): Loadable<Digest[]> & { isPartial: boolean } {
+  const isRequested = useStoreSelector(selectIsOutlookRequested);
+  const recent = useRecentDigestsQuery();
+  const needsOlderDigests =
+    (recent.data?.[RECENT_DIGEST_COUNT - 1]?.month ?? '') >= firstMonth;
+  const older = useLiveQuery({
+    name: `digestsFrom${firstMonth}`,
+    query: { collection: 'digests', filters: [['month', '>=', firstMonth]] },
+    schema: digestSchema,
+    isEnabled: isRequested && needsOlderDigests,
+    isCached: false,
+  });
+  // Offline, the cached digests are all that there is.
+  const source = needsOlderDigests && !older.isPaused ? older : recent;
+  const digests = useMemo(
+    () =>
+      source.data &&
+      sortDigestsNewestFirst(
+        source.data.filter(digest => digest.month >= firstMonth),
+      ),
+    [source.data, firstMonth],
+  );
+  return {
+    ...deriveLoadable(digests, [source]),
+    isPartial: needsOlderDigests && older.isPaused,
+  };
 }

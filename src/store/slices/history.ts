@@ -1,7 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { unlockApp } from './lock';
 import { returnToSignIn } from './session';
 
-const initialState = { isFullHistoryRequested: false };
+const initialState = {
+  isFullHistoryRequested: false,
+  isOutlookRequested: false,
+};
 
 export const historySlice = createSlice({
   name: 'history',
@@ -11,11 +15,19 @@ export const historySlice = createSlice({
       state.isFullHistoryRequested = true;
     },
   },
-  extraReducers: builder => builder.addCase(returnToSignIn, () => initialState),
+  extraReducers: builder =>
+    builder
+      // Waits for the unlock, so that this work never slows the keypad.
+      .addCase(unlockApp, state => {
+        state.isOutlookRequested = true;
+      })
+      .addCase(returnToSignIn, () => initialState),
   selectors: {
+    selectIsOutlookRequested: state => state.isOutlookRequested,
     selectIsFullHistoryRequested: state => state.isFullHistoryRequested,
   },
 });
 
 export const { requestFullHistory } = historySlice.actions;
-export const { selectIsFullHistoryRequested } = historySlice.selectors;
+export const { selectIsFullHistoryRequested, selectIsOutlookRequested } =
+  historySlice.selectors;

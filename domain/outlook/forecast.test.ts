@@ -1,0 +1,173 @@
+import { buildAccount, buildRow } from '../../test/fakes/documents';
+import { buildForecasts } from './forecast';
+import { findShortfallAfterOrder, findShortfalls } from './shortfall';
+
+const POWER_BILL = {
+  accountId: 'checking',
+  name: 'CITY POWER AND LIGHT',
+  cadence: 'monthly',
+  usualAmount: -140_00,
+  expectedDates: ['2027-01-14'],
+};
+
+function buildPayment(overrides) {
+  return {
+    type: 'payment',
+    fromAccountId: 'checking',
+    payeeId: 'power',
+    amount: 142_00,
+    sendOn: '2027-01-12',
+    repeat: null,
+    ...overrides,
+  };
+}
+
+function buildSources(overrides, savingsOverrides = {}) {
+  const accounts = [
+    buildAccount({ availableBalance: 500_00 }),
+    buildAccount({
+      id: 'savings',
+      name: 'Savings',
+      availableBalance: 1000_00,
+      ...savingsOverrides,
+    }),
+  ];
+  return {
+    today: '2027-01-08',
+    accounts: new Map(accounts.map(account => [account.id, account])),
+    payees: [
+      { id: 'power', name: 'City Power & Light' },
+      { id: 'sam', name: 'Sam Lee' },
+    ],
+    orders: [],
+    series: [],
+    unmatchedRows: [],
+    ...overrides,
+  };
+}
+
+function listCheckingLines(overrides) {
+  const [forecast] = buildForecasts(buildSources(overrides));
+  return forecast.lines.map(
+    line => `${line.date} ${line.source} ${line.balance}`,
+  );
+}
+
+describe('a forecast', () => {
+  test('counts a bill once when it is both scheduled and detected', () => {
+    expect(
+      listCheckingLines({ orders: [buildPayment()], series: [POWER_BILL] }),
+    ).toEqual(['2027-01-12 scheduled 35800']);
+  });
+
+  test('counts both when the payment goes to someone else', () => {
+    const orders = [buildPayment({ payeeId: 'sam' })];
+    expect(listCheckingLines({ orders, series: [POWER_BILL] })).toEqual([
+      '2027-01-12 scheduled 35800',
+      '2027-01-14 estimated 21800',
+    ]);
+  });
+
+  test('leaves out a bill that is already pending', () => {
+    const row = buildRow({
+      date: '2027-01-07',
+      description: 'City Power & Light',
+      amount: -151_00,
+      status: 'pending',
+    });
+    expect(
+      listCheckingLines({ series: [POWER_BILL], unmatchedRows: [row] }),
+    ).toEqual([]);
+  });
+
+  test('includes each occurrence of a repeat in the next 30 days', () => {
+    const order = buildPayment({
+      sendOn: '2027-01-09',
+      amount: 1_00,
+      repeat: { frequency: 'everyTwoWeeks', endOn: null },
+    });
+    expect(listCheckingLines({ orders: [order] })).toEqual([
+      '2027-01-09 scheduled 49900',
+      '2027-01-23 scheduled 49800',
+      '2027-02-06 scheduled 49700',
+    ]);
+  });
+
+  test('puts money in before money out on one date', () => {
+    const transfer = buildPayment({
+      type: 'transfer',
+      fromAccountId: 'savings',
+      toAccountId: 'checking',
+    });
+    expect(listCheckingLines({ orders: [buildPayment(), transfer] })).toEqual([
+      '2027-01-12 scheduled 64200',
+      '2027-01-12 scheduled 50000',
+    ]);
+  });
+});
+
+describe('a shortfall', () => {
+  const orders = [buildPayment({ amount: 586_40 })];
+
+  test('has the date, the lowest balance and a rounded fix', () => {
+    expect(
+      findShortfalls(buildForecasts(buildSources({ orders })), []),
+    ).toMatchObject([
+      {
+        date: '2027-01-12',
+        lowest: { balance: -86_40 },
+        fix: { fromAccount: { id: 'savings' }, amount: 90_00 },
+      },
+    ]);
+  });
+
+  test('also occurs below an alert’s threshold', () => {
+    const alerts = [
+      { accountId: 'checking', threshold: 400_00, enabled: true },
+    ];
+    expect(
+      findShortfalls(
+        buildForecasts(buildSources({ orders: [buildPayment()] })),
+        alerts,
+      ),
+    ).toMatchObject([{ threshold: 400_00, fix: { amount: 50_00 } }]);
+  });
+
+  test('is not fixed from an account that would then run short', () => {
+    const savingsBill = buildPayment({
+      fromAccountId: 'savings',
+      amount: 950_00,
+    });
+    expect(
+      findShortfalls(
+        buildForecasts(buildSources({ orders: [...orders, savingsBill] })),
+        [],
+      ),
+    ).toMatchObject([{ fix: null }]);
+  });
+
+  test('is not fixed from a linked account', () => {
+    expect(
+      findShortfalls(
+        buildForecasts(buildSources({ orders }, { source: 'external' })),
+        [],
+      ),
+    ).toMatchObject([{ fix: null }]);
+  });
+
+  test('is attributed to the order that causes it', () => {
+    expect(
+      findShortfallAfterOrder(orders[0], buildSources(), []),
+    ).toMatchObject({ lowest: { balance: -86_40 } });
+  });
+
+  test('is not attributed to an order that comes after it', () => {
+    expect(
+      findShortfallAfterOrder(
+        buildPayment({ sendOn: '2027-06-01' }),
+        buildSources({ orders }),
+        [],
+      ),
+    ).toBeNull();
+  });
+});

@@ -1,0 +1,94 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+import type { CalendarDate } from '../../../domain/calendar';
+import { formatDayPhrase } from '../../../domain/calendarText';
+import { formatDecimal, formatMoney } from '../../../domain/money';
+import type {
+  Shortfall,
+  ShortfallFix,
+} from '../../../domain/outlook/shortfall';
+import { cornerRadius } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { createStylesHook } from '../../hooks/useTheme';
+import { useToday } from '../../hooks/useToday';
+import type { CustomerRoutes } from '../../types/routes';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+interface Props {
+  shortfall: Shortfall;
+  /** Begins the explanation, such as "With what’s coming up". */
+  cause: string;
+}
+
+const NO_FIX_ADVICE = {
+  own: 'No other account here can spare the difference.',
+  external: 'You can add money to it at its own bank.',
+};
+
+export function ShortfallWarning({
+  shortfall: { account, threshold, date, lowest, fix },
+  cause,
+}: Props) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const today = useToday();
+  const isOnline = useIsOnline();
+  const outcome =
+    threshold > 0
+      ? `drop below ${formatMoney(threshold, account.currency)}`
+      : 'run short';
+  const formatDay = (day: CalendarDate) =>
+    formatDayPhrase(day, today).replaceAll(' ', '\u00a0');
+
+  function handleFix({ fromAccount, amount }: ShortfallFix) {
+    const preset: CustomerRoutes['Transfer'] = {
+      fromAccountId: fromAccount.id,
+      destinationId: account.id,
+      amount: formatDecimal(amount, account.currency),
+    };
+    // A push, because the screen below may itself be a transfer under review.
+    navigation.dispatch(StackActions.push('Transfer', preset));
+  }
+
+  return (
+    <View testID="shortfall-warning" style={styles.box}>
+      <View style={styles.titleRow}>
+        <Icon icon={TriangleAlert} color="warning" size={18} />
+        <AppText
+          role="heading"
+          variant="label"
+          color="warning"
+          style={styles.title}
+        >
+          {account.name} could {outcome} {formatDay(date)}
+        </AppText>
+      </View>
+      <AppText variant="message" color="warning">
+        {cause}, it would reach {formatMoney(lowest.balance, account.currency)}{' '}
+        {formatDay(lowest.date)}. {!fix && NO_FIX_ADVICE[account.source]}
+      </AppText>
+      {fix && (
+        <ActionButton
+          variant="secondary"
+          label={`Move ${formatMoney(fix.amount)} from ${fix.fromAccount.name}`}
+          isDisabled={!isOnline}
+          onPress={() => handleFix(fix)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  box: {
+    gap: 8,
+    padding: 14,
+    borderRadius: cornerRadius.card,
+    backgroundColor: palette.warningSurface,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  title: { flex: 1 },
+}));
