@@ -1,4 +1,5 @@
 // Run through dev/withEmulators.ts, as `npm run test:e2e` does.
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { VITE_ENVIRONMENT } from './dev/browser/previewServer';
 import { getChromiumLaunchOptions } from './dev/chromium';
@@ -7,6 +8,7 @@ import { portBase, ports } from './dev/ports';
 import { bankConfig } from './domain/bankConfig';
 import { MINUTE_MS, SECOND_MS } from './domain/time';
 
+const DESK_TESTS = 'bankDesk*.spec.ts';
 const baseURL = `http://${LOOPBACK_HOST}:${ports.testPreview}`;
 
 export default defineConfig({
@@ -15,8 +17,12 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  // All tests share the server's clock and its scheduled jobs.
-  workers: 1,
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
+  projects: [
+    { name: 'app', testIgnore: DESK_TESTS, fullyParallel: true },
+    // These move the clock that all tests share, so they run alone.
+    { name: 'desk', testMatch: DESK_TESTS, workers: 1 },
+  ],
   timeout: 2 * MINUTE_MS,
   expect: { timeout: 15 * SECOND_MS },
   use: {
