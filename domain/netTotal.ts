@@ -3,7 +3,7 @@ import { bankConfig } from './bankConfig';
 import type { Institution } from './institutions';
 import { type MinorUnits, negateAmount, sumAmounts } from './money';
 
-export interface CountedBalance {
+interface CountedBalance {
   amount: MinorUnits;
   basis: 'available' | 'current';
 }

@@ -9,7 +9,7 @@ import {
 const MAX_DIGIT_COUNT = 11;
 const THOUSANDS_GROUPS = /^[1-9]\d{0,2}(,\d{3})+$/;
 
-export type ParsedAmount =
+type ParsedAmount =
   { ok: true; amount: MinorUnits } | { ok: false; message: string };
 
 function rejectAmount(message: string): ParsedAmount {

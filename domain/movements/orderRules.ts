@@ -16,7 +16,7 @@ export const SAME_ACCOUNT_VIOLATION: OrderViolation = {
   message: 'Choose two different accounts.',
 };
 
-export interface OrderContext {
+interface OrderContext {
   today: CalendarDate;
   fromAccount: Account;
   /** Null for a payment. */

@@ -22,7 +22,7 @@ export const repeatSeriesSchema = repeatRuleSchema.extend({
   seriesId: idSchema,
   startOn: calendarDateSchema,
 });
-export type RepeatSeries = z.infer<typeof repeatSeriesSchema>;
+type RepeatSeries = z.infer<typeof repeatSeriesSchema>;
 
 /** Returns the occurrence after the one on `date`, or null past the end. */
 export function getNextOccurrence(

@@ -35,6 +35,7 @@ export function useSchemaForm<Values extends FormikValues, Output>({
   const formik = useFormik<Values>({
     initialValues,
     validate: values => collectErrors(schema, values),
+    onReset: () => setSubmitError(null),
     async onSubmit(values) {
       setSubmitError(null);
       try {

@@ -42,7 +42,7 @@ test.describe('with an alert at $200', () => {
   }) => {
     const notifications = page.getByTestId('system-notification');
     await postAmount(bank, customer, -150_00);
-    await expect(notifications).toContainText('$150.00');
+    await expect(notifications).toContainText('Low balance');
 
     await postAmount(bank, customer, -10_00);
     await notifications.click();

@@ -96,3 +96,29 @@ test('offline, the controls are disabled and the lost-card number is shown', asy
   await expect(getButton(page, /^Reorder card/)).toBeDisabled();
   await expect(getText(page, '(800) 555-0177')).toBeVisible();
 });
+
+test('a replacement that is lost in the mail is ordered again', async ({
+  page,
+  bank,
+  customer,
+}) => {
+  await chooseReorderReason(page, 'Stolen');
+  await pressSheetButton(page, 'Order a new card');
+  await expect(getDetail(page, 'Order status')).toBeVisible();
+  const replacement = (await listDocuments('cards', customer)).find(
+    card => card.order,
+  );
+  await bank.call('advanceCardOrder', {
+    cardId: replacement.id,
+    status: 'shipped',
+  });
+
+  await pressButton(page, 'It didn’t arrive');
+  await page.getByRole('radio', { name: 'Lost' }).click();
+  await pressSheetButton(page, 'Order a new card');
+
+  await expect(getDetail(page, `Ending in ${replacement.mask}`)).toContainText(
+    'Closed',
+  );
+  await expect(getDetail(page, 'Order status')).toContainText('Order received');
+});

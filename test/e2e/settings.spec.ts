@@ -3,12 +3,10 @@ import { expect, test } from './support/fixtures';
 import {
   getField,
   getHeading,
-  getNetTotal,
   listDocuments,
   openSettings,
   pressSheetButton,
   signInAndSetUp,
-  signOut,
   submitCredentials,
 } from './support/steps';
 
@@ -31,13 +29,6 @@ test.describe('with two-step sign-in', () => {
     await expect
       .poll(() => listDocuments('users', customer))
       .toMatchObject([{ twoStepSignIn: 'on' }]);
-  });
-
-  test('this device needs no code', async ({ page, customer }) => {
-    await signOut(page);
-    await submitCredentials(page, customer);
-
-    await expect(getNetTotal(page)).toBeVisible();
   });
 
   test('a new device needs the emailed code', async ({

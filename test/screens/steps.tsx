@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 
-export const PASSCODE = '2580';
+const PASSCODE = '2580';
 
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
@@ -19,7 +19,7 @@ export async function enterPasscode(passcode = PASSCODE) {
   }
 }
 
-export async function openApp(services) {
+async function openApp(services) {
   render(<App services={services} />);
   await act(async () => {});
 }
@@ -29,7 +29,7 @@ export async function restartApp(services) {
   await openApp(services);
 }
 
-export async function submitCredentials() {
+async function submitCredentials() {
   await fillField('Username', 'jordan');
   await fillField('Password', 'unchecked by the fake');
   await pressButton('Sign in');

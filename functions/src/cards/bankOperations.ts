@@ -67,6 +67,9 @@ export const advanceCardOrder: CallableHandler<'advanceCardOrder'> = (
         ...card,
         order: { ...order, status },
       });
+      if (card.lifecycle !== 'ordered') {
+        return {};
+      }
       createNotice(firestore, transaction, {
         id: `card-${status}-${cardId}`,
         userId: card.userId,

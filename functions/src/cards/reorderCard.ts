@@ -1,7 +1,11 @@
 import { randomInt } from 'node:crypto';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { bankConfig } from '../../../domain/bankConfig';
-import type { Card, ReorderReason } from '../../../domain/cards';
+import {
+  canActivateCard,
+  type Card,
+  type ReorderReason,
+} from '../../../domain/cards';
 import { Refusal } from '../../../domain/refusals';
 import { readCustomer } from '../bank/customers';
 import type { CallableHandler } from '../context';
@@ -33,10 +37,14 @@ async function orderReplacement(
 ): Promise<void> {
   const { userId, accountId } = card;
   const { mailingAddress } = await readCustomer(firestore, transaction, userId);
-  const isDamaged = reason === 'damaged';
+  const isActivated = card.lifecycle === 'active';
+  const staysOpen = reason === 'damaged' && isActivated;
+  // A card lost in the mail passes on the card that it was meant to replace.
+  const replacesCardId =
+    !isActivated && card.order ? card.order.replacesCardId : card.id;
   saveCard(firestore, transaction, {
     ...card,
-    lifecycle: isDamaged ? 'reordered' : 'closed',
+    lifecycle: staysOpen ? 'reordered' : 'closed',
     reorderReason: reason,
     reorderedAt: now,
   });
@@ -44,10 +52,10 @@ async function orderReplacement(
     userId,
     accountId,
     mask: generateMask(card.mask),
-    order: { replacesCardId: card.id, status: 'received', mailingAddress },
+    order: { replacesCardId, status: 'received', mailingAddress },
     createdAt: now,
   });
-  const outcome = isDamaged
+  const outcome = staysOpen
     ? 'stays open until you activate the new one'
     : 'is closed';
   createNotice(firestore, transaction, {
@@ -88,13 +96,10 @@ export const reorderCard: CallableHandler<'reorderCard'> = async (
   const now = await clock.getEpochMs();
   return firestore.runTransaction(async transaction => {
     const card = await readOwnedCard(firestore, transaction, cardId, userId);
-    if (card.lifecycle === 'ordered') {
-      throw new Refusal(
-        'conflict',
-        `This card isn’t active yet. If it hasn’t arrived, call ${bankConfig.lostCardPhone}.`,
-      );
+    if (card.lifecycle === 'ordered' && !canActivateCard(card)) {
+      throw new Refusal('conflict', 'This card hasn’t been mailed yet.');
     }
-    if (card.lifecycle === 'active') {
+    if (card.lifecycle === 'active' || card.lifecycle === 'ordered') {
       await orderReplacement(firestore, transaction, { card, reason, now });
     } else if (card.lifecycle === 'reordered' && reason !== 'damaged') {
       closeReorderedCard(firestore, transaction, { card, reason, now });

@@ -11,7 +11,7 @@ import {
   saveMovement,
 } from './records';
 
-export interface Execution {
+interface Execution {
   movement: MovementRecord;
   parties: Parties;
   now: number;

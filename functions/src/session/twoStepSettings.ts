@@ -1,17 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { bankConfig } from '../../../domain/bankConfig';
 import { Refusal } from '../../../domain/refusals';
+import type { User } from '../../../domain/users';
 import { readCustomer } from '../bank/customers';
 import { runOperation } from '../bank/operation';
 import { getCollections } from '../collections';
 import type { CallableHandler } from '../context';
+import { createNotice } from '../notices/createNotice';
 import { assertRecentPassword } from './confirmPassword';
 
-export const setTwoStepSignIn: CallableHandler<'setTwoStepSignIn'> = (
-  { firestore },
+interface SettingChange {
+  user: User;
+  setting: User['twoStepSignIn'];
+  /** The session that makes the change; null when the bank makes it. */
+  sessionId: string | null;
+  now: number;
+}
+
+/** Devices and other sessions were admitted by the password alone. */
+async function revokeUnverifiedAccess(
+  firestore: Firestore,
+  transaction: Transaction,
+  { user, sessionId }: SettingChange,
+): Promise<void> {
+  const { knownDevices, sessions } = getCollections(firestore);
+  const [deviceSnapshot, sessionSnapshot] = await Promise.all([
+    transaction.get(knownDevices.where('userId', '==', user.id)),
+    transaction.get(sessions.where('userId', '==', user.id)),
+  ]);
+  const otherSessions = sessionSnapshot.docs.filter(
+    ({ id }) => id !== sessionId,
+  );
+  [...deviceSnapshot.docs, ...otherSessions].forEach(document =>
+    transaction.delete(document.ref),
+  );
+}
+
+/** Reads, then writes. */
+async function changeSetting(
+  firestore: Firestore,
+  transaction: Transaction,
+  change: SettingChange,
+): Promise<void> {
+  const { user, setting, now } = change;
+  const wasEnabled = user.twoStepSignIn !== 'off';
+  const isEnabled = setting !== 'off';
+  if (isEnabled && !wasEnabled) {
+    await revokeUnverifiedAccess(firestore, transaction, change);
+  }
+  transaction.update(getCollections(firestore).users.doc(user.id), {
+    twoStepSignIn: setting,
+  });
+  if (isEnabled !== wasEnabled) {
+    createNotice(firestore, transaction, {
+      id: `two-step-${randomUUID()}`,
+      userId: user.id,
+      title: `Two-step sign-in turned ${isEnabled ? 'on' : 'off'}`,
+      body: `A new device ${isEnabled ? 'now needs' : 'no longer needs'} an emailed code. If you didn’t expect this, call ${bankConfig.supportPhone} right away.`,
+      target: null,
+      createdAt: now,
+    });
+  }
+}
+
+export const setTwoStepSignIn: CallableHandler<'setTwoStepSignIn'> = async (
+  { firestore, clock },
   { isEnabled },
   { userId, sessionId },
-) =>
-  firestore.runTransaction(async transaction => {
+) => {
+  const now = await clock.getEpochMs();
+  return firestore.runTransaction(async transaction => {
     const user = await readCustomer(firestore, transaction, userId);
     if (user.twoStepSignIn === 'required') {
       throw new Refusal(
@@ -20,11 +79,15 @@ export const setTwoStepSignIn: CallableHandler<'setTwoStepSignIn'> = (
       );
     }
     await assertRecentPassword(firestore, transaction, sessionId);
-    transaction.update(getCollections(firestore).users.doc(userId), {
-      twoStepSignIn: isEnabled ? 'on' : 'off',
+    await changeSetting(firestore, transaction, {
+      user,
+      setting: isEnabled ? 'on' : 'off',
+      sessionId,
+      now,
     });
     return {};
   });
+};
 
 export const requireTwoStepSignIn: CallableHandler<'requireTwoStepSignIn'> = (
   context,
@@ -33,16 +96,18 @@ export const requireTwoStepSignIn: CallableHandler<'requireTwoStepSignIn'> = (
 ) => {
   const { firestore } = context;
   const { userId, isRequired } = request;
-  const reference = getCollections(firestore).users.doc(userId);
   return runOperation(
     context,
     { name: 'requireTwoStepSignIn', request, caller },
-    async transaction => {
+    async (transaction, now) => {
       const user = await readCustomer(firestore, transaction, userId);
-      if (isRequired) {
-        transaction.update(reference, { twoStepSignIn: 'required' });
-      } else if (user.twoStepSignIn === 'required') {
-        transaction.update(reference, { twoStepSignIn: 'on' });
+      if (isRequired || user.twoStepSignIn === 'required') {
+        await changeSetting(firestore, transaction, {
+          user,
+          setting: isRequired ? 'required' : 'on',
+          sessionId: null,
+          now,
+        });
       }
       return {};
     },

@@ -1,19 +1,33 @@
-import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
+import { useServices } from '../../services/ServicesContext';
 import { useAlertsQuery } from '../../store/queries/alerts';
 import { useNotificationAccessQuery } from '../../store/queries/notificationAccess';
+import { showErrorToast } from '../../utils/toasts';
 import { Banner } from '../common/Banner';
 
 export function NotificationAccessBanner() {
+  const { externalApps, notifier } = useServices();
   const hasPushAlert = useAlertsQuery().data?.some(
     alert => alert.enabled && alert.channel === 'push',
   );
-  const isAllowed = useNotificationAccessQuery().data;
-  const openSettingsAction = useOpenSettingsAction();
-  return hasPushAlert && isAllowed === false ? (
+  const access = useNotificationAccessQuery();
+
+  // iOS lists the switch in its settings only after the app has asked once.
+  async function turnOnNotifications() {
+    if (await notifier.requestAccess()) {
+      await access.refetch();
+    } else {
+      await externalApps.openSettings();
+    }
+  }
+
+  return hasPushAlert && access.data === false ? (
     <Banner
       tone="warning"
       message="Notifications are off for Tributary, so this phone can’t show push alerts."
-      action={openSettingsAction}
+      action={{
+        label: 'Turn on',
+        onPress: () => turnOnNotifications().catch(showErrorToast),
+      }}
     />
   ) : null;
 }

@@ -6,6 +6,7 @@ import { useCallableMutation } from '../../store/queries/callableMutation';
 import { ActionButton } from '../common/ActionButton';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { DetailList } from '../common/DetailList';
+import { ReorderSheet } from './ReorderSheet';
 
 interface Props {
   card: Card;
@@ -21,6 +22,7 @@ export function CardOrder({ card }: Props) {
   const mutation = useCallableMutation('activateCard');
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isReordering, setIsReordering] = useState(false);
   const handleClose = () => setIsConfirming(false);
   return (
     <>
@@ -36,6 +38,17 @@ export function CardOrder({ card }: Props) {
           isDisabled={!isOnline}
           onPress={() => setIsConfirming(true)}
         />
+      )}
+      {canActivateCard(card) && (
+        <ActionButton
+          variant="text"
+          label="It didn’t arrive"
+          isDisabled={!isOnline}
+          onPress={() => setIsReordering(true)}
+        />
+      )}
+      {isReordering && (
+        <ReorderSheet card={card} onClose={() => setIsReordering(false)} />
       )}
       {isConfirming && (
         <ConfirmSheet

@@ -26,7 +26,7 @@ export function ReorderSheet({ card, onClose }: Props) {
   const profile = useProfileQuery();
   const mutation = useCallableMutation('reorderCard');
   const [reason, setReason] = useState<ReorderReason | null>(null);
-  const [wasReordered] = useState(card.lifecycle === 'reordered');
+  const wasReordered = card.lifecycle === 'reordered';
 
   return (
     <ConfirmSheet
@@ -46,7 +46,7 @@ export function ReorderSheet({ card, onClose }: Props) {
     >
       <RowGroup>
         {REASONS.filter(
-          ({ value }) => !wasReordered || value !== 'damaged',
+          ({ value }) => card.lifecycle === 'active' || value !== 'damaged',
         ).map(({ value, title }) => (
           <ChoiceRow
             key={value}
@@ -60,7 +60,7 @@ export function ReorderSheet({ card, onClose }: Props) {
       {reason === 'damaged' && (
         <Banner
           tone="neutral"
-          message="This card keeps working until you activate the new one."
+          message="This card stays open until you activate the new one."
         />
       )}
       {reason && reason !== 'damaged' && (

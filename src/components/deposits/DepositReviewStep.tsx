@@ -10,6 +10,7 @@ import type {
 import { useSendDeposit } from '../../hooks/deposits/useSendDeposit';
 import type { KeyedRequest } from '../../hooks/movements/useKeyedRequest';
 import { useReviewBack } from '../../hooks/movements/useReviewBack';
+import { PHOTO_ASPECT_RATIO } from '../../services/checkCamera';
 import { toJpegDataUri } from '../../utils/base64';
 import { SIDE_TITLES } from '../../utils/depositText';
 import { ActionButton } from '../common/ActionButton';
@@ -64,11 +65,12 @@ export function DepositReviewStep({
           <DepositFields form={form} />
         )}
         {CHECK_SIDES.map(side => (
-          <View key={side}>
+          <View key={side} style={styles.side}>
             <Image
               accessible
               aria-label={SIDE_TITLES[side]}
               source={{ uri: toJpegDataUri(photos[side].jpegBase64) }}
+              resizeMode="contain"
               style={styles.photo}
             />
             <ActionButton
@@ -98,9 +100,10 @@ export function DepositReviewStep({
 }
 
 const styles = StyleSheet.create({
+  side: { width: '75%', alignSelf: 'center' },
   photo: {
     width: '100%',
-    aspectRatio: 16 / 9,
+    aspectRatio: PHOTO_ASPECT_RATIO,
     borderRadius: cornerRadius.card,
   },
 });

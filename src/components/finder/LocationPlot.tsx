@@ -1,7 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import type { Coordinates, NearbyLocation } from '../../../domain/locations';
+import { PAGE_PADDING } from '../../constants/theme';
 import { usePalette } from '../../hooks/useTheme';
+import { fitProjection, separatePoints } from '../../utils/plotProjection';
 import { AppText } from '../common/AppText';
 import { Surface } from '../common/Surface';
 import { LocationPin, PIN_SIZE } from './LocationPin';
@@ -13,41 +15,30 @@ interface Props {
   locations: NearbyLocation[];
 }
 
-const PLOT_SIZE = 240;
-const MIDDLE = PLOT_SIZE / 2;
-const OUTER_RADIUS = MIDDLE - PIN_SIZE / 2;
+const HEIGHT = 240;
 const MAX_PIN_COUNT = 8;
-const SCALES_MILES = [0.25, 0.5, 1, 1.5, 2, 3, 5, 10, 15, 25, 50, 75];
-
-/** Returns radians clockwise from north. The earth is flat enough at this scale. */
-function getBearing(from: Coordinates, to: Coordinates): number {
-  return Math.atan2(
-    (to.lng - from.lng) * Math.cos((from.lat * Math.PI) / 180),
-    to.lat - from.lat,
-  );
-}
+const RING_SPACINGS_MILES = [0.1, 0.25, 0.5, 1, 2, 5, 10, 25];
+const RING_NUMBERS = [4, 3, 2, 1];
 
 export function LocationPlot({ center, centerName, locations }: Props) {
   const palette = usePalette();
+  const width = useWindowDimensions().width - 2 * PAGE_PADDING;
   const nearest = locations.slice(0, MAX_PIN_COUNT);
-  const farthestMiles = nearest.at(-1)?.distanceMiles ?? 0;
-  const scaleMiles =
-    SCALES_MILES.find(miles => miles >= farthestMiles) ??
-    Math.ceil(farthestMiles);
-
-  const pins = nearest.map((location, index) => {
-    const bearing = getBearing(center, location);
-    const radius = (location.distanceMiles / scaleMiles) * OUTER_RADIUS;
-    const position = {
-      left: OUTER_RADIUS + radius * Math.sin(bearing),
-      top: OUTER_RADIUS - radius * Math.cos(bearing),
-    };
-    return (
-      <View key={location.id} style={[styles.pin, position]}>
-        <LocationPin kind={location.kind} rank={index + 1} />
-      </View>
-    );
+  const { toPlotPoint, pointsPerMile } = fitProjection([center, ...nearest], {
+    width,
+    height: HEIGHT,
+    margin: 1.5 * PIN_SIZE,
   });
+  const origin = toPlotPoint(center);
+  const [, ...pinPoints] = separatePoints(
+    [origin, ...nearest.map(toPlotPoint)],
+    PIN_SIZE,
+  );
+  const minSpacingMiles =
+    (nearest.at(-1)?.distanceMiles ?? 0) / RING_NUMBERS.length;
+  const spacingMiles =
+    RING_SPACINGS_MILES.find(miles => miles >= minSpacingMiles) ??
+    Math.ceil(minSpacingMiles);
 
   return (
     <Surface
@@ -56,59 +47,64 @@ export function LocationPlot({ center, centerName, locations }: Props) {
       aria-label={`Map of the locations nearest to ${centerName}, which are listed below`}
       style={styles.card}
     >
-      <AppText variant="smallLabel" color="textMuted">
-        N
-      </AppText>
-      <View>
-        <Svg width={PLOT_SIZE} height={PLOT_SIZE}>
+      <Svg width={width} height={HEIGHT}>
+        {RING_NUMBERS.map(ringNumber => (
           <Circle
-            cx={MIDDLE}
-            cy={MIDDLE}
-            r={OUTER_RADIUS}
-            fill={palette.page}
-            stroke={palette.divider}
-          />
-          <Circle
-            cx={MIDDLE}
-            cy={MIDDLE}
-            r={OUTER_RADIUS / 2}
+            key={ringNumber}
+            cx={origin.x}
+            cy={origin.y}
+            r={ringNumber * spacingMiles * pointsPerMile}
             fill={palette.accentSurface}
+            fillOpacity={0.4}
             stroke={palette.divider}
           />
-          <Line
-            x1={MIDDLE}
-            x2={MIDDLE}
-            y1={0}
-            y2={PLOT_SIZE}
-            stroke={palette.divider}
-          />
-          <Line
-            x1={0}
-            x2={PLOT_SIZE}
-            y1={MIDDLE}
-            y2={MIDDLE}
-            stroke={palette.divider}
-          />
-          <Circle
-            cx={MIDDLE}
-            cy={MIDDLE}
-            r={7}
-            fill={palette.accent}
-            stroke={palette.card}
-            strokeWidth={2}
-          />
-        </Svg>
-        {/* Reversed, so that the nearest pin is drawn on top. */}
-        {pins.reverse()}
-      </View>
-      <AppText variant="small" color="textMuted" align="center">
-        The outer ring is {scaleMiles} mi from {centerName}
+        ))}
+        <Line
+          x1={origin.x}
+          x2={origin.x}
+          y1={0}
+          y2={HEIGHT}
+          stroke={palette.divider}
+        />
+        <Line
+          x1={0}
+          x2={width}
+          y1={origin.y}
+          y2={origin.y}
+          stroke={palette.divider}
+        />
+        <Circle
+          cx={origin.x}
+          cy={origin.y}
+          r={8}
+          fill={palette.accent}
+          stroke={palette.card}
+          strokeWidth={3}
+        />
+      </Svg>
+      {nearest.map((location, index) => {
+        const { x, y } = pinPoints[index] ?? origin;
+        return (
+          <View key={location.id} style={[styles.pin, { left: x, top: y }]}>
+            <LocationPin kind={location.kind} rank={index + 1} />
+          </View>
+        );
+      })}
+      <AppText
+        variant="small"
+        color="textMuted"
+        align="center"
+        style={styles.legend}
+      >
+        The dot is {centerName}. North is up, and rings are {spacingMiles} mi
+        apart.
       </AppText>
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', padding: 10 },
-  pin: { position: 'absolute' },
+  card: { overflow: 'hidden' },
+  pin: { position: 'absolute', margin: -PIN_SIZE / 2 },
+  legend: { padding: 8 },
 });

@@ -29,6 +29,7 @@ export function SignInCodeSheet({ credentials, message, onClose }: Props) {
   // The server answers a resend with a refusal that says what it did.
   const resend = useMutation({
     mutationFn: () => dispatch(signIn(credentials)),
+    onMutate: () => form.resetForm(),
   });
 
   return (

@@ -29,7 +29,7 @@ export function TwoStepRow({ setting }: Props) {
         detail={
           setting === 'required'
             ? 'The bank requires this for you'
-            : 'A new device needs an emailed code'
+            : 'Each device needs an emailed code once'
         }
         isOn={mutation.isPending ? mutation.variables : setting !== 'off'}
         isDisabled={setting === 'required' || mutation.isPending || !isOnline}

@@ -5,7 +5,10 @@ import { type BalanceAlert, channelSchema } from '../../../domain/alerts';
 import { formatDecimal } from '../../../domain/money';
 import { createAmountTextSchema } from '../../../domain/parseAmount';
 import { useCustomerScope } from '../../store/customerScope';
-import { useSaveAlertMutation } from '../../store/queries/alerts';
+import {
+  useAlertsQuery,
+  useSaveAlertMutation,
+} from '../../store/queries/alerts';
 import { generateId } from '../../utils/generateId';
 import { useSchemaForm } from '../useSchemaForm';
 
@@ -16,10 +19,22 @@ export function useAlertForm(
   const { userId } = useCustomerScope();
   const saveMutation = useSaveAlertMutation();
   const [id] = useState(() => alert?.id ?? generateId());
-  const schema = z.object({
-    threshold: createAmountTextSchema(account.currency),
-    channel: channelSchema,
-  });
+  const otherAlerts =
+    useAlertsQuery().data?.filter(
+      other => other.accountId === account.id && other.id !== id,
+    ) ?? [];
+  const schema = z
+    .object({
+      threshold: createAmountTextSchema(account.currency),
+      channel: channelSchema,
+    })
+    .refine(
+      ({ threshold, channel }) =>
+        !otherAlerts.some(
+          other => other.threshold === threshold && other.channel === channel,
+        ),
+      { path: ['threshold'], message: 'You already have this alert.' },
+    );
   const form = useSchemaForm({
     schema,
     initialValues: {

@@ -23,18 +23,7 @@ export function useOpenNoticeTarget(): (target: NoticeTarget) => void {
       case 'deposit':
         return navigation.navigate('DepositDetail', { depositId: id });
       case 'account':
-        return navigation.navigate(
-          'Tabs',
-          {
-            screen: 'AccountsTab',
-            params: {
-              screen: 'AccountDetail',
-              params: { accountId: id },
-              initial: false,
-            },
-          },
-          { pop: true },
-        );
+        return navigation.navigate('AccountDetail', { accountId: id });
       case 'card':
         return navigation.navigate(
           'Tabs',

@@ -15,6 +15,7 @@ import { runInBackground } from '../../utils/errors';
 
 const MAX_PUSH_AGE_MS = DAY_MS;
 const MAX_SHOWN_ID_COUNT = 100;
+// A notification stays visible after the app locks, so it holds no amounts.
 const PRIVATE_BODY = 'Open Tributary to see the details.';
 
 const noticeIdsSchema = z.array(z.string());
@@ -32,18 +33,16 @@ export function usePushNotifications(): void {
   const markPushShown = useMarkNoticesMutation('isPushShown').mutate;
   const attemptedIds = useRef(new Set<string>());
 
-  const showNotice = useEffectEvent(async ({ id, title, body }: Notice) => {
-    const isContentVisible = () => selectIsContentVisible(store.getState());
+  const showNotice = useEffectEvent(async ({ id, title }: Notice) => {
+    const isContentVisible = selectIsContentVisible(store.getState());
     // An alert made on another phone first needs the permission here.
     if (
-      await (isContentVisible()
-        ? notifier.requestAccess()
-        : notifier.isAllowed())
+      await (isContentVisible ? notifier.requestAccess() : notifier.isAllowed())
     ) {
       await notifier.showNotification({
         id,
         title,
-        body: isContentVisible() ? body : PRIVATE_BODY,
+        body: PRIVATE_BODY,
       });
       markPushShown([id]);
       await updateShownIds(ids => [...ids, id].slice(-MAX_SHOWN_ID_COUNT));

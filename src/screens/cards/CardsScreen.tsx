@@ -40,7 +40,8 @@ export function CardsScreen() {
         />
       );
     }
-    const cards = sortBy(allCards, 'createdAt');
+    // Newest first, so that a new order's status is at the top.
+    const cards = sortBy(allCards, card => -card.createdAt);
     const closedCards = cards.filter(card => card.lifecycle === 'closed');
     return (
       <>
@@ -55,7 +56,11 @@ export function CardsScreen() {
               {card.lifecycle === 'ordered' ? (
                 <CardOrder card={card} />
               ) : (
-                <CardControls card={card} />
+                // The key closes a sheet whose change is live but whose response was lost.
+                <CardControls
+                  key={`${card.lifecycle}/${card.isOn}`}
+                  card={card}
+                />
               )}
             </Fragment>
           ))}

@@ -15,6 +15,7 @@ import { TextField } from '../../components/common/TextField';
 import { LocationPlot } from '../../components/finder/LocationPlot';
 import { LocationRow } from '../../components/finder/LocationRow';
 import { useFinder } from '../../hooks/finder/useFinder';
+import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
 import type { RouteProps } from '../../types/routes';
 
 const KIND_OPTIONS = [
@@ -31,6 +32,7 @@ const POSITION_FAILURES = {
 
 export function FinderScreen({ navigation }: RouteProps<'Finder'>) {
   const finder = useFinder();
+  const openSettingsAction = useOpenSettingsAction();
   const { form, positionFailure, unknownZipMessage } = finder;
 
   function renderResults() {
@@ -40,6 +42,7 @@ export function FinderScreen({ navigation }: RouteProps<'Finder'>) {
           icon={MapPin}
           title="Search by ZIP code"
           message={POSITION_FAILURES[positionFailure]}
+          action={positionFailure === 'denied' ? openSettingsAction : undefined}
         />
       );
     }

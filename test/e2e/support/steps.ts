@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { PROVIDER_LOGIN } from '../../../dev/logins';
 import { collections } from '../../support/collections';
 
-export const PASSCODE = '2580';
+const PASSCODE = '2580';
 
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });

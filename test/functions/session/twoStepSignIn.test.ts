@@ -64,6 +64,28 @@ describe('with two-step sign-in off', () => {
     ]);
   });
 
+  test('a known device needs a code once it is turned on', async () => {
+    await signInWith();
+    await setRequired(true);
+
+    expect(await getOutcome()).toBe('codeRequired');
+  });
+
+  test('a session ends when the bank turns it on', async () => {
+    await signInWith();
+    await setRequired(true);
+
+    expect(await listDocuments('sessions')).toEqual([]);
+  });
+
+  test('turning it on creates a notice', async () => {
+    await setRequired(true);
+
+    expect(await listDocuments('notices')).toMatchObject([
+      { title: 'Two-step sign-in turned on' },
+    ]);
+  });
+
   test('a known device creates no further notice', async () => {
     await signInWith();
     await signInWith();
