@@ -1,9 +1,11 @@
-import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
+import { runCommand } from './runCommand';
 
 export const PHONE_ENTRY_FILE = 'index.js';
+export const PHONE_PLATFORMS = ['android', 'ios'] as const;
+export type PhonePlatform = (typeof PHONE_PLATFORMS)[number];
 
 // hermes-compiler ships one executable per host and declares no `bin`.
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
@@ -11,25 +13,36 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   linux: 'hermes-compiler/hermesc/linux64-bin/hermesc',
 };
 
+/** The flags of android/app/build.gradle and of Xcode's Release configuration. */
+export const HERMESC_RELEASE_FLAGS = [
+  '-O',
+  '-output-source-map',
+  '-fstrip-function-names',
+];
+
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
-function compileBytecode(bundlePath: string, bytecodePath: string): void {
+async function compileBytecode(
+  bundlePath: string,
+  bytecodePath: string,
+): Promise<void> {
   const hermescPath = HERMESC_PATHS[process.platform];
   if (!hermescPath) {
     throw new Error(`Unsupported host platform: ${process.platform}`);
   }
-  execFileSync(
-    require.resolve(hermescPath),
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
-    { stdio: 'inherit' },
-  );
+  await runCommand(require.resolve(hermescPath), [
+    ...HERMESC_RELEASE_FLAGS,
+    '-w',
+    '-emit-binary',
+    `-out=${bytecodePath}`,
+    bundlePath,
+  ]);
 }
 
 /** Runs Metro and hermesc as a native release build does, into build/. */
-export function buildPhoneBundle(platform: 'android' | 'ios'): {
-  modulePaths: string[];
-  bytecodeBytes: number;
-} {
+export async function buildPhoneBundle(
+  platform: PhonePlatform,
+): Promise<{ modulePaths: string[]; bytecodeBytes: number }> {
   const outputDirectory = path.join('build', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
@@ -37,21 +50,17 @@ export function buildPhoneBundle(platform: 'android' | 'ios'): {
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
 
-  execFileSync(
-    'react-native',
-    [
-      'bundle',
-      `--platform=${platform}`,
-      `--entry-file=${PHONE_ENTRY_FILE}`,
-      '--dev=false',
-      '--minify=false',
-      `--bundle-output=${bundlePath}`,
-      `--sourcemap-output=${sourceMapPath}`,
-      `--assets-dest=${outputDirectory}`,
-    ],
-    { stdio: 'inherit' },
-  );
-  compileBytecode(bundlePath, bytecodePath);
+  await runCommand('react-native', [
+    'bundle',
+    `--platform=${platform}`,
+    `--entry-file=${PHONE_ENTRY_FILE}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${outputDirectory}`,
+  ]);
+  await compileBytecode(bundlePath, bytecodePath);
 
   const sourceMap = sourceMapSchema.parse(
     JSON.parse(readFileSync(sourceMapPath, 'utf8')),
