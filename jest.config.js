@@ -3,6 +3,7 @@ const ESM_PACKAGES = [
   '(jest-)?react-native[\\w-]*',
   '@react-native[\\w-]*',
   '@react-navigation',
+  '@?firebase',
   '@noble',
   '@reduxjs',
   '@shopify',

@@ -21,7 +21,13 @@ export const nativeNetInfo = {
   removeListeners: jest.fn(),
 };
 
-export const nativeAsyncStorage = { setValues: jest.fn() };
+export const nativeAsyncStorage = {
+  getKeys: jest.fn(),
+  getValues: jest.fn(),
+  setValues: jest.fn(),
+};
+
+export const nativeRandomValues = { getRandomBase64: jest.fn() };
 
 export const nativeWebView = { shouldStartLoadWithLockIdentifier: jest.fn() };
 
@@ -59,6 +65,7 @@ const modules = {
   EnrollmentKeyAndroid: nativeEnrollmentKey,
   RNCNetInfo: nativeNetInfo,
   RNAsyncStorage: nativeAsyncStorage,
+  RNGetRandomValues: nativeRandomValues,
   RNCWebViewModule: nativeWebView,
   ImagePicker: nativeImagePicker,
   RNShare: nativeShare,
