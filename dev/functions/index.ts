@@ -26,6 +26,8 @@ const context: ServerContext = {
   auth: getAuth(app),
   clock: createOffsetClock(firestore),
   credentialVerifier: createStoredCredentialVerifier(firestore),
+  // Low, because every test enrolls a customer.
+  passwordHashCost: 2 ** 8,
   mailer: createSmtpMailer(() => MAIL_CATCHER_SMTP_SETTINGS),
   aggregationProvider: createFakeProviderClient(PROVIDER_URL),
 };

@@ -17,6 +17,8 @@ export interface ServerContext {
   auth: Auth;
   clock: Clock;
   credentialVerifier: CredentialVerifier;
+  /** The scrypt cost of new password and sign-in code hashes. */
+  passwordHashCost: number;
   mailer: Mailer;
   /** Null when the bank has supplied no provider; linking is then refused. */
   aggregationProvider: AggregationProvider | null;

@@ -10,6 +10,7 @@ import { createFunctions } from './createFunctions';
 import { createScheduledFunctions } from './jobs';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { createStoredCredentialVerifier } from './session/credentials';
+import { PASSWORD_HASH_COST } from './session/passwordHash';
 
 // A secret, because the URL holds the mail server's password.
 const smtpUrl = defineSecret('SMTP_URL');
@@ -28,6 +29,7 @@ const context: ServerContext = {
   auth: getAuth(app),
   clock: systemClock,
   credentialVerifier: createStoredCredentialVerifier(firestore),
+  passwordHashCost: PASSWORD_HASH_COST,
   mailer: createSmtpMailer(() => ({
     url: smtpUrl.value(),
     senderAddress: mailSenderAddress.value(),

@@ -28,6 +28,7 @@ export function createTestContext(
     auth: getAdminAuth(),
     clock: createTestClock(),
     credentialVerifier: createStoredCredentialVerifier(firestore),
+    passwordHashCost: 2 ** 8,
     mailer: createSmtpMailer(() => MAIL_CATCHER_SMTP_SETTINGS),
     aggregationProvider: null,
     ...overrides,

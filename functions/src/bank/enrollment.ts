@@ -21,7 +21,10 @@ export const enrollCustomer: CallableHandler<'enrollCustomer'> = async (
   const { firestore } = context;
   const { userId, username, fullName, email, mailingAddress } = request;
   const userReference = getCollections(firestore).users.doc(userId);
-  const passwordHash = await hashPassword(request.password);
+  const passwordHash = await hashPassword(
+    request.password,
+    context.passwordHashCost,
+  );
   return runOperation(
     context,
     { name: 'enrollCustomer', request, caller, passwordHash },
@@ -86,7 +89,10 @@ export const changePassword: CallableHandler<'changePassword'> = async (
   caller,
 ) => {
   const { firestore } = context;
-  const passwordHash = await hashPassword(request.password);
+  const passwordHash = await hashPassword(
+    request.password,
+    context.passwordHashCost,
+  );
   return runOperation(
     context,
     { name: 'changePassword', request, caller, passwordHash },

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { hashPassword, UNMATCHABLE_HASH, verifyPassword } from './passwordHash';
+import {
+  hashPassword,
+  PASSWORD_HASH_COST,
+  UNMATCHABLE_HASH,
+  verifyPassword,
+} from './passwordHash';
 
 const password = `café-${randomUUID()}`;
 let hash;
 
 beforeAll(async () => {
-  hash = await hashPassword(password);
+  hash = await hashPassword(password, PASSWORD_HASH_COST);
 });
 
 test.each(['NFC', 'NFD'])('accepts the password in %s form', async form => {
@@ -17,7 +22,9 @@ test('rejects the password in another case', async () => {
 });
 
 test('salts each hash', async () => {
-  expect((await hashPassword(password)).key).not.toBe(hash.key);
+  expect((await hashPassword(password, PASSWORD_HASH_COST)).key).not.toBe(
+    hash.key,
+  );
 });
 
 test('UNMATCHABLE_HASH has the cost of a real hash', () => {

@@ -2,7 +2,12 @@ import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 
 // Uses 32 MiB per hash. Each hash stores its own parameters, so raising these
 // does not invalidate existing passwords.
-const SCRYPT_PARAMETERS = { cost: 2 ** 15, blockSize: 8, parallelization: 3 };
+export const PASSWORD_HASH_COST = 2 ** 15;
+const SCRYPT_PARAMETERS = {
+  cost: PASSWORD_HASH_COST,
+  blockSize: 8,
+  parallelization: 3,
+};
 const MAX_MEMORY_BYTES = 256 * 1024 * 1024;
 const SALT_BYTES = 16;
 const KEY_BYTES = 32;
@@ -38,10 +43,14 @@ function deriveKey(
   });
 }
 
-export async function hashPassword(password: string): Promise<PasswordHash> {
+export async function hashPassword(
+  password: string,
+  cost: number,
+): Promise<PasswordHash> {
   const salt = randomBytes(SALT_BYTES).toString('hex');
-  const key = await deriveKey(password, salt, SCRYPT_PARAMETERS);
-  return { parameters: SCRYPT_PARAMETERS, salt, key: key.toString('hex') };
+  const parameters = { ...SCRYPT_PARAMETERS, cost };
+  const key = await deriveKey(password, salt, parameters);
+  return { parameters, salt, key: key.toString('hex') };
 }
 
 export async function verifyPassword(

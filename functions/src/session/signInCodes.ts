@@ -82,13 +82,13 @@ function reserveSend(
 
 /** A failed send keeps the previous code valid and does not count as a send. */
 async function sendNewCode(
-  { firestore, mailer }: ServerContext,
+  { firestore, mailer, passwordHashCost }: ServerContext,
   user: UserRecord,
   now: number,
 ): Promise<void> {
   const reference = getCollections(firestore).signInCodes.doc(user.id);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const hash = await hashPassword(code);
+  const hash = await hashPassword(code, passwordHashCost);
   try {
     await mailer.sendMail({
       to: user.email,

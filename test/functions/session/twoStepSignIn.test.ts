@@ -227,6 +227,7 @@ describe('setTwoStepSignIn', () => {
   });
 
   test("cannot lift the bank's requirement", async () => {
+    await setEnabled(true);
     await setRequired(true);
 
     await expect(setEnabled(false)).rejects.toMatchObject({
@@ -235,6 +236,7 @@ describe('setTwoStepSignIn', () => {
   });
 
   test('turns it off once the bank lifts its requirement', async () => {
+    await setEnabled(true);
     await setRequired(true);
     await setRequired(false);
     await setEnabled(false);
