@@ -50,7 +50,13 @@ module.exports = {
       roots: ['domain', 'functions/src', 'dev', 'scripts', 'bench'],
     },
     { ...nodeProject, displayName: 'rules', roots: ['test/rules'] },
-    { ...nodeProject, displayName: 'functions', roots: ['test/functions'] },
+    {
+      ...nodeProject,
+      displayName: 'functions',
+      roots: ['test/functions'],
+      setupFilesAfterEnv: ['./test/indexes/recordDatabases.ts'],
+    },
+    { ...nodeProject, displayName: 'indexes', roots: ['test/indexes'] },
     {
       displayName: 'app',
       preset: '@react-native/jest-preset',
