@@ -28,6 +28,14 @@ function toHttpsError({ code, message }: Refusal): HttpsError {
   return new HttpsError(errorCode, message, { code, message });
 }
 
+function containsLoneSurrogate(value: unknown): boolean {
+  if (typeof value === 'object' && value !== null) {
+    return Object.values(value).some(containsLoneSurrogate);
+  }
+  // With the `u` flag, a valid pair is one code point and does not match.
+  return typeof value === 'string' && /\p{Surrogate}/u.test(value);
+}
+
 function parseRequest<Name extends CallableName>(
   name: Name,
   data: unknown,
@@ -38,6 +46,13 @@ function parseRequest<Name extends CallableName>(
       .slice(0, MAX_REPORTED_PROBLEMS)
       .map(issue => `${issue.path.join('.') || 'request'}: ${issue.message}`);
     throw new Refusal('invalidRequest', problems.join('; '));
+  }
+  // Firestore fails on such text with an error that its SDK retries for minutes.
+  if (containsLoneSurrogate(result.data)) {
+    throw new Refusal(
+      'invalidRequest',
+      'Some of the text has an incomplete character. Retype it and try again.',
+    );
   }
   return result.data as CallableRequest<Name>;
 }
