@@ -30,9 +30,13 @@ export function describeRepeat(repeat: RepeatRule | null): string {
   return repeat?.endOn ? `${label} until ${formatDate(repeat.endOn)}` : label;
 }
 
+export function formatBillerMask(billerAccount: string): string | null {
+  return formatMask(billerAccount.replace(/[^a-z\d]/gi, '').slice(-4));
+}
+
 export function describePayeeDestination(payee: PayeeDetails): string {
   return payee.kind === 'company'
-    ? `Account ${formatMask(payee.billerAccount.slice(-4))}`
+    ? `Account ${formatBillerMask(payee.billerAccount)}`
     : joinDetails([
         payee.email,
         payee.mobile && formatMobileNumber(payee.mobile),

@@ -57,7 +57,7 @@ test('the fix clears the warning about a later overdraft @outlook', async ({
   await expect(warning).toContainText(
     `Everyday Checking could run short on ${shortfallDate}`,
   );
-  await expect(warning).toContainText('−$86.40');
+  await expect(warning).toContainText('−\u2060$86.40');
 
   await pressButton(page, FIX_LABEL);
   await confirmOrder(page);

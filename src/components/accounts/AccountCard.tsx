@@ -50,10 +50,10 @@ export function AccountCard({ account, group, syncedAt }: Props) {
         ]}
       >
         <View style={styles.line}>
-          <AppText variant="amount" style={styles.start}>
+          <AppText variant="amount" style={styles.name}>
             {account.name}
           </AppText>
-          <AppText variant="amount" isNumeric>
+          <AppText variant="amount" isNumeric style={styles.end}>
             {balance.amount}
           </AppText>
         </View>
@@ -61,11 +61,11 @@ export function AccountCard({ account, group, syncedAt }: Props) {
           <AppText
             variant="small"
             color={isStale ? 'warning' : 'textMuted'}
-            style={styles.start}
+            style={styles.detail}
           >
             {detail}
           </AppText>
-          <AppText variant="small" color="textMuted">
+          <AppText variant="small" color="textMuted" style={styles.end}>
             {balance.caption}
           </AppText>
         </View>
@@ -82,5 +82,8 @@ const styles = StyleSheet.create({
     borderLeftWidth: 5,
   },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
-  start: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  // Without a basis, a long name pushes the balance onto its own line.
+  name: { flexShrink: 1 },
+  detail: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  end: { marginLeft: 'auto' },
 });

@@ -1,28 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import Link from 'lucide-react-native/icons/link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Portfolio } from '../../../domain/portfolio';
 import type { Refresh } from '../../hooks/accounts/useRefresh';
-import { useMoneyActions } from '../../hooks/movements/useMoneyActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Wordmark } from '../common/BrandMark';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { InboxButton } from '../notices/InboxButton';
 import { NetTotal } from './NetTotal';
-import { QuickActions } from './QuickActions';
 
-interface Props {
+interface Props extends PropsWithChildren {
   portfolio: Portfolio | undefined;
   refresh: Refresh;
-  onLink(): void;
 }
 
-export function AccountsHeader({ portfolio, refresh, onLink }: Props) {
+export function AccountsHeader({ portfolio, refresh, children }: Props) {
   const navigation = useNavigation();
-  const moneyActions = useMoneyActions();
   const isDisabled = !useIsOnline();
   return (
     <ScreenHeader
@@ -51,12 +47,7 @@ export function AccountsHeader({ portfolio, refresh, onLink }: Props) {
           onPress={refresh.startRefresh}
         />
       </View>
-      <QuickActions
-        actions={[
-          { icon: Link, label: 'Link account', isDisabled, onPress: onLink },
-          ...moneyActions,
-        ]}
-      />
+      {children}
     </ScreenHeader>
   );
 }

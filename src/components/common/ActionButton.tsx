@@ -73,7 +73,7 @@ const useStyles = createStylesHook(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 16,
+    paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: cornerRadius.button,
   },

@@ -99,6 +99,8 @@ const useStyles = createStylesHook(palette => ({
     borderTopLeftRadius: cornerRadius.sheet,
     borderTopRightRadius: cornerRadius.sheet,
     backgroundColor: palette.page,
+    // In the dark palette, the scrim alone leaves the edge invisible.
+    boxShadow: `0 -1px 0 ${palette.divider}`,
   },
   handle: {
     alignSelf: 'center',

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useWindowSize } from '../../utils/useWindowSize';
 import { type Action, ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
@@ -14,11 +15,17 @@ interface Props {
   action?: Action;
 }
 
+/** Scrolls when it fills a screen that is too short for it. */
 export function EmptyState({ icon, tone, title, message, action }: Props) {
+  const { isShort } = useWindowSize();
   useAnnouncement(tone === 'error' ? `${title}. ${message}` : null);
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size="large" />
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
+      <IconTile icon={icon} tone={tone} size={isShort ? 'medium' : 'large'} />
       <AppText
         role="heading"
         variant="heading"
@@ -35,7 +42,7 @@ export function EmptyState({ icon, tone, title, message, action }: Props) {
           <ActionButton {...action} />
         </View>
       )}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -1,3 +1,4 @@
+import { useWindowSize } from '../../utils/useWindowSize';
 import { AppText } from './AppText';
 
 interface Props {
@@ -5,11 +6,14 @@ interface Props {
 }
 
 export function HeaderTotal({ text }: Props) {
+  const { isNarrow } = useWindowSize();
   return (
     <AppText
-      variant="total"
+      variant={isNarrow ? 'largeTitle' : 'total'}
       color="headerText"
       isNumeric
+      numberOfLines={1}
+      adjustsFontSizeToFit
       maxFontSizeMultiplier={1.2}
     >
       {text}

@@ -52,6 +52,8 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
         <AppText
           variant="smallLabel"
           color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.15}
         >
           {label}

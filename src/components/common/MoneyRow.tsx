@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorRole } from '../../constants/theme';
 import { joinDetails, toSpokenText } from '../../utils/accountText';
+import { useWindowSize } from '../../utils/useWindowSize';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
@@ -34,6 +35,7 @@ export function MoneyRow({
   onPress,
   children,
 }: Props) {
+  const { isNarrow } = useWindowSize();
   return (
     <Touchable
       testID={testID}
@@ -43,14 +45,19 @@ export function MoneyRow({
       onPress={() => onPress()}
       style={styles.row}
     >
-      <IconTile icon={icon} />
+      {!isNarrow && <IconTile icon={icon} />}
       <View style={styles.text}>
         <AppText variant="rowTitle" numberOfLines={2}>
           {title}
         </AppText>
         <View style={styles.marks}>
           {Boolean(detail) && (
-            <AppText variant="small" color="textMuted" style={styles.detail}>
+            <AppText
+              variant="small"
+              color="textMuted"
+              numberOfLines={2}
+              style={styles.detail}
+            >
               {detail}
             </AppText>
           )}

@@ -40,6 +40,8 @@ export function ScreenContent({ refresh, children }: ScreenContentProps) {
   const palette = usePalette();
   return (
     <ScrollView
+      // Lets a hardware keyboard scroll a page that has no controls.
+      tabIndex={0}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       refreshControl={
@@ -68,7 +70,8 @@ const useStyles = createStylesHook(palette => ({
   footer: {
     gap: 8,
     paddingHorizontal: PAGE_PADDING,
-    paddingTop: 8,
-    paddingBottom: 12,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
   },
 }));

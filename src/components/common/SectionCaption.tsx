@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 
 interface Props {
@@ -7,6 +8,7 @@ interface Props {
 }
 
 export function SectionCaption({ title, trailingText }: Props) {
+  const styles = useStyles();
   return (
     <View style={styles.row}>
       <AppText
@@ -32,13 +34,15 @@ export function SectionCaption({ title, trailingText }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(palette => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: 4,
+    // Contrast checkers would otherwise blend in the header's clipped circles.
+    backgroundColor: palette.page,
   },
   title: { flex: 1 },
-  trailing: { maxWidth: '55%' },
-});
+  trailing: { maxWidth: '62%' },
+}));

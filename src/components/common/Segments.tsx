@@ -31,6 +31,8 @@ export function Segments<Value extends string>({
             <AppText
               variant="label"
               color={isSelected ? 'onPrimary' : 'textSecondary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
             >
               {option.label}

@@ -39,7 +39,12 @@ export function StepHeader({ title, step, onBack }: Props) {
           color="highlightText"
           onPress={onBack}
         />
-        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </AppText>
       </View>
@@ -67,6 +72,7 @@ const useStyles = createStylesHook(palette => ({
     alignItems: 'center',
     paddingHorizontal: 6,
   },
+  title: { flex: 1 },
   steps: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,7 +10,6 @@ import type {
 import { useSendDeposit } from '../../hooks/deposits/useSendDeposit';
 import type { KeyedRequest } from '../../hooks/movements/useKeyedRequest';
 import { useReviewBack } from '../../hooks/movements/useReviewBack';
-import { PHOTO_ASPECT_RATIO } from '../../services/checkCamera';
 import { toJpegDataUri } from '../../utils/base64';
 import { SIDE_TITLES } from '../../utils/depositText';
 import { ActionButton } from '../common/ActionButton';
@@ -65,12 +64,12 @@ export function DepositReviewStep({
           <DepositFields form={form} />
         )}
         {CHECK_SIDES.map(side => (
-          <View key={side} style={styles.side}>
+          <View key={side}>
             <Image
               accessible
               aria-label={SIDE_TITLES[side]}
               source={{ uri: toJpegDataUri(photos[side].jpegBase64) }}
-              resizeMode="contain"
+              resizeMode="cover"
               style={styles.photo}
             />
             <ActionButton
@@ -100,10 +99,10 @@ export function DepositReviewStep({
 }
 
 const styles = StyleSheet.create({
-  side: { width: '75%', alignSelf: 'center' },
+  // Crops the portrait photo to the area around the guide frame.
   photo: {
     width: '100%',
-    aspectRatio: PHOTO_ASPECT_RATIO,
+    aspectRatio: 3 / 2,
     borderRadius: cornerRadius.card,
   },
 });

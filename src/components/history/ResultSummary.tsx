@@ -35,5 +35,5 @@ export function ResultSummary({ results: { rows, accounts } }: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: 20, paddingVertical: 6 },
+  summary: { paddingHorizontal: 20, paddingTop: 12, paddingBottom: 4 },
 });

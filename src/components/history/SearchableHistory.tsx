@@ -64,7 +64,7 @@ export function SearchableHistory({ search, isAcrossAccounts = false }: Props) {
       <View style={styles.searchField}>
         <SearchField
           label="Search transactions"
-          placeholder="Search name, note, tag or amount"
+          placeholder="Name, note, tag or amount"
           autoFocus={isAcrossAccounts}
           maxLength={MAX_SEARCH_LENGTH}
           value={search.filter.text}

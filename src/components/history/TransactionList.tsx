@@ -117,6 +117,6 @@ const useStyles = createStylesHook(palette => ({
     borderBottomLeftRadius: cornerRadius.card,
     borderBottomRightRadius: cornerRadius.card,
   },
-  divider: { height: 1, marginLeft: 68, backgroundColor: palette.divider },
+  divider: { height: 1, marginLeft: 14, backgroundColor: palette.divider },
   footer: { padding: PAGE_PADDING },
 }));

@@ -4,8 +4,8 @@ import type { Order } from '../../../domain/movements/order';
 import { formatMobileNumber, type PayeeDetails } from '../../../domain/payees';
 import { usePortfolio } from '../../hooks/accounts/usePortfolio';
 import { useToday } from '../../hooks/useToday';
-import { formatAccountName, formatMask } from '../../utils/accountText';
-import { describeRepeat } from '../../utils/movementText';
+import { formatAccountName } from '../../utils/accountText';
+import { describeRepeat, formatBillerMask } from '../../utils/movementText';
 import { DetailList } from '../common/DetailList';
 
 interface Props {
@@ -29,8 +29,7 @@ export function OrderDetails({ order, payee, expectedOn }: Props) {
         From: getAccountName(order.fromAccountId),
         To: order.type === 'transfer' && getAccountName(order.toAccountId),
         'Biller account':
-          payee?.kind === 'company' &&
-          formatMask(payee.billerAccount.slice(-4)),
+          payee?.kind === 'company' && formatBillerMask(payee.billerAccount),
         Email: payee?.kind === 'person' && payee.email,
         Mobile:
           payee?.kind === 'person' &&

@@ -41,13 +41,13 @@ export function OrderReviewStep({ order, form, request, onEdit }: Props) {
           caption={`To ${form.destinationName}`}
           amount={order.amount}
         />
+        {/* Once it is sent, the order would be counted a second time. */}
+        {!request.mayHaveReachedBank && <OrderShortfall order={order} />}
         <OrderDetails
           order={order}
           payee={form.payee}
           expectedOn={form.expectedOn}
         />
-        {/* Once it is sent, the order would be counted a second time. */}
-        {!request.mayHaveReachedBank && <OrderShortfall order={order} />}
       </ScreenContent>
       <ConfirmFooter
         request={request}

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { addDays, toEpochDay } from '../../../domain/calendar';
 import { formatDate } from '../../../domain/calendarText';
-import { formatMoney } from '../../../domain/money';
+import { formatMoney, getCurrencySymbol } from '../../../domain/money';
 import type { BalancePoint, Forecast } from '../../../domain/outlook/forecast';
 import { FORECAST_DAY_COUNT } from '../../../domain/outlook/series';
 import { getLastForecastDate } from '../../../domain/outlook/upcomingItems';
@@ -29,7 +29,12 @@ export function BalanceChart({
     date: getLastForecastDate(today),
     balance: (lines.at(-1) ?? start).balance,
   };
-  const points = [start, ...lines, end];
+  // Pay and a bill on the same date would otherwise draw a zero-width spike.
+  const closingPoints = lines.filter(
+    (point, index) =>
+      point.date !== lines[index + 1]?.date || point.balance === lowest.balance,
+  );
+  const points = [start, ...closingPoints, end];
   const minBalance = Math.min(lowest.balance, 0);
   const maxBalance = Math.max(...points.map(point => point.balance), 1);
 
@@ -50,35 +55,45 @@ export function BalanceChart({
       role="img"
       aria-label={`Balance chart. It starts at ${describePoint(start)}, is lowest at ${describePoint(lowest)}, and ends at ${describePoint(end)}.`}
     >
-      <Svg width={width} height={HEIGHT}>
-        <Path
-          d={area(getX, zeroY, getY).curve(curveStepAfter)(points) ?? ''}
-          fill={palette.accentSurface}
-        />
-        <Line
-          x1={INSET}
-          x2={width - INSET}
-          y1={zeroY}
-          y2={zeroY}
-          stroke={palette.fieldOutline}
-          strokeDasharray="3 3"
-        />
-        <Path
-          d={line(getX, getY).curve(curveStepAfter)(points) ?? ''}
-          fill="none"
-          stroke={palette.accent}
-          strokeWidth={2.5}
-          strokeLinejoin="round"
-        />
-        <Circle
-          cx={getX(lowest)}
-          cy={getY(lowest)}
-          r={5.5}
-          fill={lowest.balance < 0 ? palette.error : palette.accent}
-          stroke={palette.card}
-          strokeWidth={2}
-        />
-      </Svg>
+      <View>
+        <Svg width={width} height={HEIGHT}>
+          <Path
+            d={area(getX, zeroY, getY).curve(curveStepAfter)(points) ?? ''}
+            fill={palette.accentSurface}
+          />
+          <Line
+            x1={INSET}
+            x2={width - INSET}
+            y1={zeroY}
+            y2={zeroY}
+            stroke={palette.fieldOutline}
+            strokeDasharray="3 3"
+          />
+          <Path
+            d={line(getX, getY).curve(curveStepAfter)(points) ?? ''}
+            fill="none"
+            stroke={palette.accent}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+          />
+          <Circle
+            cx={getX(lowest)}
+            cy={getY(lowest)}
+            r={5.5}
+            fill={lowest.balance < 0 ? palette.error : palette.accent}
+            stroke={palette.card}
+            strokeWidth={2}
+          />
+        </Svg>
+        <AppText
+          variant="small"
+          color="textSecondary"
+          maxFontSizeMultiplier={1}
+          style={[styles.zeroLabel, { bottom: HEIGHT - zeroY }]}
+        >
+          {getCurrencySymbol(account.currency)}0
+        </AppText>
+      </View>
       <View style={styles.dates}>
         {[
           'Today',
@@ -100,6 +115,7 @@ export function BalanceChart({
 }
 
 const styles = StyleSheet.create({
+  zeroLabel: { position: 'absolute', right: INSET + 4 },
   dates: {
     flexDirection: 'row',
     justifyContent: 'space-between',

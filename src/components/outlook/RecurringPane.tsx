@@ -53,7 +53,8 @@ function SeriesGroup({
   const today = useToday();
 
   function renderSeries(series: RecurringSeries) {
-    const currency = accounts.get(series.accountId)?.currency;
+    const account = accounts.get(series.accountId);
+    const currency = account?.currency;
     const riseLabel = series.priceRise
       ? `Up from ${formatMoney(series.priceRise.from, currency)}`
       : undefined;
@@ -68,9 +69,10 @@ function SeriesGroup({
         ])}
         amount={formatSignedMoney(series.usualAmount, currency)}
         amountColor={series.usualAmount > 0 ? 'success' : 'text'}
-        marksLabel={riseLabel}
+        marksLabel={joinDetails([account?.name, riseLabel])}
         onPress={() => navigation.navigate('SeriesDetail', { series })}
       >
+        {account && <Badge label={account.name} />}
         {riseLabel && <Badge tone="warning" label={riseLabel} />}
       </MoneyRow>
     );

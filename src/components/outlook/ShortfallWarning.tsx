@@ -3,12 +3,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import type { CalendarDate } from '../../../domain/calendar';
 import { formatDayPhrase } from '../../../domain/calendarText';
-import { formatDecimal, formatMoney } from '../../../domain/money';
+import { formatDecimal, formatMoney, sumAmounts } from '../../../domain/money';
 import type {
   Shortfall,
   ShortfallFix,
 } from '../../../domain/outlook/shortfall';
 import { cornerRadius } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
@@ -21,6 +22,7 @@ interface Props {
   shortfall: Shortfall;
   /** Begins the explanation, such as "With what’s coming up". */
   cause: string;
+  isAnnounced?: boolean;
 }
 
 const NO_FIX_ADVICE = {
@@ -31,6 +33,7 @@ const NO_FIX_ADVICE = {
 export function ShortfallWarning({
   shortfall: { account, threshold, date, lowest, fix },
   cause,
+  isAnnounced,
 }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -42,6 +45,13 @@ export function ShortfallWarning({
       : 'run short';
   const formatDay = (day: CalendarDate) =>
     formatDayPhrase(day, today).replaceAll(' ', '\u00a0');
+  // The word joiner keeps a line from breaking after the minus sign.
+  const lowestText = formatMoney(lowest.balance, account.currency).replace(
+    '−',
+    '−\u2060',
+  );
+  const title = `${account.name} could ${outcome} ${formatDay(date)}`;
+  useAnnouncement(isAnnounced ? title : null);
 
   function handleFix({ fromAccount, amount }: ShortfallFix) {
     const preset: CustomerRoutes['Transfer'] = {
@@ -63,12 +73,14 @@ export function ShortfallWarning({
           color="warning"
           style={styles.title}
         >
-          {account.name} could {outcome} {formatDay(date)}
+          {title}
         </AppText>
       </View>
       <AppText variant="message" color="warning">
-        {cause}, it would reach {formatMoney(lowest.balance, account.currency)}{' '}
-        {formatDay(lowest.date)}. {!fix && NO_FIX_ADVICE[account.source]}
+        {cause}, it would reach {lowestText} {formatDay(lowest.date)}.{' '}
+        {fix
+          ? `A transfer can keep it at ${formatMoney(sumAmounts([lowest.balance, fix.amount]))} or more.`
+          : NO_FIX_ADVICE[account.source]}
       </AppText>
       {fix && (
         <ActionButton

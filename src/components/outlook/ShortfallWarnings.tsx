@@ -27,6 +27,7 @@ export function OrderShortfall({ order }: { order: Order }) {
       <ShortfallWarning
         shortfall={shortfall}
         cause={`With this ${order.type} and what else is coming up`}
+        isAnnounced
       />
     )
   );

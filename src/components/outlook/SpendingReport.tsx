@@ -77,7 +77,11 @@ export function SpendingReport({ spending, selectedFlow, currency }: Props) {
       {tagTotals.length > 0 && (
         <RowGroup
           title="Money out by tag"
-          footnote="A transaction with two tags appears under both, and counts once in the total."
+          footnote={
+            tagTotals.some(({ tag }) => tag)
+              ? 'A transaction with two tags appears under both, and counts once in the total.'
+              : 'Open a transaction and add a tag to see where your money goes.'
+          }
         >
           {tagTotals.map(tagTotal => (
             <AmountBar

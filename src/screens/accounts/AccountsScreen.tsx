@@ -1,6 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import { AccountsHeader } from '../../components/accounts/AccountsHeader';
 import { InstitutionSection } from '../../components/accounts/InstitutionSection';
+import { QuickActions } from '../../components/accounts/QuickActions';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LoadableContent } from '../../components/common/LoadableContent';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
@@ -14,22 +15,24 @@ import { usePortfolio } from '../../hooks/accounts/usePortfolio';
 import { useRefresh } from '../../hooks/accounts/useRefresh';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RouteProps } from '../../types/routes';
+import { useWindowSize } from '../../utils/useWindowSize';
 
 export function AccountsScreen({ navigation }: RouteProps<'Accounts'>) {
   const portfolio = usePortfolio();
   const refresh = useRefresh();
   const isDisabled = !useIsOnline();
+  // A short window scrolls the quick actions, to leave room for the accounts.
+  const { isShort } = useWindowSize();
   const handleLink = () => navigation.navigate('InstitutionSearch');
 
   return (
     <ScreenLayout>
-      <AccountsHeader
-        portfolio={portfolio.data}
-        refresh={refresh}
-        onLink={handleLink}
-      />
+      <AccountsHeader portfolio={portfolio.data} refresh={refresh}>
+        {!isShort && <QuickActions placement="header" onLink={handleLink} />}
+      </AccountsHeader>
       <OfflineNotice />
       <ScreenContent refresh={refresh}>
+        {isShort && <QuickActions placement="page" onLink={handleLink} />}
         <RefusedEdits />
         <UpcomingShortfalls />
         <LoadableContent source={portfolio} subject="your accounts">

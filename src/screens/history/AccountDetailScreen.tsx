@@ -17,9 +17,11 @@ import type { RouteProps } from '../../types/routes';
 import {
   describeBalance,
   describeCurrentBalance,
-  formatAccountName,
+  formatMask,
   joinDetails,
+  toSpokenText,
 } from '../../utils/accountText';
+import { useWindowSize } from '../../utils/useWindowSize';
 
 export function AccountDetailScreen({
   navigation,
@@ -29,6 +31,7 @@ export function AccountDetailScreen({
   const portfolio = usePortfolio().data;
   const search = useTransactionSearch(accountId);
   const formatInstant = useInstantFormatter();
+  const { isShort } = useWindowSize();
   const account = portfolio?.accountsById.get(accountId);
 
   if (!account) {
@@ -46,11 +49,19 @@ export function AccountDetailScreen({
 
   const balance = describeBalance(account);
   const isStale = portfolio?.staleAccounts.includes(account);
+  const detail = joinDetails([
+    formatMask(account.mask),
+    balance.caption,
+    describeCurrentBalance(account),
+    isStale && `Stale since ${formatInstant(account.balanceUpdatedAt)}`,
+  ]);
+  // Above the keyboard, a short window needs this space for the results.
+  const showsBalance = !isShort || search.filter.text === '';
   return (
     <DeferWhileBlurred>
       <ScreenLayout>
         <ScreenHeader
-          title={formatAccountName(account)}
+          title={account.name}
           onBack={navigation.goBack}
           actions={
             <>
@@ -65,15 +76,18 @@ export function AccountDetailScreen({
             </>
           }
         >
-          <HeaderTotal text={balance.amount} />
-          <AppText variant="detail" color="headerTextSecondary">
-            {joinDetails([
-              balance.caption,
-              describeCurrentBalance(account),
-              isStale &&
-                `Stale since ${formatInstant(account.balanceUpdatedAt)}`,
-            ])}
-          </AppText>
+          {showsBalance && (
+            <>
+              <HeaderTotal text={balance.amount} />
+              <AppText
+                aria-label={toSpokenText(detail)}
+                variant="detail"
+                color="headerTextSecondary"
+              >
+                {detail}
+              </AppText>
+            </>
+          )}
         </ScreenHeader>
         <OfflineNotice />
         <SearchableHistory search={search} />

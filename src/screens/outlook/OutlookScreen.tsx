@@ -12,6 +12,7 @@ import { RecurringPane } from '../../components/outlook/RecurringPane';
 import { SpendingPane } from '../../components/outlook/SpendingPane';
 import { UpcomingPane } from '../../components/outlook/UpcomingPane';
 import { useOutlookHistory } from '../../hooks/outlook/useOutlookHistory';
+import { useWindowSize } from '../../utils/useWindowSize';
 
 const PANES = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -28,10 +29,13 @@ const SUBTITLES = {
 export function OutlookScreen() {
   const [pane, setPane] = useState<keyof typeof SUBTITLES>('upcoming');
   const { isPartial } = useOutlookHistory();
+  const { isShort } = useWindowSize();
   return (
     <ScreenLayout>
       <ScreenHeader title="Outlook">
-        <AppText color="headerTextSecondary">{SUBTITLES[pane]}</AppText>
+        {!isShort && (
+          <AppText color="headerTextSecondary">{SUBTITLES[pane]}</AppText>
+        )}
       </ScreenHeader>
       <OfflineNotice />
       <ScreenContent>

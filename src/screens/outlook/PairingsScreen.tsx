@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '../../../domain/calendarText';
 import { formatSignedMoney } from '../../../domain/money';
 import type { Pairing } from '../../../domain/outlook/pairing';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
+import { MoneyRow } from '../../components/common/MoneyRow';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
-import { RowContent } from '../../components/common/RowContent';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import {
@@ -13,10 +14,14 @@ import {
 } from '../../components/common/ScreenLayout';
 import { usePortfolio } from '../../hooks/accounts/usePortfolio';
 import { useDismissal } from '../../hooks/outlook/useDismissal';
+import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../types/routes';
 import { joinDetails } from '../../utils/accountText';
+import { getRowIcon } from '../../utils/transactionDisplay';
 
 function PairingGroup({ outgoing, incoming }: Pairing) {
+  const navigation = useNavigation();
+  const today = useToday();
   const accounts = usePortfolio().data?.accountsById;
   const { isDismissed, buttonProps } = useDismissal({
     kind: 'pairing',
@@ -28,15 +33,14 @@ function PairingGroup({ outgoing, incoming }: Pairing) {
       {[outgoing, incoming].map(row => {
         const account = accounts?.get(row.accountId);
         return (
-          <RowContent
+          <MoneyRow
             key={row.id}
+            icon={getRowIcon(row)}
             title={row.description}
-            detail={joinDetails([account?.name, formatDate(row.date)])}
-          >
-            <AppText variant="amount" isNumeric>
-              {formatSignedMoney(row.amount, account?.currency)}
-            </AppText>
-          </RowContent>
+            detail={joinDetails([formatDate(row.date, today), account?.name])}
+            amount={formatSignedMoney(row.amount, account?.currency)}
+            onPress={() => navigation.navigate('TransactionDetail', { row })}
+          />
         );
       })}
       <ActionButton

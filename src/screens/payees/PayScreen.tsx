@@ -23,6 +23,7 @@ import { Touchable } from '../../components/common/Touchable';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePayeesQuery } from '../../store/queries/payees';
 import type { RouteProps } from '../../types/routes';
+import { joinDetails, toSpokenText } from '../../utils/accountText';
 import { describePayeeDestination } from '../../utils/movementText';
 
 const TABS = [
@@ -54,9 +55,11 @@ export function PayScreen({ navigation }: RouteProps<'Pay'>) {
   };
 
   function renderPayee(payee: Payee) {
+    const destination = describePayeeDestination(payee);
     return (
       <View key={payee.id} style={styles.row}>
         <Touchable
+          aria-label={toSpokenText(joinDetails([payee.name, destination]))}
           disabled={isDisabled}
           onPress={() => navigation.navigate('Payment', { payeeId: payee.id })}
           style={styles.payee}
@@ -64,7 +67,7 @@ export function PayScreen({ navigation }: RouteProps<'Pay'>) {
           <RowContent
             icon={KINDS[kind].icon}
             title={payee.name}
-            detail={describePayeeDestination(payee)}
+            detail={destination}
           />
         </Touchable>
         <IconButton
