@@ -29,9 +29,11 @@ export function useReceiptAttachment(reference: TransactionReference) {
   const updateAnnotation = useUpdateAnnotation();
   const runWithOrphanCleanup = useWithOrphanCleanup();
 
-  function createRecord(photo: Photo) {
-    return updateAnnotation(reference, (annotation, transaction) => {
-      if (annotation.photoIds.includes(photo.id)) {
+  async function createRecord(photo: Photo) {
+    let wasAlreadyAttached = false;
+    await updateAnnotation(reference, (annotation, transaction) => {
+      wasAlreadyAttached = annotation.photoIds.includes(photo.id);
+      if (wasAlreadyAttached) {
         return annotation;
       }
       if (annotation.photoIds.length >= MAX_PHOTO_COUNT) {
@@ -43,6 +45,10 @@ export function useReceiptAttachment(reference: TransactionReference) {
       transaction.set('photos', photo.id, photo);
       return { ...annotation, photoIds: [...annotation.photoIds, photo.id] };
     });
+    // An earlier attempt's record keeps its own `storageKey`.
+    if (!wasAlreadyAttached) {
+      upsertLiveDocument(queryClient, 'photos', photo);
+    }
   }
 
   const attachment = useMutation({
@@ -60,7 +66,6 @@ export function useReceiptAttachment(reference: TransactionReference) {
         createdAt: clock.getEpochMs(),
       };
       await runWithOrphanCleanup([storageKey], () => createRecord(photo));
-      upsertLiveDocument(queryClient, 'photos', photo);
     },
   });
 

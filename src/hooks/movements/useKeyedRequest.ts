@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { Receipt } from '../../../domain/callables/movements';
-import { Refusal } from '../../../domain/refusals';
+import { isRefusal, Refusal } from '../../../domain/refusals';
 import { useCustomerScope } from '../../store/customerScope';
 import {
   KEYED_REQUEST_MUTATION_KEY,
@@ -58,12 +58,15 @@ export function useKeyedRequest() {
   const receipt = mutation.data ?? outcome.data;
   const isResolved = receipt !== undefined || mutation.isError;
 
+  // Sign-in replaces this screen, so the next session must show the outcome.
+  const isOutcomeShown =
+    isResolved && !isRefusal(mutation.error, 'sessionEnded');
   const removeResolvedRequest = useEffectEvent(removeRequest);
   useEffect(() => {
-    if (isResolved && requestKey) {
+    if (isOutcomeShown && requestKey) {
       runInBackground('removeRequest', removeResolvedRequest(requestKey));
     }
-  }, [isResolved, requestKey]);
+  }, [isOutcomeShown, requestKey]);
 
   const notSentMessage = receipt === null ? NOT_SENT_MESSAGE : null;
   return {
