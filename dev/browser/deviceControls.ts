@@ -35,6 +35,10 @@ export const deviceControls = {
     updateDeviceState({ isOffline });
   },
 
+  setDiskFull(isDiskFull: boolean): void {
+    updateDeviceState({ isDiskFull });
+  },
+
   setBiometryType(biometryType: BiometryType | null): void {
     if (biometryType !== getDeviceState().biometryType) {
       updateDeviceState({ biometryType, isEnrollmentChanged: true });
@@ -59,6 +63,16 @@ export const deviceControls = {
     await setVisibility('background');
     advanceTime(durationMs);
     await setVisibility('active');
+  },
+
+  /** Overwrites each stored value whose key matches, and returns their count. */
+  async corruptAppData(keyPattern: RegExp): Promise<number> {
+    const allKeys = await asyncStorageStore.getAllKeys();
+    const keys = allKeys.filter(key => keyPattern.test(key));
+    await asyncStorageStore.setMany(
+      Object.fromEntries(keys.map(key => [key, 'corrupted'])),
+    );
+    return keys.length;
   },
 
   /** Deletes what an uninstall deletes. The keychain survives, as on iOS. */

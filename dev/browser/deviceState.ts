@@ -7,6 +7,7 @@ import type { PermissionName, PermissionState } from './permissionLabels';
 
 interface DeviceState {
   isOffline: boolean;
+  isDiskFull: boolean;
   biometryType: BiometryType | null;
   /** True when a face or finger was enrolled after `Biometrics.enable`. */
   isEnrollmentChanged: boolean;
@@ -22,6 +23,7 @@ const STORAGE_KEY = 'preview.deviceState';
 
 const DEFAULT_STATE: DeviceState = {
   isOffline: false,
+  isDiskFull: false,
   // Tests run the production build and enroll biometrics when they need them.
   biometryType: import.meta.env.DEV ? 'faceId' : null,
   isEnrollmentChanged: false,

@@ -1,7 +1,6 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { App } from '../../App';
 import type { Services } from '../../src/services';
-import { asyncStorageStore } from '../../src/services/device/asyncStorageStore';
 import { createEmulatorClients } from '../emulatorClients';
 import { getPorts, LOOPBACK_HOST } from '../emulators/addresses';
 import { deviceControls } from './deviceControls';
@@ -14,6 +13,7 @@ import { DatePicker } from './standIns/DatePicker';
 import { createDisconnectableBackend } from './standIns/disconnectableBackend';
 import { externalApps } from './standIns/externalApps';
 import { fileSharer } from './standIns/fileSharer';
+import { keyValueStore } from './standIns/keyValueStore';
 import { lifecycle } from './standIns/lifecycle';
 import { locator } from './standIns/locator';
 import { mediaStore } from './standIns/mediaStore';
@@ -28,11 +28,16 @@ const ports = getPorts(import.meta.env.PORT_BASE);
 
 const clients = createEmulatorClients(ports, browserLocalPersistence);
 
+// `phone.html?noMediaStore` previews a release whose bank has supplied none.
+const hasMediaStore = !new URLSearchParams(window.location.search).has(
+  'noMediaStore',
+);
+
 const services: Services = {
   backend: createDisconnectableBackend(clients),
-  mediaStore,
+  mediaStore: hasMediaStore ? mediaStore : null,
   secretStore,
-  keyValueStore: asyncStorageStore,
+  keyValueStore,
   biometrics,
   lifecycle,
   network,

@@ -36,6 +36,8 @@ export function createDisconnectableBackend(clients: FirebaseClients): Backend {
     ...backend,
     call: (name, request) =>
       sendIfOnline(name, () => backend.call(name, request)),
+    runTransaction: update =>
+      sendIfOnline('runTransaction', () => backend.runTransaction(update)),
     signInWithToken: customToken =>
       sendIfOnline('signInWithToken', () =>
         backend.signInWithToken(customToken),
