@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
+import { PROVIDER_URL } from '../../../dev/emulators/environment';
 import { PROVIDER_LOGIN } from '../../../dev/logins';
+import { createFakeProviderControls } from '../../fakes/provider/client';
 import { bank, signInAs } from '../../support/callers';
-import { getDetail } from '../support/money';
+import { getDateInDays, getDetail } from '../support/money';
 import {
   getButton,
   listDocuments,
@@ -34,6 +36,21 @@ async function openCard(scenario) {
 
 /** Links Summit Card as far as the choice of accounts, and returns its id. */
 async function connectInstitution(caller) {
+  // Importing the default history in every scenario would be slow.
+  await createFakeProviderControls(PROVIDER_URL).replaceTransactions({
+    userId: caller.userId,
+    providerInstitutionId: 'summit-card',
+    accountName: 'Rewards Card',
+    transactions: [
+      {
+        id: 'purchase',
+        date: getDateInDays(-1),
+        description: 'Corner Bistro',
+        amount: -12_00,
+        isPending: false,
+      },
+    ],
+  });
   const { linkSessionId, url } = await caller.call('startLink', {
     mode: 'new',
     providerInstitutionId: 'summit-card',
