@@ -24,6 +24,11 @@ function normalizeMobileNumber(text: string): string | null {
     : null;
 }
 
+/** Returns the last four letters or digits, without separators. */
+export function getBillerAccountMask(billerAccount: string): string {
+  return billerAccount.replace(/[^a-z\d]/gi, '').slice(-4);
+}
+
 export function formatMobileNumber(e164Number: string): string {
   return parsePhoneNumberFromString(e164Number)?.formatNational() ?? e164Number;
 }

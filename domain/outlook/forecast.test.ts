@@ -93,6 +93,18 @@ describe('a forecast', () => {
     ]);
   });
 
+  test('puts a scheduled payment before pay that is expected on the same date', () => {
+    const pay = {
+      ...POWER_BILL,
+      name: 'Payroll',
+      usualAmount: 142_00,
+      expectedDates: ['2027-01-12'],
+    };
+    expect(
+      listCheckingLines({ orders: [buildPayment()], series: [pay] }),
+    ).toEqual(['2027-01-12 scheduled 35800', '2027-01-12 estimated 50000']);
+  });
+
   test('puts money in before money out on one date', () => {
     const transfer = buildPayment({
       type: 'transfer',

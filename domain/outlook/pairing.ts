@@ -33,10 +33,10 @@ function hasPairingEvidence(
   fromAccount: Account,
   toAccount: Account,
 ): boolean {
-  if (
-    outgoing.kind === 'cardPurchase' ||
-    REFUND_WORDS.test(incoming.description)
-  ) {
+  // A transfer's wording can name an account such as "Interest Checking".
+  const isRefund =
+    !isTransferRow(incoming) && REFUND_WORDS.test(incoming.description);
+  if (outgoing.kind === 'cardPurchase' || isRefund) {
     return false;
   }
   if (

@@ -11,6 +11,12 @@ const ACCOUNTS = new Map([
 
 test.each([
   [
+    'a transfer from Interest Checking',
+    { kind: 'transfer' },
+    { accountId: 'savings', description: 'From Interest Checking' },
+    1,
+  ],
+  [
     'a card payment',
     { description: 'SUMMIT CARD' },
     { accountId: 'card', description: 'PAYMENT THANK YOU' },

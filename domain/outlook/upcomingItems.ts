@@ -147,7 +147,16 @@ function listEstimatedItems(
   return estimates;
 }
 
-/** Returns the items in date order, with money in first on each date. */
+/** The bank runs scheduled items as the day begins, before any pay arrives. */
+function compareItems(first: UpcomingItem, second: UpcomingItem): number {
+  return (
+    toEpochDay(first.date) - toEpochDay(second.date) ||
+    Number(first.source === 'estimated') -
+      Number(second.source === 'estimated') ||
+    second.amount - first.amount
+  );
+}
+
 export function listUpcomingItems(
   accountId: string,
   sources: OutlookSources,
@@ -167,9 +176,5 @@ export function listUpcomingItems(
   ]);
   return [...scheduled, ...estimated]
     .filter(item => item.date <= lastDate)
-    .sort(
-      (first, second) =>
-        toEpochDay(first.date) - toEpochDay(second.date) ||
-        second.amount - first.amount,
-    );
+    .sort(compareItems);
 }

@@ -2,7 +2,11 @@ import { formatDate } from '../../domain/calendarText';
 import type { AccountIndex } from '../../domain/history/rows';
 import type { Movement } from '../../domain/movements/movement';
 import type { RepeatRule } from '../../domain/movements/repeat';
-import { formatMobileNumber, type PayeeDetails } from '../../domain/payees';
+import {
+  formatMobileNumber,
+  getBillerAccountMask,
+  type PayeeDetails,
+} from '../../domain/payees';
 import type { Tone } from '../constants/theme';
 import { formatMask, joinDetails } from './accountText';
 
@@ -31,7 +35,7 @@ export function describeRepeat(repeat: RepeatRule | null): string {
 }
 
 export function formatBillerMask(billerAccount: string): string | null {
-  return formatMask(billerAccount.replace(/[^a-z\d]/gi, '').slice(-4));
+  return formatMask(getBillerAccountMask(billerAccount));
 }
 
 export function describePayeeDestination(payee: PayeeDetails): string {

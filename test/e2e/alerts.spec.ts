@@ -9,6 +9,7 @@ import {
   listDocuments,
   pressButton,
   pressSheetButton,
+  restartAndUnlock,
   signInAndSetUp,
 } from './support/steps';
 
@@ -38,6 +39,7 @@ test.describe('with an alert at $200', () => {
   test('two debits below it give one notification @check-6', async ({
     page,
     bank,
+    device,
     customer,
   }) => {
     const notifications = page.getByTestId('system-notification');
@@ -47,7 +49,7 @@ test.describe('with an alert at $200', () => {
     await postAmount(bank, customer, -10_00);
     await notifications.click();
     await expect(getText(page, '$140.00')).toBeVisible();
-    await pressButton(page, 'Back');
+    await restartAndUnlock(page, device);
     await pressButton(page, /^Inbox/);
 
     await expect(getButton(page, /^Low balance/)).toHaveCount(1);

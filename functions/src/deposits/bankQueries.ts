@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import assert from 'node:assert';
 import { FieldPath, type Firestore } from 'firebase-admin/firestore';
 import { depositSchema } from '../../../domain/deposits';
 import { Refusal } from '../../../domain/refusals';
+import { runOperation } from '../bank/operation';
 import { getCollections } from '../collections';
 import type { CallableHandler } from '../context';
 
@@ -31,9 +33,11 @@ async function readCheckImage(firestore: Firestore, photoId: string) {
 }
 
 export const getDepositImages: CallableHandler<'getDepositImages'> = async (
-  { firestore },
+  context,
   { depositId },
+  caller,
 ) => {
+  const { firestore } = context;
   const { deposits } = getCollections(firestore);
   const deposit = (await deposits.doc(depositId).get()).data();
   if (!deposit) {
@@ -43,5 +47,12 @@ export const getDepositImages: CallableHandler<'getDepositImages'> = async (
     readCheckImage(firestore, deposit.frontPhotoId),
     readCheckImage(firestore, deposit.backPhotoId),
   ]);
+  // Each viewing is audited, so it gets its own operation id.
+  const request = { operationId: randomUUID(), depositId };
+  await runOperation(
+    context,
+    { name: 'getDepositImages', request, caller },
+    async () => ({}),
+  );
   return { front, back };
 };

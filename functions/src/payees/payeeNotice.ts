@@ -1,11 +1,15 @@
 import { bankConfig } from '../../../domain/bankConfig';
 import type { Notice } from '../../../domain/notices';
-import { formatMobileNumber, type Payee } from '../../../domain/payees';
+import {
+  formatMobileNumber,
+  getBillerAccountMask,
+  type Payee,
+} from '../../../domain/payees';
 
 /** Mail is not confidential, so a biller account shows only its ending. */
 function describeDestination(payee: Payee): string {
   if (payee.kind === 'company') {
-    return `the account ending in ${payee.billerAccount.slice(-4)} at ${payee.address}`;
+    return `the account ending in ${getBillerAccountMask(payee.billerAccount)} at ${payee.address}`;
   }
   const mobile = payee.mobile && formatMobileNumber(payee.mobile);
   return [payee.email, mobile].filter(Boolean).join(' or ');
