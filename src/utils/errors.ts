@@ -7,7 +7,7 @@ export function getErrorMessage(error: unknown): string {
     return error.message;
   }
   if (error instanceof NoResponseError) {
-    return 'We couldn’t reach the bank. Check your connection and try again.';
+    return 'We didn’t hear back from the bank. Check your connection and try again.';
   }
   return 'Something went wrong on this phone. Try again.';
 }

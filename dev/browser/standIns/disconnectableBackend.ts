@@ -26,6 +26,8 @@ export function createDisconnectableBackend(clients: FirebaseClients): Backend {
   if (getDeviceState().isOffline) {
     disableNetwork(clients.firestore);
   }
+  // The emulator queues updates for a stream that was never closed, and stalls.
+  window.addEventListener('pagehide', () => disableNetwork(clients.firestore));
   watchDeviceField('isOffline', isOffline =>
     isOffline
       ? disableNetwork(clients.firestore)

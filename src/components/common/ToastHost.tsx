@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { PAGE_PADDING } from '../../constants/theme';
 import { usePalette } from '../../hooks/useTheme';
+import { useStoreSelector } from '../../store';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Surface } from './Surface';
@@ -19,6 +20,11 @@ const BOTTOM_OFFSET = 88;
 
 function ToastCard({ tone, message }: ToastCardProps) {
   const palette = usePalette();
+  const isLocked = useStoreSelector(selectIsLocked);
+  // A success message can name a payee or an institution.
+  if (isLocked && tone === 'success') {
+    return null;
+  }
   return (
     <Surface
       role="status"

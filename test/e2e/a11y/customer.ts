@@ -3,7 +3,7 @@ import { createAccount, createCustomer } from '../../support/customers';
 import { getDateInDays } from '../support/money';
 
 export const CHECKING_NAME = 'Premier Relationship Advantage Checking';
-export const SAVINGS_NAME = 'Grandchildren’s College and Travel Savings';
+const SAVINGS_NAME = 'Grandchildren’s College and Travel Savings';
 export const BILL_NAME = 'Worthington-Abernathy Property Management Company';
 
 const BILL_WEEK_COUNT = 8;

@@ -30,6 +30,8 @@ export const test = baseTest.extend<Fixtures>({
     const uncaughtErrors: Error[] = [];
     context.on('weberror', webError => uncaughtErrors.push(webError.error()));
     await provide(context);
+    // Leaving a page closes its Firestore stream; closing the context does not.
+    await Promise.all(context.pages().map(page => page.goto('about:blank')));
     expect(uncaughtErrors, 'uncaught page errors').toEqual([]);
   },
 });

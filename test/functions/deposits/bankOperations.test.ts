@@ -102,6 +102,14 @@ test('getDepositImages returns the submitted JPEGs', async () => {
   });
 });
 
+test('getDepositImages leaves an audit record', async () => {
+  await bank.callAsBank('getDepositImages', { depositId: deposit.id });
+  const records = await bank.collections.auditRecords.get();
+  expect(records.docs.map(record => record.get('operationName'))).toContain(
+    'getDepositImages',
+  );
+});
+
 test('listDeposits pages through the deposits with one status', async () => {
   const status = 'underReview';
   const ids = Array.from(
