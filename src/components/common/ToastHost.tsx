@@ -6,6 +6,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { PAGE_PADDING } from '../../constants/theme';
 import { usePalette } from '../../hooks/useTheme';
 import { useStoreSelector } from '../../store';
+import { selectIsLocked } from '../../store/slices/lock';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Surface } from './Surface';

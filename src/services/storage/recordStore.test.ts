@@ -8,12 +8,13 @@ import { createRecordStore } from './recordStore';
 
 const LARGE_TEXT = 'Café 🍕 '.repeat(30_000);
 let keyValueStore;
+let cipher;
 let store;
 let otherStore;
 
 beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  const cipher = createRecordCipher(createMemorySecretStore());
+  cipher = createRecordCipher(createMemorySecretStore());
   keyValueStore = createMemoryKeyValueStore();
   store = createRecordStore(keyValueStore, cipher, 'a/');
   otherStore = createRecordStore(keyValueStore, cipher, 'b/');
@@ -46,7 +47,8 @@ test.each(['a/note', 'a/note#0'])(
   async key => {
     await store.write('note', 'text');
     keyValueStore.values.set(key, 'corrupt');
-    expect(await store.read('note', z.string())).toBeNull();
+    const reopenedStore = createRecordStore(keyValueStore, cipher, 'a/');
+    expect(await reopenedStore.read('note', z.string())).toBeNull();
   },
 );
 
