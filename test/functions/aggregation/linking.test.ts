@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../../../domain/time';
 import { ProviderError } from '../../../functions/src/aggregation/provider';
+import { runInParallel } from '../../support/runInParallel';
 import { createFixture, LAKESHORE, SUMMIT } from './fixture';
 
 const summitTarget = { mode: 'new', providerInstitutionId: SUMMIT };
@@ -115,8 +116,8 @@ describe('completeLink', () => {
 
   test('creates one institution from parallel calls', async () => {
     const session = await fixture.finishPage(summitTarget);
-    await Promise.all(
-      [1, 2, 3].map(() => fixture.call('completeLink', session)),
+    await runInParallel(
+      [1, 2, 3].map(() => () => fixture.call('completeLink', session)),
     );
     expect(await fixture.readDocuments('institutions')).toHaveLength(1);
     expect(fixture.providerState.connections).toHaveLength(1);

@@ -1,5 +1,6 @@
 import { DAY_MS } from '../../../domain/time';
 import { ProviderError } from '../../../functions/src/aggregation/provider';
+import { runInParallel } from '../../support/runInParallel';
 import {
   AMBIGUOUS_BANK,
   COPPERFIELD,
@@ -111,7 +112,10 @@ describe('a linked login', () => {
 });
 
 test('parallel new links of one login create one institution', async () => {
-  await Promise.all([fixture.connect(LAKESHORE), fixture.connect(LAKESHORE)]);
+  await runInParallel([
+    () => fixture.connect(LAKESHORE),
+    () => fixture.connect(LAKESHORE),
+  ]);
   expect(await fixture.readDocuments('institutions')).toHaveLength(1);
 });
 
@@ -201,8 +205,8 @@ describe('a second login', () => {
         selections: selectAsNew(await fixture.listLinkable(institutionId)),
       })),
     );
-    await Promise.all(
-      requests.map(request => fixture.call('selectAccounts', request)),
+    await runInParallel(
+      requests.map(request => () => fixture.call('selectAccounts', request)),
     );
     expect(await fixture.readDocuments('accounts')).toMatchObject([
       { name: 'High-Yield Savings' },

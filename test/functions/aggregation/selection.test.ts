@@ -1,5 +1,6 @@
 import { accountSchema } from '../../../domain/accounts';
 import { HOUR_MS } from '../../../domain/time';
+import { runInParallel } from '../../support/runInParallel';
 import { createFixture, FARHARBOR, LAKESHORE, selectAsNew } from './fixture';
 
 let fixture;
@@ -43,7 +44,10 @@ describe('after a completed link', () => {
   });
 
   test('parallel equal selections store the account once', async () => {
-    await Promise.all([selectAccounts(savings), selectAccounts(savings)]);
+    await runInParallel([
+      () => selectAccounts(savings),
+      () => selectAccounts(savings),
+    ]);
     expect(await fixture.readDocuments('accounts')).toHaveLength(1);
   });
 

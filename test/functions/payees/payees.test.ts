@@ -7,6 +7,7 @@ import { signInAs } from '../../support/callers';
 import { collections, listUserDocuments } from '../../support/collections';
 import { createAccount, createCustomer } from '../../support/customers';
 import { waitForMail } from '../../support/mail';
+import { runInParallel } from '../../support/runInParallel';
 import { setPasswordAge } from '../../support/sessions';
 
 const COMPANY = {
@@ -80,7 +81,7 @@ describe('savePayee', () => {
   });
 
   test('creates one notice for parallel identical requests', async () => {
-    await Promise.all([savePayee(PERSON), savePayee(PERSON)]);
+    await runInParallel([() => savePayee(PERSON), () => savePayee(PERSON)]);
 
     const notices = await listDocuments('notices');
     expect(notices.filter(({ target }) => target?.id === payeeId)).toHaveLength(
