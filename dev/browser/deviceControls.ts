@@ -9,6 +9,7 @@ import {
   watchDeviceState,
 } from './deviceState';
 import { setPermission } from './permissions';
+import { waitForIdleStorage } from './standIns/keyValueStore';
 
 /** Resolves in a later task, because a phone delivers each event in its own. */
 async function setVisibility(visibility: AppVisibility): Promise<void> {
@@ -27,6 +28,7 @@ export const deviceControls = {
   getState: getDeviceState,
   watchState: watchDeviceState,
   setVisibility,
+  waitForIdleStorage,
   setPermission,
   /** Moves both clocks forward. Pending timers do not fire early. */
   advanceTime,

@@ -29,6 +29,8 @@ export function createDevice(page: Page) {
 
   async function restart() {
     await setVisibility('active');
+    // The cache is written just after the screen shows its data.
+    await bindControl('waitForIdleStorage')();
     await openApp();
   }
 
