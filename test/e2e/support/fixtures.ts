@@ -6,6 +6,7 @@ import type { FakeProviderControls } from '../../fakes/provider/controls';
 import { bank } from '../../support/callers';
 import { createCustomerWithAccounts } from './customer';
 import { createDevice } from './device';
+import { trackListenChannels } from './listenChannels';
 
 interface Fixtures {
   bank: BankClient;
@@ -29,9 +30,11 @@ export const test = baseTest.extend<Fixtures>({
   context: async ({ context }, provide) => {
     const uncaughtErrors: Error[] = [];
     context.on('weberror', webError => uncaughtErrors.push(webError.error()));
+    const terminateChannels = trackListenChannels(context);
     await provide(context);
-    // Leaving a page closes its Firestore stream; closing the context does not.
-    await Promise.all(context.pages().map(page => page.goto('about:blank')));
+    // Offline, the pages cannot open new channels.
+    await context.setOffline(true);
+    await terminateChannels();
     expect(uncaughtErrors, 'uncaught page errors').toEqual([]);
   },
 });
