@@ -1,5 +1,4 @@
 // Run through dev/withEmulators.ts, as `npm run test:e2e` does.
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { VITE_ENVIRONMENT } from './dev/browser/previewServer';
 import { getChromiumLaunchOptions } from './dev/chromium';
@@ -17,7 +16,7 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
+  workers: 2,
   projects: [
     { name: 'app', testIgnore: DESK_TESTS, fullyParallel: true },
     // These move the clock that all tests share, so they run alone.

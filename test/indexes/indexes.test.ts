@@ -16,6 +16,7 @@ const EQUALITY_ONLY_QUERIES = [
   'payments: repeat.seriesId, status',
   'payments: status, userId',
   'photos: storageKey, userId',
+  'transactions: kind, status, userId',
   'transfers: id, userId',
   'transfers: repeat.seriesId, status',
   'transfers: status, userId',

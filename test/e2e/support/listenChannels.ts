@@ -3,9 +3,9 @@ import type { BrowserContext, Page } from '@playwright/test';
 const CHANNEL_PATH = '/google.firestore.v1.Firestore/Listen/channel';
 
 /**
- * On every commit the Firestore emulator reruns the queries of each channel,
- * even of a page that is gone, so abandoned channels slow it to a halt. This
- * ends a page's channels when it navigates; the returned function ends the rest.
+ * The Firestore emulator queues messages for the channel of a page that is gone,
+ * and slows down once that queue is full. This ends a page's channels when it
+ * navigates; the returned function ends the rest.
  */
 export function trackListenChannels(context: BrowserContext) {
   const pagesByTerminateUrl = new Map<string, Page>();

@@ -1,0 +1,54 @@
+// Runs the suites that need the emulators. Each group gets new emulators: the
+// Firestore emulator keeps the listeners of every closed page and reruns them
+// on each commit, so it slows to a halt after about 60 Chromium tests.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import pLimit from 'p-limit';
+import { TEST_PORT_BASE } from '../dev/emulators/addresses';
+
+const SHARD_COUNT = 4;
+const CORES_PER_GROUP = 2;
+const PORTS_PER_GROUP = 20;
+
+const GROUP_COMMANDS = [
+  'npm run test:functions && npm run test:rules',
+  ...Array.from(
+    { length: SHARD_COUNT },
+    (_, index) =>
+      `npm run test:e2e -- --project=app --shard=${index + 1}/${SHARD_COUNT}`,
+  ),
+  'npm run test:e2e -- --project=desk',
+];
+
+const firstPortBase = Number(process.env.TRIBUTARY_PORT_BASE ?? TEST_PORT_BASE);
+
+/** Resolves to true if `command` passes and its queries all have indexes. */
+async function runGroup(command: string, groupIndex: number): Promise<boolean> {
+  const portBase = firstPortBase + groupIndex * PORTS_PER_GROUP;
+  const child = spawn(
+    'tsx',
+    ['dev/withEmulators.ts', 'sh', '-c', `${command} && npm run test:indexes`],
+    {
+      env: { ...process.env, TRIBUTARY_PORT_BASE: String(portBase) },
+      stdio: 'inherit',
+    },
+  );
+  await once(child, 'exit');
+  return child.exitCode === 0;
+}
+
+async function runAllGroups(): Promise<void> {
+  const limit = pLimit(
+    Math.max(1, Math.floor(availableParallelism() / CORES_PER_GROUP)),
+  );
+  const results = await Promise.all(
+    GROUP_COMMANDS.map((command, index) => limit(runGroup, command, index)),
+  );
+  for (const command of GROUP_COMMANDS.filter((_, index) => !results[index])) {
+    console.error(`Failed: ${command}`);
+    process.exitCode = 1;
+  }
+}
+
+runAllGroups();
