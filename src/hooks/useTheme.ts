@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { type Palette, palettes } from '../constants/theme';
 
@@ -9,15 +10,14 @@ export function usePalette(): Palette {
   return palettes[useThemeName()];
 }
 
-/** Builds a stylesheet per palette and returns a hook for the current one. */
+/** Returns a hook for the current palette's stylesheet, built on first use. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   defineStyles: (palette: Palette) => Styles,
 ) {
-  const stylesheets = {
-    light: StyleSheet.create(defineStyles(palettes.light)),
-    dark: StyleSheet.create(defineStyles(palettes.dark)),
-  };
+  const getStylesheet = memoize((themeName: keyof typeof palettes) =>
+    StyleSheet.create(defineStyles(palettes[themeName])),
+  );
   return function useStyles() {
-    return stylesheets[useThemeName()];
+    return getStylesheet(useThemeName());
   };
 }

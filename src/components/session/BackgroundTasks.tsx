@@ -12,15 +12,22 @@ import { usePayeesQuery } from '../../store/queries/payees';
 import { usePhotosQuery } from '../../store/queries/photos';
 import { useProfileQuery } from '../../store/queries/profile';
 
-/** Work that lasts for the whole session, whichever screen is open. */
-export function BackgroundTasks() {
+// Separate components, so that an edit does not re-render every listener.
+function EditSender() {
   useEditSender();
+  return null;
+}
+
+function RecoveryAndNotifications() {
   useRequestRecovery();
+  useStartupOrphanCleanup();
   usePushNotifications();
   useNotificationTaps();
-  useStartupOrphanCleanup();
+  return null;
+}
 
-  // Open listeners make screens show at once and keep the offline cache full.
+/** Open listeners make screens show at once and keep the offline cache full. */
+function Listeners() {
   useBankDayQuery();
   useProfileQuery();
   useAllDigestsQuery();
@@ -29,6 +36,16 @@ export function BackgroundTasks() {
   usePayeesQuery();
   useCardsQuery();
   useScheduledMovementsQuery();
-
   return null;
+}
+
+/** Work that lasts for the whole session, whichever screen is open. */
+export function BackgroundTasks() {
+  return (
+    <>
+      <EditSender />
+      <RecoveryAndNotifications />
+      <Listeners />
+    </>
+  );
 }
