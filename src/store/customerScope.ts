@@ -4,6 +4,7 @@ import type { RecordStore } from '../services/storage/recordStore';
 import { runInBackground } from '../utils/errors';
 import { useRequiredContext } from '../utils/useRequiredContext';
 import type { Thunk } from '.';
+import { createListenerPool, type ListenerPool } from './listenerPool';
 import { createQueryClient } from './queryClient';
 import { selectSessionId } from './slices/session';
 import { getSecurity } from './thunks/security';
@@ -12,6 +13,7 @@ import { getSecurity } from './thunks/security';
 export interface CustomerScope {
   userId: string;
   queryClient: QueryClient;
+  listenerPool: ListenerPool;
   outbox: RecordStore;
   readCache: RecordStore['read'];
   writeCache(name: string, value: unknown): void;
@@ -30,6 +32,7 @@ export function createCustomerScope(): Thunk<CustomerScope> {
     return {
       userId,
       queryClient: createQueryClient(),
+      listenerPool: createListenerPool(),
       outbox: storage.getOutbox(userId),
       readCache: cache.read,
       writeCache(name, value) {

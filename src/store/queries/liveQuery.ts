@@ -1,10 +1,11 @@
 import { type QueryClient, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { epochMsSchema } from '../../../domain/time';
 import type { DocumentQuery } from '../../services/backend';
 import { useServices } from '../../services/ServicesContext';
 import type { Loadable } from '../../types/loadable';
+import { logFailure } from '../../utils/errors';
 import { useCustomerScope } from '../customerScope';
 
 interface LiveQueryOptions<Document> {
@@ -59,8 +60,7 @@ export function useLiveQuery<Document>({
   syncedAt: number | undefined;
 } {
   const { backend, clock } = useServices();
-  const { userId, queryClient, readCache } = useCustomerScope();
-  const [listenerError, setListenerError] = useState<Error | null>(null);
+  const { userId, queryClient, listenerPool, readCache } = useCustomerScope();
 
   function createSnapshot(documents: Document[]): LiveSnapshot<Document> {
     return { documents, syncedAt: clock.getEpochMs() };
@@ -103,24 +103,26 @@ export function useLiveQuery<Document>({
             createSnapshot(result.data),
           );
         } else {
-          setListenerError(result.error);
+          logFailure('parseDocuments', result.error);
         }
       },
-      setListenerError,
+      // The listener retries by itself; `live` reports a failed first read.
+      error => logFailure('watchDocuments', error),
     ),
   );
 
-  useEffect(() => (isEnabled ? openListener() : undefined), [name, isEnabled]);
+  useEffect(
+    () =>
+      isEnabled ? listenerPool.acquire(name, () => openListener()) : undefined,
+    [listenerPool, name, isEnabled],
+  );
 
   const snapshot = live.data ?? cached.data;
   return {
     data: snapshot?.documents,
     syncedAt: snapshot?.syncedAt,
-    error: listenerError ?? live.error,
+    error: live.error,
     isPaused: !snapshot && !cached.isLoading && live.isPaused,
-    refetch() {
-      setListenerError(null);
-      return live.refetch();
-    },
+    refetch: () => live.refetch(),
   };
 }
