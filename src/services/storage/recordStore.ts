@@ -28,6 +28,10 @@ function listChunkKeys(recordKey: string, chunkCount: number): string[] {
   );
 }
 
+function countChunks(ciphertext: string): number {
+  return Math.ceil(ciphertext.length / MAX_CHUNK_LENGTH);
+}
+
 /** A record's own key holds its chunk count; `key#0` onward hold the chunks. */
 export function createRecordStore(
   keyValueStore: KeyValueStore,
@@ -35,34 +39,36 @@ export function createRecordStore(
   keyPrefix: string,
 ): RecordStore {
   const runSerially = pLimit(1);
-  // Saves a storage round trip on each later read and write of a record.
-  const knownChunkKeys = new Map<string, string[]>();
+  // Mirrors storage, so that an update costs one write and no read.
+  const ciphertexts = new Map<string, string>();
 
-  async function getChunkKeys(recordKey: string): Promise<string[]> {
-    const chunkKeys =
-      knownChunkKeys.get(recordKey) ?? (await readChunkKeys(recordKey));
-    knownChunkKeys.set(recordKey, chunkKeys);
-    return chunkKeys;
+  /** Resolves to an empty string if the record is missing. */
+  async function getCiphertext(recordKey: string): Promise<string> {
+    const ciphertext =
+      ciphertexts.get(recordKey) ?? (await readCiphertext(recordKey));
+    ciphertexts.set(recordKey, ciphertext);
+    return ciphertext;
   }
 
-  async function readChunkKeys(recordKey: string): Promise<string[]> {
+  async function readCiphertext(recordKey: string): Promise<string> {
     const countText =
       (await keyValueStore.getMany([recordKey]))[recordKey] ?? '';
-    return /^\d{1,4}$/.test(countText)
-      ? listChunkKeys(recordKey, Number(countText))
-      : [];
+    if (!/^\d{1,4}$/.test(countText)) {
+      return '';
+    }
+    const chunkKeys = listChunkKeys(recordKey, Number(countText));
+    const chunks = await keyValueStore.getMany(chunkKeys);
+    return chunkKeys.map(key => chunks[key]).join('');
   }
 
   async function readRecord<Value>(
     recordKey: string,
     schema: z.ZodType<Value>,
   ) {
-    const chunkKeys = await getChunkKeys(recordKey);
-    if (chunkKeys.length === 0) {
+    const ciphertext = await getCiphertext(recordKey);
+    if (ciphertext === '') {
       return null;
     }
-    const chunks = await keyValueStore.getMany(chunkKeys);
-    const ciphertext = chunkKeys.map(key => chunks[key]).join('');
     try {
       return schema.parse(
         JSON.parse(await cipher.decrypt(recordKey, ciphertext)),
@@ -74,24 +80,25 @@ export function createRecordStore(
   }
 
   async function writeRecord(recordKey: string, value: unknown) {
-    const previousKeys = await getChunkKeys(recordKey);
+    const previousChunkCount = countChunks(await getCiphertext(recordKey));
     const ciphertext = await cipher.encrypt(recordKey, JSON.stringify(value));
-    const chunkCount = Math.ceil(ciphertext.length / MAX_CHUNK_LENGTH);
+    const chunkCount = countChunks(ciphertext);
     const entries = { [recordKey]: String(chunkCount) };
-    const chunkKeys = listChunkKeys(recordKey, chunkCount);
-    chunkKeys.forEach((key, index) => {
+    listChunkKeys(recordKey, chunkCount).forEach((key, index) => {
       const start = index * MAX_CHUNK_LENGTH;
       entries[key] = ciphertext.slice(start, start + MAX_CHUNK_LENGTH);
     });
     await keyValueStore.setMany(entries);
-    knownChunkKeys.set(recordKey, chunkKeys);
-    if (previousKeys.length > chunkCount) {
-      await keyValueStore.removeMany(previousKeys.slice(chunkCount));
+    ciphertexts.set(recordKey, ciphertext);
+    if (previousChunkCount > chunkCount) {
+      await keyValueStore.removeMany(
+        listChunkKeys(recordKey, previousChunkCount).slice(chunkCount),
+      );
     }
   }
 
   async function removeAllRecords() {
-    knownChunkKeys.clear();
+    ciphertexts.clear();
     const keys = await keyValueStore.getAllKeys();
     await keyValueStore.removeMany(
       keys.filter(key => key.startsWith(keyPrefix)),
