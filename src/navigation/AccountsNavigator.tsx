@@ -12,17 +12,20 @@ const Stack = createNativeStackNavigator<AccountsRoutes>();
 export function AccountsNavigator() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="Accounts" component={AccountsScreen} />
+      <Stack.Screen name="Accounts" getComponent={() => AccountsScreen} />
       <Stack.Screen
         name="InstitutionDetail"
-        component={InstitutionDetailScreen}
+        getComponent={() => InstitutionDetailScreen}
       />
-      <Stack.Screen name="AccountDetail" component={AccountDetailScreen} />
+      <Stack.Screen
+        name="AccountDetail"
+        getComponent={() => AccountDetailScreen}
+      />
       <Stack.Screen
         name="TransactionSearch"
-        component={TransactionSearchScreen}
+        getComponent={() => TransactionSearchScreen}
       />
-      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="Inbox" getComponent={() => InboxScreen} />
     </Stack.Navigator>
   );
 }

@@ -28,46 +28,74 @@ import { SCREEN_OPTIONS } from './screenOptions';
 
 const Stack = createNativeStackNavigator<CustomerRoutes>();
 
+/** Metro inlines imports, so `getComponent` loads a screen on its first use. */
 export function CustomerNavigator() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Tabs" getComponent={() => MainTabs} />
       <Stack.Screen
         name="InstitutionSearch"
-        component={InstitutionSearchScreen}
+        getComponent={() => InstitutionSearchScreen}
       />
-      <Stack.Screen name="ProviderSignIn" component={ProviderSignInScreen} />
+      <Stack.Screen
+        name="ProviderSignIn"
+        getComponent={() => ProviderSignInScreen}
+      />
       <Stack.Screen
         name="AccountSelection"
-        component={AccountSelectionScreen}
+        getComponent={() => AccountSelectionScreen}
       />
-      <Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />
+      <Stack.Screen
+        name="ChangePasscode"
+        getComponent={() => ChangePasscodeScreen}
+      />
       <Stack.Screen
         name="TransactionDetail"
-        component={TransactionDetailScreen}
+        getComponent={() => TransactionDetailScreen}
       />
-      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-      <Stack.Screen name="Transfer" component={TransferScreen} />
-      <Stack.Screen name="Pay" component={PayScreen} />
-      <Stack.Screen name="PayeeForm" component={PayeeFormScreen} />
-      <Stack.Screen name="Payment" component={PaymentScreen} />
-      <Stack.Screen name="Movements" component={MovementsScreen} />
-      <Stack.Screen name="MovementDetail" component={MovementDetailScreen} />
-      <Stack.Screen name="RequestOutcome" component={RequestOutcomeScreen} />
-      <Stack.Screen name="Deposit" component={DepositScreen} />
-      <Stack.Screen name="DepositHistory" component={DepositHistoryScreen} />
-      <Stack.Screen name="DepositDetail" component={DepositDetailScreen} />
-      <Stack.Screen name="Alerts" component={AlertsScreen} />
-      <Stack.Screen name="AlertForm" component={AlertFormScreen} />
-      <Stack.Screen name="StatementViewer" component={StatementViewerScreen} />
-      <Stack.Screen name="SeriesDetail" component={SeriesDetailScreen} />
+      <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} />
+      <Stack.Screen name="Transfer" getComponent={() => TransferScreen} />
+      <Stack.Screen name="Pay" getComponent={() => PayScreen} />
+      <Stack.Screen name="PayeeForm" getComponent={() => PayeeFormScreen} />
+      <Stack.Screen name="Payment" getComponent={() => PaymentScreen} />
+      <Stack.Screen name="Movements" getComponent={() => MovementsScreen} />
+      <Stack.Screen
+        name="MovementDetail"
+        getComponent={() => MovementDetailScreen}
+      />
+      <Stack.Screen
+        name="RequestOutcome"
+        getComponent={() => RequestOutcomeScreen}
+      />
+      <Stack.Screen name="Deposit" getComponent={() => DepositScreen} />
+      <Stack.Screen
+        name="DepositHistory"
+        getComponent={() => DepositHistoryScreen}
+      />
+      <Stack.Screen
+        name="DepositDetail"
+        getComponent={() => DepositDetailScreen}
+      />
+      <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
+      <Stack.Screen name="AlertForm" getComponent={() => AlertFormScreen} />
+      <Stack.Screen
+        name="StatementViewer"
+        getComponent={() => StatementViewerScreen}
+      />
+      <Stack.Screen
+        name="SeriesDetail"
+        getComponent={() => SeriesDetailScreen}
+      />
       <Stack.Screen
         name="TransactionGroup"
-        component={TransactionGroupScreen}
+        getComponent={() => TransactionGroupScreen}
       />
-      <Stack.Screen name="Pairings" component={PairingsScreen} />
+      <Stack.Screen name="Pairings" getComponent={() => PairingsScreen} />
       {/* Also here, so that a notification can open it above any flow. */}
-      <Stack.Screen name="AccountDetail" component={AccountDetailScreen} />
+      <Stack.Screen
+        name="AccountDetail"
+        getComponent={() => AccountDetailScreen}
+      />
     </Stack.Navigator>
   );
 }

@@ -19,10 +19,10 @@ function renderTabBar(props: BottomTabBarProps) {
 export function MainTabs() {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
-      <Tabs.Screen name="AccountsTab" component={AccountsNavigator} />
-      <Tabs.Screen name="OutlookTab" component={OutlookScreen} />
-      <Tabs.Screen name="CardsTab" component={CardsScreen} />
-      <Tabs.Screen name="MoreTab" component={MoreNavigator} />
+      <Tabs.Screen name="AccountsTab" getComponent={() => AccountsNavigator} />
+      <Tabs.Screen name="OutlookTab" getComponent={() => OutlookScreen} />
+      <Tabs.Screen name="CardsTab" getComponent={() => CardsScreen} />
+      <Tabs.Screen name="MoreTab" getComponent={() => MoreNavigator} />
     </Tabs.Navigator>
   );
 }

@@ -11,10 +11,10 @@ const Stack = createNativeStackNavigator<MoreRoutes>();
 export function MoreNavigator() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="More" component={MoreScreen} />
-      <Stack.Screen name="Preferences" component={PreferencesScreen} />
-      <Stack.Screen name="Statements" component={StatementsScreen} />
-      <Stack.Screen name="Finder" component={FinderScreen} />
+      <Stack.Screen name="More" getComponent={() => MoreScreen} />
+      <Stack.Screen name="Preferences" getComponent={() => PreferencesScreen} />
+      <Stack.Screen name="Statements" getComponent={() => StatementsScreen} />
+      <Stack.Screen name="Finder" getComponent={() => FinderScreen} />
     </Stack.Navigator>
   );
 }

@@ -14,8 +14,8 @@ export function VisitorNavigator() {
   return (
     <QueryClientProvider client={queryClient}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="SignIn" component={SignInScreen} />
-        <Stack.Screen name="Finder" component={FinderScreen} />
+        <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+        <Stack.Screen name="Finder" getComponent={() => FinderScreen} />
       </Stack.Navigator>
     </QueryClientProvider>
   );
