@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -10,6 +10,7 @@ import { RenderErrorBoundary } from './src/components/common/FatalError';
 import { ToastHost } from './src/components/common/ToastHost';
 import { PrivacyCover } from './src/components/session/PrivacyCover';
 import { SessionMonitor } from './src/components/session/SessionMonitor';
+import { ThemeNameContext } from './src/hooks/useTheme';
 import { SessionSwitch } from './src/navigation/SessionSwitch';
 import type { Services } from './src/services';
 import { ServicesContext } from './src/services/ServicesContext';
@@ -29,19 +30,22 @@ function createStartedStore(services: Services) {
 
 export function App({ services }: Props) {
   const [store] = useState(() => createStartedStore(services));
+  const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <StoreProvider store={store}>
-            <StatusBar barStyle="light-content" />
-            <SessionMonitor>
-              <RenderErrorBoundary>
-                <SessionSwitch />
-              </RenderErrorBoundary>
-            </SessionMonitor>
-            <ToastHost />
-            <PrivacyCover />
+            <ThemeNameContext value={themeName}>
+              <StatusBar barStyle="light-content" />
+              <SessionMonitor>
+                <RenderErrorBoundary>
+                  <SessionSwitch />
+                </RenderErrorBoundary>
+              </SessionMonitor>
+              <ToastHost />
+              <PrivacyCover />
+            </ThemeNameContext>
           </StoreProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -71,3 +71,7 @@ export function listCountedRows(digests: readonly Digest[]): HistoryRow[] {
     getDigestRows(digest).filter(row => row.status !== 'removed'),
   );
 }
+
+export function hasCountedRows(digest: Digest): boolean {
+  return getDigestRows(digest).some(row => row.status !== 'removed');
+}

@@ -1,9 +1,15 @@
 import memoize from 'lodash/memoize';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { type Palette, palettes } from '../constants/theme';
 
-export function useThemeName(): keyof typeof palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+type ThemeName = keyof typeof palettes;
+
+/** A context, so that each text and icon needs no `Appearance` listener. */
+export const ThemeNameContext = createContext<ThemeName>('light');
+
+export function useThemeName(): ThemeName {
+  return useContext(ThemeNameContext);
 }
 
 export function usePalette(): Palette {
@@ -14,7 +20,7 @@ export function usePalette(): Palette {
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   defineStyles: (palette: Palette) => Styles,
 ) {
-  const getStylesheet = memoize((themeName: keyof typeof palettes) =>
+  const getStylesheet = memoize((themeName: ThemeName) =>
     StyleSheet.create(defineStyles(palettes[themeName])),
   );
   return function useStyles() {

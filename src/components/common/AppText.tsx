@@ -1,10 +1,12 @@
+import mapValues from 'lodash/mapValues';
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   type ColorRole,
   type TextVariant,
   textVariants,
 } from '../../constants/theme';
-import { usePalette } from '../../hooks/useTheme';
+import { createStylesHook } from '../../hooks/useTheme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -14,7 +16,7 @@ interface Props extends TextProps {
   isNumeric?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppTextContent({
   variant = 'body',
   color = 'text',
   align,
@@ -22,7 +24,7 @@ export function AppText({
   style,
   ...textProps
 }: Props) {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={2}
@@ -30,13 +32,17 @@ export function AppText({
         styles[variant],
         align && styles[align],
         isNumeric && styles.numeric,
-        { color: palette[color] },
+        colorStyles[color],
         style,
       ]}
       {...textProps}
     />
   );
-}
+});
+
+const useColorStyles = createStylesHook(palette =>
+  mapValues(palette, color => ({ color })),
+);
 
 const styles = StyleSheet.create({
   ...textVariants,

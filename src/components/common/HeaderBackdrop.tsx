@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../hooks/useTheme';
 
 /** Fills its parent with the indigo background and its three circles. */
-export function HeaderBackdrop() {
+export const HeaderBackdrop = memo(function HeaderBackdropContent() {
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
@@ -11,7 +12,7 @@ export function HeaderBackdrop() {
       <View style={[styles.circle, styles.cyan]} />
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(palette => ({
   backdrop: {

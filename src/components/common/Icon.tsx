@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { ColorRole } from '../../constants/theme';
 import { usePalette } from '../../hooks/useTheme';
@@ -10,11 +11,15 @@ interface Props {
 }
 
 /** Decorative: the surrounding control carries the accessible name. */
-export function Icon({ icon: Glyph, color, size = 20 }: Props) {
+export const Icon = memo(function IconContent({
+  icon: Glyph,
+  color,
+  size = 20,
+}: Props) {
   const palette = usePalette();
   return (
     <View aria-hidden>
       <Glyph size={size} color={palette[color]} />
     </View>
   );
-}
+});

@@ -11,6 +11,7 @@ import type { HistoryRow } from '../../../domain/history/digest';
 import { cornerRadius, PAGE_PADDING } from '../../constants/theme';
 import { useRefresh } from '../../hooks/accounts/useRefresh';
 import type { TransactionResults } from '../../hooks/history/useTransactionSearch';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { SectionCaption } from '../common/SectionCaption';
@@ -25,7 +26,11 @@ interface Props {
 }
 
 /** FlashList lays out every item that it is given, so rows arrive in pages. */
-const PAGE_SIZE = 300;
+const PAGE_SIZE = 100;
+
+/** Rows within this distance of the viewport render after the visible ones. */
+const OVERSCAN_DISTANCE = 250;
+const OVERSCAN_DELAY_MS = 100;
 
 export function TransactionList({
   results,
@@ -43,10 +48,12 @@ export function TransactionList({
     () => rows.slice(0, visibleCount),
     [rows, visibleCount],
   );
+  const isLastPage = visibleRows.length === rows.length;
+  const isOverscanEnabled = useHasElapsed(OVERSCAN_DELAY_MS);
 
   function handleEndReached() {
     setVisibleCount(visibleRows.length + PAGE_SIZE);
-    if (visibleRows.length === rows.length) {
+    if (isLastPage) {
       onEndReached?.();
     }
   }
@@ -92,8 +99,11 @@ export function TransactionList({
       data={visibleRows}
       renderItem={renderRow}
       keyExtractor={row => row.id}
-      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      ListFooterComponent={
+        <View style={styles.footer}>{isLastPage && footer}</View>
+      }
       onEndReached={handleEndReached}
+      drawDistance={isOverscanEnabled ? OVERSCAN_DISTANCE : 0}
       onEndReachedThreshold={2}
       refreshing={refresh.isRefreshing}
       onRefresh={refresh.startRefresh}

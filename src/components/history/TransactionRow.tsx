@@ -29,7 +29,7 @@ interface Props {
 
 const MAX_VISIBLE_TAGS = 2;
 
-function TransactionRowContent({
+export const TransactionRow = memo(function TransactionRowContent({
   row,
   account,
   annotation,
@@ -76,6 +76,4 @@ function TransactionRowContent({
       {hasQueuedEdit && <Icon icon={CloudUpload} color="warning" size={14} />}
     </MoneyRow>
   );
-}
-
-export const TransactionRow = memo(TransactionRowContent);
+});

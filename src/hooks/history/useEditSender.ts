@@ -9,6 +9,8 @@ import { useUpdateAnnotation } from '../../store/queries/annotations';
 import { type QueuedEdit, useEditQueue } from '../../store/queries/editQueue';
 import { useIsOnline } from '../useIsOnline';
 
+/** Lets the screen show an edit as saved before the work of sending it starts. */
+const SEND_DELAY_MS = 100;
 const RETRY_DELAY_MS = 5 * SECOND_MS;
 
 /** Sends the queued edits one at a time, in order, while the app is online. */
@@ -46,7 +48,7 @@ export function useEditSender(): void {
     }
     const timeout = setTimeout(
       () => mutate(nextEdit),
-      status === 'error' ? RETRY_DELAY_MS : 0,
+      status === 'error' ? RETRY_DELAY_MS : SEND_DELAY_MS,
     );
     return () => clearTimeout(timeout);
   }, [nextEdit, isOnline, status, submittedAt, mutate]);

@@ -1,9 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { getMonth } from '../../../domain/calendar';
 import type { AnnotationIndex } from '../../../domain/history/annotations';
 import type { Digest, HistoryRow } from '../../../domain/history/digest';
 import {
   type AccountIndex,
+  hasCountedRows,
   sortRowsNewestFirst,
 } from '../../../domain/history/rows';
 import {
@@ -31,21 +32,29 @@ export interface TransactionResults {
   pendingEdits: readonly QueuedEdit[];
 }
 
+function isInScope(digest: Digest, accountId: string | undefined): boolean {
+  return accountId === undefined || digest.accountId === accountId;
+}
+
 /** Searches one account, or every account if `accountId` is undefined. */
 export function useTransactionSearch(accountId: string | undefined) {
   const dispatch = useStoreDispatch();
   const portfolio = usePortfolio();
   const annotationsQuery = useAnnotations();
-  const { pendingEdits } = useEditQueue();
+  // Deferred, so that saving an edit does not wait for a search of every row.
+  const annotations = useDeferredValue(annotationsQuery.data);
+  const pendingEdits = useDeferredValue(useEditQueue().pendingEdits);
   const recentHistory = useRecentDigestsQuery();
   const fullHistory = useAllDigestsQuery();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [hasReachedEnd, setHasReachedEnd] = useState(false);
 
   const isFiltered = isFilterActive(filter);
+  // An empty list never reports reaching its end.
   const hasNoRecentRows =
-    accountId !== undefined &&
-    recentHistory.data?.every(digest => digest.accountId !== accountId);
+    recentHistory.data?.some(
+      digest => isInScope(digest, accountId) && hasCountedRows(digest),
+    ) === false;
   // The oldest recent month may be partial, so only later months are complete.
   const oldestRecentMonth = recentHistory.data?.at(-1)?.month;
   const isRangeRecent =
@@ -53,10 +62,9 @@ export function useTransactionSearch(accountId: string | undefined) {
     oldestRecentMonth !== undefined &&
     getMonth(filter.from) > oldestRecentMonth;
   const needsFullHistory =
-    !isRangeRecent && (isFiltered || hasReachedEnd || hasNoRecentRows === true);
+    !isRangeRecent && (isFiltered || hasReachedEnd || hasNoRecentRows);
   const digests = (needsFullHistory && fullHistory.data) || recentHistory.data;
   const accounts = portfolio.data?.accountsById;
-  const annotations = annotationsQuery.data;
 
   useEffect(() => {
     if (needsFullHistory) {
@@ -68,11 +76,11 @@ export function useTransactionSearch(accountId: string | undefined) {
     if (!digests || !accounts || !annotations) {
       return undefined;
     }
-    const isInScope = (digest: Digest) =>
-      accounts.has(digest.accountId) &&
-      (accountId === undefined || digest.accountId === accountId);
     const matches = searchHistory(
-      digests.filter(isInScope),
+      digests.filter(
+        digest =>
+          accounts.has(digest.accountId) && isInScope(digest, accountId),
+      ),
       annotations,
       filter,
     );

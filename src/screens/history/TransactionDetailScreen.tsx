@@ -1,11 +1,8 @@
-import { formatDateWithWeekday } from '../../../domain/calendarText';
 import { formatSignedMoney } from '../../../domain/money';
 import { Banner } from '../../components/common/Banner';
-import { DetailRow } from '../../components/common/DetailRow';
 import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { HeaderTotal } from '../../components/common/HeaderTotal';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
-import { RowGroup } from '../../components/common/RowGroup';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import {
   ScreenContent,
@@ -18,14 +15,13 @@ import {
 import { ReceiptPhotos } from '../../components/history/ReceiptPhotos';
 import { RefusedEdits } from '../../components/history/RefusedEdits';
 import { TagEditor } from '../../components/history/TagEditor';
+import { TransactionFields } from '../../components/history/TransactionFields';
 import { useNoteInput } from '../../hooks/history/useNoteInput';
 import { useReceiptAttachment } from '../../hooks/history/useReceiptAttachment';
 import { useTagInput } from '../../hooks/history/useTagInput';
 import { useTransactionDetail } from '../../hooks/history/useTransactionDetail';
 import { useServices } from '../../services/ServicesContext';
 import type { RouteProps } from '../../types/routes';
-import { formatAccountName } from '../../utils/accountText';
-import { STATUS_LABELS } from '../../utils/transactionDisplay';
 
 export function TransactionDetailScreen({
   navigation,
@@ -65,14 +61,7 @@ export function TransactionDetailScreen({
           />
         )}
         <RefusedEdits transactionId={row.id} />
-        <RowGroup>
-          <DetailRow label="Description" value={row.description} />
-          <DetailRow label="Date" value={formatDateWithWeekday(row.date)} />
-          {account && (
-            <DetailRow label="Account" value={formatAccountName(account)} />
-          )}
-          <DetailRow label="Status" value={STATUS_LABELS[row.status]} />
-        </RowGroup>
+        <TransactionFields row={row} account={account} />
         <TagEditor
           tagInput={tagInput}
           isQueued={queuedEdits.some(edit => edit.change.type !== 'setNote')}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { type Digest, digestSchema } from '../../../domain/history/digest';
 import { sortDigestsNewestFirst } from '../../../domain/history/rows';
 import type { Loadable } from '../../types/loadable';
@@ -48,7 +48,10 @@ export function useAllDigestsQuery(): Loadable<Digest[]> {
 export function useOutlookDigestsQuery(
   firstMonth: string,
 ): Loadable<Digest[]> & { isPartial: boolean } {
-  const isRequested = useStoreSelector(selectIsOutlookRequested);
+  // Deferred, so that Home is on screen before this query starts.
+  const isRequested = useDeferredValue(
+    useStoreSelector(selectIsOutlookRequested),
+  );
   const recent = useRecentDigestsQuery();
   const needsOlderDigests =
     (recent.data?.[RECENT_DIGEST_COUNT - 1]?.month ?? '') >= firstMonth;
