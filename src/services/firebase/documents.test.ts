@@ -1,4 +1,5 @@
 import { runTransaction } from 'firebase/firestore';
+import { Refusal } from '../../../domain/refusals';
 import { NoResponseError } from '../backend';
 import { createDocumentAccess } from './documents';
 
@@ -20,4 +21,15 @@ test('a transaction whose read outlasts the timeout does not commit', async () =
 
   expect(await outcome).toBeInstanceOf(NoResponseError);
   expect(commit).not.toHaveBeenCalled();
+});
+
+test('a refusal thrown inside a transaction stays a refusal', async () => {
+  const refusal = new Refusal('invalidRequest', 'Use up to 10 tags.');
+  runTransaction.mockImplementation((_firestore, update) => update({}));
+
+  const outcome = createDocumentAccess({}).runTransaction(() =>
+    Promise.reject(refusal),
+  );
+
+  await expect(outcome).rejects.toBe(refusal);
 });

@@ -13,6 +13,10 @@ export function isPermissionDenied(error: unknown): boolean {
 
 /** Any error other than an explicit refusal leaves the outcome unknown. */
 export function translateError(operationName: string, error: unknown): Error {
+  // A transaction's callback refuses by throwing.
+  if (error instanceof Refusal) {
+    return error;
+  }
   if (error instanceof FunctionsError) {
     const details = refusalDetailsSchema.safeParse(error.details);
     if (details.success) {

@@ -23,12 +23,17 @@ export function createFirebaseBackend({
 }: FirebaseClients): Backend {
   return {
     async call(name, request) {
-      const response = await awaitResponse(
+      const result = await awaitResponse(
         name,
-        httpsCallable(functions, name)(request),
+        // An unreadable result leaves the outcome as unknown as no result does.
+        httpsCallable(
+          functions,
+          name,
+        )(request).then(response =>
+          callables[name].result.parse(response.data),
+        ),
         CALLABLE_TIMEOUT_MS,
       );
-      const result = callables[name].result.parse(response.data);
       return result as CallableResult<typeof name>;
     },
 
