@@ -95,6 +95,16 @@ test('a locked app sends no heartbeat', async () => {
   expect(services.backend.sendHeartbeat).not.toHaveBeenCalled();
 });
 
+test('a press with no touch event, as from a screen reader, extends the session', async () => {
+  await signInAndSetUp(services);
+  await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE_MS));
+  services.backend.sendHeartbeat.mockClear();
+
+  await pressButton(/^Everyday Checking/);
+
+  expect(services.backend.sendHeartbeat).toHaveBeenCalledTimes(1);
+});
+
 describe('with Face ID turned on', () => {
   const faceIdButton = { name: 'Unlock with Face ID' };
 

@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -6,17 +7,29 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { RecordActivityContext } from '../../hooks/session/useIdleTimeout';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a thumb-sized target with pressed feedback. */
-export function Touchable({ style, disabled, ...pressableProps }: Props) {
+export function Touchable({
+  style,
+  disabled,
+  onPress,
+  ...pressableProps
+}: Props) {
+  const recordActivity = useContext(RecordActivityContext);
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={event => {
+        // A screen reader's activation produces no touch event.
+        recordActivity();
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,
