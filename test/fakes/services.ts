@@ -45,8 +45,8 @@ function createFakeBackend() {
     deleteTokens: jest.fn(async () => {}),
     sendHeartbeat: jest.fn(async () => {}),
     watchSession: jest.fn(() => () => {}),
-    fetchDocuments: jest.fn(
-      async ({ collection }) => documents[collection] ?? [],
+    fetchDocuments: jest.fn(async ({ collection, limit }) =>
+      (documents[collection] ?? []).slice(0, limit),
     ),
     runTransaction: jest.fn(update => update(transaction)),
     watchDocuments: jest.fn(() => () => {}),

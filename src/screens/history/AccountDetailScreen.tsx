@@ -5,6 +5,7 @@ import { DeferWhileBlurred } from '../../components/common/DeferWhileBlurred';
 import { EmptyState } from '../../components/common/EmptyState';
 import { HeaderTotal } from '../../components/common/HeaderTotal';
 import { IconButton } from '../../components/common/IconButton';
+import { LoadableContent } from '../../components/common/LoadableContent';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -28,27 +29,31 @@ export function AccountDetailScreen({
   route,
 }: RouteProps<'AccountDetail'>) {
   const { accountId } = route.params;
-  const portfolio = usePortfolio().data;
+  const portfolio = usePortfolio();
   const search = useTransactionSearch(accountId);
   const formatInstant = useInstantFormatter();
   const { isShort } = useWindowSize();
-  const account = portfolio?.accountsById.get(accountId);
+  const account = portfolio.data?.accountsById.get(accountId);
 
   if (!account) {
     return (
       <ScreenLayout>
         <ScreenHeader title="Account" onBack={navigation.goBack} />
-        <EmptyState
-          icon={Landmark}
-          title="No longer linked"
-          message="This account was removed."
-        />
+        <LoadableContent source={portfolio} subject="this account">
+          {() => (
+            <EmptyState
+              icon={Landmark}
+              title="No longer linked"
+              message="This account was removed."
+            />
+          )}
+        </LoadableContent>
       </ScreenLayout>
     );
   }
 
   const balance = describeBalance(account);
-  const isStale = portfolio?.staleAccounts.includes(account);
+  const isStale = portfolio.data?.staleAccounts.includes(account);
   const detail = joinDetails([
     formatMask(account.mask),
     balance.caption,
