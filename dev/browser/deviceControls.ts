@@ -5,6 +5,7 @@ import type {
 } from '../../src/services/deviceServices';
 import {
   getDeviceState,
+  type ReadFault,
   updateDeviceState,
   watchDeviceState,
 } from './deviceState';
@@ -39,6 +40,10 @@ export const deviceControls = {
 
   setDiskFull(isDiskFull: boolean): void {
     updateDeviceState({ isDiskFull });
+  },
+
+  setReadFault(readFault: ReadFault | null): void {
+    updateDeviceState({ readFault });
   },
 
   setBiometryType(biometryType: BiometryType | null): void {

@@ -5,9 +5,13 @@ import type {
 import type { Unsubscribe } from '../../src/types/subscription';
 import type { PermissionName, PermissionState } from './permissionLabels';
 
+export type ReadFault = 'pending' | 'rejected';
+
 interface DeviceState {
   isOffline: boolean;
   isDiskFull: boolean;
+  /** The outcome of every read from the server, while the device is online. */
+  readFault: ReadFault | null;
   biometryType: BiometryType | null;
   /** True when a face or finger was enrolled after `Biometrics.enable`. */
   isEnrollmentChanged: boolean;
@@ -24,6 +28,7 @@ const STORAGE_KEY = 'preview.deviceState';
 const DEFAULT_STATE: DeviceState = {
   isOffline: false,
   isDiskFull: false,
+  readFault: null,
   // Tests run the production build and enroll biometrics when they need them.
   biometryType: import.meta.env.DEV ? 'faceId' : null,
   isEnrollmentChanged: false,

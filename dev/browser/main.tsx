@@ -22,6 +22,7 @@ import { notifier } from './standIns/notifier';
 import { PdfView } from './standIns/PdfView';
 import { photoPicker } from './standIns/photoPicker';
 import { ProviderWebView } from './standIns/ProviderWebView';
+import { withReadFaults } from './standIns/readFaults';
 import { secretStore } from './standIns/secretStore';
 
 const ports = getPorts(import.meta.env.PORT_BASE);
@@ -34,7 +35,7 @@ const hasMediaStore = !new URLSearchParams(window.location.search).has(
 );
 
 const services: Services = {
-  backend: createDisconnectableBackend(clients),
+  backend: withReadFaults(createDisconnectableBackend(clients)),
   mediaStore: hasMediaStore ? mediaStore : null,
   secretStore,
   keyValueStore,

@@ -46,6 +46,7 @@ export function createDevice(page: Page) {
     setVisibility,
     getState: bindControl('getState'),
     setOffline: bindControl('setOffline'),
+    setReadFault: bindControl('setReadFault'),
     setPermission: bindControl('setPermission'),
     setBiometryType: bindControl('setBiometryType'),
     changeEnrollment: bindControl('changeEnrollment'),

@@ -1,0 +1,37 @@
+import { type Backend, NoResponseError } from '../../../src/services/backend';
+import { getDeviceState } from '../deviceState';
+
+const READ_CALLABLE_PATTERN = /^(find|get|list|search)/;
+
+function readUnlessFaulty<Result>(
+  operationName: string,
+  sendRequest: () => Promise<Result>,
+): Promise<Result> {
+  switch (getDeviceState().readFault) {
+    case 'pending':
+      return new Promise(() => {});
+    case 'rejected':
+      return Promise.reject(new NoResponseError(operationName));
+    case null:
+      return sendRequest();
+  }
+}
+
+/** Applies `deviceState.readFault`, which shows the loading and error states. */
+export function withReadFaults(backend: Backend): Backend {
+  return {
+    ...backend,
+    call: (name, request) =>
+      READ_CALLABLE_PATTERN.test(name)
+        ? readUnlessFaulty(name, () => backend.call(name, request))
+        : backend.call(name, request),
+    fetchDocuments: query =>
+      readUnlessFaulty(query.collection, () => backend.fetchDocuments(query)),
+    watchDocuments: (query, onDocuments, onError) =>
+      backend.watchDocuments(
+        query,
+        documents => getDeviceState().readFault ?? onDocuments(documents),
+        onError,
+      ),
+  };
+}
