@@ -121,14 +121,14 @@ describe('a forecast', () => {
 describe('a shortfall', () => {
   const orders = [buildPayment({ amount: 586_40 })];
 
-  test('has the date, the lowest balance and a rounded fix', () => {
+  test('has the date, the lowest balance and a rounded transfer', () => {
     expect(
       findShortfalls(buildForecasts(buildSources({ orders })), []),
     ).toMatchObject([
       {
         date: '2027-01-12',
         lowest: { balance: -86_40 },
-        fix: { fromAccount: { id: 'savings' }, amount: 90_00 },
+        suggestedTransfer: { fromAccount: { id: 'savings' }, amount: 90_00 },
       },
     ]);
   });
@@ -142,10 +142,12 @@ describe('a shortfall', () => {
         buildForecasts(buildSources({ orders: [buildPayment()] })),
         alerts,
       ),
-    ).toMatchObject([{ threshold: 400_00, fix: { amount: 50_00 } }]);
+    ).toMatchObject([
+      { threshold: 400_00, suggestedTransfer: { amount: 50_00 } },
+    ]);
   });
 
-  test('is not fixed from an account that would then run short', () => {
+  test('has no transfer from an account with an insufficient surplus', () => {
     const savingsBill = buildPayment({
       fromAccountId: 'savings',
       amount: 950_00,
@@ -155,16 +157,16 @@ describe('a shortfall', () => {
         buildForecasts(buildSources({ orders: [...orders, savingsBill] })),
         [],
       ),
-    ).toMatchObject([{ fix: null }]);
+    ).toMatchObject([{ suggestedTransfer: null }]);
   });
 
-  test('is not fixed from a linked account', () => {
+  test('has no transfer from a linked account', () => {
     expect(
       findShortfalls(
         buildForecasts(buildSources({ orders }, { source: 'external' })),
         [],
       ),
-    ).toMatchObject([{ fix: null }]);
+    ).toMatchObject([{ suggestedTransfer: null }]);
   });
 
   test('is attributed to the order that causes it', () => {

@@ -7,9 +7,9 @@ import { isFundingAccount } from '../movements/orderRules';
 import { type BalancePoint, buildForecasts, type Forecast } from './forecast';
 import type { OutlookSources } from './upcomingItems';
 
-const FIX_ROUNDING_CENTS = 10_00;
+const TRANSFER_ROUNDING_CENTS = 10_00;
 
-export interface ShortfallFix {
+export interface SuggestedTransfer {
   fromAccount: Account;
   amount: MinorUnits;
 }
@@ -21,8 +21,8 @@ export interface Shortfall {
   /** The first date below `threshold`. */
   date: CalendarDate;
   lowest: BalancePoint;
-  /** Null if no account at this bank can spare the money. */
-  fix: ShortfallFix | null;
+  /** Null if no account at this bank has a sufficient surplus. */
+  suggestedTransfer: SuggestedTransfer | null;
 }
 
 function getAlertThreshold(
@@ -35,13 +35,13 @@ function getAlertThreshold(
   return toMinorUnits(Math.max(0, ...thresholds));
 }
 
-/** An account can spare what keeps its own forecast at or above its alert. */
-function findFix(
+/** An account's surplus is its lowest balance minus its alert threshold. */
+function suggestTransfer(
   target: Forecast,
   threshold: number,
   forecasts: readonly Forecast[],
   alerts: readonly BalanceAlert[],
-): ShortfallFix | null {
+): SuggestedTransfer | null {
   const neededAmount = threshold - target.lowest.balance;
   const [source] = forecasts
     .filter(
@@ -49,21 +49,21 @@ function findFix(
     )
     .map(({ account, lowest }) => ({
       account,
-      spareAmount: lowest.balance - getAlertThreshold(account, alerts),
+      surplusAmount: lowest.balance - getAlertThreshold(account, alerts),
     }))
-    .sort((first, second) => second.spareAmount - first.spareAmount);
+    .sort((first, second) => second.surplusAmount - first.surplusAmount);
   if (
     !isFundingAccount(target.account) ||
     !source ||
-    source.spareAmount < neededAmount
+    source.surplusAmount < neededAmount
   ) {
     return null;
   }
   const roundedAmount =
-    Math.ceil(neededAmount / FIX_ROUNDING_CENTS) * FIX_ROUNDING_CENTS;
+    Math.ceil(neededAmount / TRANSFER_ROUNDING_CENTS) * TRANSFER_ROUNDING_CENTS;
   return {
     fromAccount: source.account,
-    amount: toMinorUnits(Math.min(roundedAmount, source.spareAmount)),
+    amount: toMinorUnits(Math.min(roundedAmount, source.surplusAmount)),
   };
 }
 
@@ -82,10 +82,16 @@ export function findShortfalls(
     if (!crossing) {
       return [];
     }
-    const fix =
-      findFix(forecast, alertThreshold, forecasts, alerts) ??
-      findFix(forecast, threshold, forecasts, alerts);
-    return { account, threshold, date: crossing.date, lowest, fix };
+    const suggestedTransfer =
+      suggestTransfer(forecast, alertThreshold, forecasts, alerts) ??
+      suggestTransfer(forecast, threshold, forecasts, alerts);
+    return {
+      account,
+      threshold,
+      date: crossing.date,
+      lowest,
+      suggestedTransfer,
+    };
   });
 }
 

@@ -119,7 +119,7 @@ function isSameOccurrence(
   );
 }
 
-/** Each known item stands in for at most one estimate. */
+/** Each known item replaces at most one estimate. */
 function listEstimatedItems(
   allSeries: readonly RecurringSeries[],
   knownItems: readonly DatedAmount[],

@@ -18,7 +18,7 @@ import {
 } from './support/steps';
 
 const WEEK_COUNT = 12;
-const FIX_LABEL = 'Move $90.00 from Rainy Day Savings';
+const TRANSFER_LABEL = 'Move $90.00 from Rainy Day Savings';
 
 // Daycare costs $100 a week, and is next due in 3, 10, 17 and 24 days.
 test.beforeEach(async ({ page, bank, customer }) => {
@@ -48,7 +48,7 @@ async function reviewLargePayment(page) {
   await reviewOrder(page);
 }
 
-test('the fix clears the warning about a later overdraft @outlook', async ({
+test('the suggested transfer clears the warning about a later overdraft @outlook', async ({
   page,
 }) => {
   const warning = page.getByTestId('shortfall-warning');
@@ -59,7 +59,7 @@ test('the fix clears the warning about a later overdraft @outlook', async ({
   );
   await expect(warning).toContainText('−\u2060$86.40');
 
-  await pressButton(page, FIX_LABEL);
+  await pressButton(page, TRANSFER_LABEL);
   await confirmOrder(page);
   await pressButton(page, 'Done');
 
@@ -80,7 +80,7 @@ test('the warning does not block the payment, and then shows on Home', async ({
   await pressButton(page, 'Confirm payment');
   await pressButton(page, 'Done');
 
-  await expect(getButton(page, FIX_LABEL)).toBeVisible();
+  await expect(getButton(page, TRANSFER_LABEL)).toBeVisible();
 });
 
 test('a dismissed series leaves the forecast', async ({ page }) => {

@@ -55,7 +55,7 @@ function createState(
       userId,
       accessToken: report.accessToken,
       connectionId: report.connectionId,
-      aliases: {},
+      providerAccountIds: {},
       checkpoints: {},
       isSyncRequested: false,
       hasReconnectNotice: false,
@@ -72,10 +72,10 @@ function applyConnection(
   { institution, link, accounts }: LinkState,
   report: ConnectionReport,
 ): LinkState {
-  const { aliases, isAmbiguous } = matchAccounts(
+  const { providerAccountIds, isAmbiguous } = matchAccounts(
     accounts,
     report.accounts,
-    link.aliases,
+    link.providerAccountIds,
   );
   const needsAccountSelection =
     institution.needsAccountSelection || isAmbiguous;
@@ -84,7 +84,13 @@ function applyConnection(
     {
       institution: { ...institution, needsAccountSelection },
       // Signing in again may invalidate cursors and transaction ids.
-      link: { ...link, accessToken, connectionId, aliases, checkpoints: {} },
+      link: {
+        ...link,
+        accessToken,
+        connectionId,
+        providerAccountIds,
+        checkpoints: {},
+      },
       accounts,
     },
     report.accounts,

@@ -22,7 +22,8 @@ export function getAccountSummary(account: ProviderAccount): AccountSummary {
 
 function updateAccount(account: Account, link: ProviderLink): Account {
   const reported = link.reportedAccounts.find(
-    ({ providerAccountId }) => providerAccountId === link.aliases[account.id],
+    ({ providerAccountId }) =>
+      providerAccountId === link.providerAccountIds[account.id],
   );
   if (!reported) {
     return { ...account, isUnreported: true };
@@ -40,7 +41,7 @@ function updateAccount(account: Account, link: ProviderLink): Account {
   };
 }
 
-/** Replaces the link, and updates the accounts from its report and aliases. */
+/** Replaces the link, and updates the accounts from its report. */
 export function applyLink(state: LinkState, link: ProviderLink): LinkState {
   const accounts = state.accounts.map(account => updateAccount(account, link));
   return { ...state, link, accounts };

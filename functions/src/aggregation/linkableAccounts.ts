@@ -3,7 +3,10 @@ import { MINUTE_MS } from '../../../domain/time';
 import type { CallableHandler } from '../context';
 import { getAccountSummary, type LinkState } from './linkState';
 import { createLinkStore, type LinkStore, readOwnedState } from './linkStore';
-import { filterByDescription, findUnmatchedAccounts } from './matchAccounts';
+import {
+  filterByTypeMaskAndName,
+  findUnmatchedAccounts,
+} from './matchAccounts';
 import type { ProviderAccount } from './provider';
 import { requireProvider, toRefusal } from './providerClient';
 import { syncInstitution } from './sync';
@@ -22,22 +25,22 @@ export async function findLinkableAccounts(
   const unmatched = findUnmatchedAccounts(
     accounts,
     link.reportedAccounts,
-    link.aliases,
+    link.providerAccountIds,
   );
   const matchCandidates = [...unmatched.linked, ...otherLoginAccounts];
 
-  // Without a mask, or among equal descriptions, only the customer can tell.
+  // Without a mask, or among equal attributes, only the customer can tell.
   const isLinkedByOtherLogin = (account: ProviderAccount) =>
     account.mask !== null &&
-    filterByDescription(otherLoginAccounts, account).length >=
-      filterByDescription(unmatched.reported, account).length;
+    filterByTypeMaskAndName(otherLoginAccounts, account).length >=
+      filterByTypeMaskAndName(unmatched.reported, account).length;
 
   return unmatched.reported
     .filter(account => !isLinkedByOtherLogin(account))
     .map(account => ({
       ...getAccountSummary(account),
       providerAccountId: account.providerAccountId,
-      possibleMatchIds: filterByDescription(matchCandidates, account).map(
+      possibleMatchIds: filterByTypeMaskAndName(matchCandidates, account).map(
         ({ id }) => id,
       ),
     }));

@@ -5,7 +5,7 @@ const checking = { type: 'checking', mask: '1111', name: 'Checking' };
 const savings = { type: 'savings', mask: '2222', name: 'Savings' };
 
 describe('matchAccounts', () => {
-  test('prefers an alias to a description', () => {
+  test('prefers a provider id to equal attributes', () => {
     const result = matchAccounts(
       [{ ...checking, id: 'a' }],
       [
@@ -14,16 +14,22 @@ describe('matchAccounts', () => {
       ],
       { a: 'old' },
     );
-    expect(result).toEqual({ aliases: { a: 'old' }, isAmbiguous: false });
+    expect(result).toEqual({
+      providerAccountIds: { a: 'old' },
+      isAmbiguous: false,
+    });
   });
 
-  test('matches a unique description, ignoring case and spacing', () => {
+  test('matches unique attributes, ignoring case and spacing', () => {
     const result = matchAccounts(
       [{ ...checking, id: 'a' }],
       [{ ...checking, name: ' CHECKING ', providerAccountId: 'new' }],
       { a: 'old' },
     );
-    expect(result).toEqual({ aliases: { a: 'new' }, isAmbiguous: false });
+    expect(result).toEqual({
+      providerAccountIds: { a: 'new' },
+      isAmbiguous: false,
+    });
   });
 
   test.each([{ type: 'savings' }, { mask: '9999' }, { name: 'Bills' }])(
@@ -34,11 +40,14 @@ describe('matchAccounts', () => {
         [{ ...checking, ...difference, providerAccountId: 'new' }],
         { a: 'old' },
       );
-      expect(result).toEqual({ aliases: { a: 'old' }, isAmbiguous: false });
+      expect(result).toEqual({
+        providerAccountIds: { a: 'old' },
+        isAmbiguous: false,
+      });
     },
   );
 
-  test('is ambiguous when two reported accounts share a description', () => {
+  test('is ambiguous when two reported accounts have equal attributes', () => {
     const result = matchAccounts(
       [{ ...checking, id: 'a' }],
       [
@@ -47,23 +56,26 @@ describe('matchAccounts', () => {
       ],
       { a: 'old' },
     );
-    expect(result).toEqual({ aliases: { a: 'old' }, isAmbiguous: true });
+    expect(result).toEqual({
+      providerAccountIds: { a: 'old' },
+      isAmbiguous: true,
+    });
   });
 
-  test('is ambiguous when two linked accounts share a description', () => {
-    const aliases = { a: 'old-1', b: 'old-2' };
+  test('is ambiguous when two linked accounts have equal attributes', () => {
+    const providerAccountIds = { a: 'old-1', b: 'old-2' };
     const result = matchAccounts(
       [
         { ...checking, id: 'a' },
         { ...checking, id: 'b' },
       ],
       [{ ...checking, providerAccountId: 'new' }],
-      aliases,
+      providerAccountIds,
     );
-    expect(result).toEqual({ aliases, isAmbiguous: true });
+    expect(result).toEqual({ providerAccountIds, isAmbiguous: true });
   });
 
-  test('never gives two linked accounts the same alias', () => {
+  test('never gives two linked accounts the same provider id', () => {
     const accountsArbitrary = fc.uniqueArray(
       fc.record({
         type: fc.constantFrom('checking', 'savings'),
@@ -82,14 +94,16 @@ describe('matchAccounts', () => {
             ...account,
             id: `id-${index}`,
           }));
-          const { aliases } = matchAccounts(
+          const { providerAccountIds } = matchAccounts(
             linked,
             reported,
             Object.fromEntries(
               linked.map(account => [account.id, account.providerAccountId]),
             ),
           );
-          expect(new Set(Object.values(aliases)).size).toBe(linked.length);
+          expect(new Set(Object.values(providerAccountIds)).size).toBe(
+            linked.length,
+          );
         },
       ),
       { seed: 1 },
@@ -106,7 +120,7 @@ describe('includesAllAccounts', () => {
     expect(includesAllAccounts([checking], [checking, savings])).toBe(false);
   });
 
-  test('counts accounts that share a description', () => {
+  test('counts accounts that have equal attributes', () => {
     expect(includesAllAccounts([checking], [checking, checking])).toBe(false);
   });
 

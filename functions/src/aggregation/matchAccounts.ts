@@ -1,26 +1,27 @@
 import type { AccountSummary } from '../../../domain/accounts';
+import { collapseWhitespace } from '../../../domain/text';
 
-type AccountDescription = Pick<AccountSummary, 'type' | 'mask' | 'name'>;
+type AccountAttributes = Pick<AccountSummary, 'type' | 'mask' | 'name'>;
 
-interface ReportedAccount extends AccountDescription {
+interface ReportedAccount extends AccountAttributes {
   providerAccountId: string;
 }
 
-interface LinkedAccount extends AccountDescription {
+interface LinkedAccount extends AccountAttributes {
   id: string;
 }
 
 /** The provider's current id for each linked account, keyed by our own id. */
-export type AccountAliases = Record<string, string>;
+export type ProviderAccountIds = Record<string, string>;
 
 function normalizeName(name: string): string {
-  return name.trim().replace(/\s+/g, ' ').toLowerCase();
+  return collapseWhitespace(name).toLowerCase();
 }
 
 /** Returns the `accounts` that have the type, mask and name of `target`. */
-export function filterByDescription<Account extends AccountDescription>(
+export function filterByTypeMaskAndName<Account extends AccountAttributes>(
   accounts: readonly Account[],
-  target: AccountDescription,
+  target: AccountAttributes,
 ): Account[] {
   return accounts.filter(
     ({ type, mask, name }) =>
@@ -30,42 +31,42 @@ export function filterByDescription<Account extends AccountDescription>(
   );
 }
 
-/** Returns the accounts on either side that no alias pairs. */
+/** Returns the accounts on either side that no provider id pairs. */
 export function findUnmatchedAccounts<Reported extends ReportedAccount>(
   linkedAccounts: readonly LinkedAccount[],
   reportedAccounts: readonly Reported[],
-  aliases: AccountAliases,
+  providerAccountIds: ProviderAccountIds,
 ): { linked: LinkedAccount[]; reported: Reported[] } {
-  const isAlias = (linked: LinkedAccount, reported: Reported) =>
-    aliases[linked.id] === reported.providerAccountId;
+  const isPaired = (linked: LinkedAccount, reported: Reported) =>
+    providerAccountIds[linked.id] === reported.providerAccountId;
   return {
     linked: linkedAccounts.filter(
-      linked => !reportedAccounts.some(reported => isAlias(linked, reported)),
+      linked => !reportedAccounts.some(reported => isPaired(linked, reported)),
     ),
     reported: reportedAccounts.filter(
-      reported => !linkedAccounts.some(linked => isAlias(linked, reported)),
+      reported => !linkedAccounts.some(linked => isPaired(linked, reported)),
     ),
   };
 }
 
 /**
- * Pairs accounts by alias, then by a description that is unique on both sides.
- * `isAmbiguous` is true if several accounts share a description to match.
+ * Pairs accounts by provider id, then by attributes that are unique on both
+ * sides. `isAmbiguous` is true if several accounts share the attributes.
  */
 export function matchAccounts(
   linkedAccounts: readonly LinkedAccount[],
   reportedAccounts: readonly ReportedAccount[],
-  previousAliases: AccountAliases,
-): { aliases: AccountAliases; isAmbiguous: boolean } {
+  previousIds: ProviderAccountIds,
+): { providerAccountIds: ProviderAccountIds; isAmbiguous: boolean } {
   const unmatched = findUnmatchedAccounts(
     linkedAccounts,
     reportedAccounts,
-    previousAliases,
+    previousIds,
   );
-  const aliases = { ...previousAliases };
+  const providerAccountIds = { ...previousIds };
   let isAmbiguous = false;
   for (const account of unmatched.linked) {
-    const [candidate, ...otherCandidates] = filterByDescription(
+    const [candidate, ...otherCandidates] = filterByTypeMaskAndName(
       unmatched.reported,
       account,
     );
@@ -74,31 +75,31 @@ export function matchAccounts(
     }
     const isUnique =
       otherCandidates.length === 0 &&
-      filterByDescription(unmatched.linked, account).length === 1;
+      filterByTypeMaskAndName(unmatched.linked, account).length === 1;
     if (isUnique) {
-      aliases[account.id] = candidate.providerAccountId;
+      providerAccountIds[account.id] = candidate.providerAccountId;
     } else {
       isAmbiguous = true;
     }
   }
-  return { aliases, isAmbiguous };
+  return { providerAccountIds, isAmbiguous };
 }
 
 /**
  * True if `superset` holds every account of `subset`. Provider ids differ
- * between connections, so this compares descriptions, and it needs a mask
+ * between connections, so this compares attributes, and it needs a mask
  * because a type and a name alone describe anyone's account.
  */
 export function includesAllAccounts(
-  superset: readonly AccountDescription[],
-  subset: readonly AccountDescription[],
+  superset: readonly AccountAttributes[],
+  subset: readonly AccountAttributes[],
 ): boolean {
   return (
     subset.some(({ mask }) => mask !== null) &&
     subset.every(
       account =>
-        filterByDescription(superset, account).length >=
-        filterByDescription(subset, account).length,
+        filterByTypeMaskAndName(superset, account).length >=
+        filterByTypeMaskAndName(subset, account).length,
     )
   );
 }

@@ -1,7 +1,7 @@
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import type { CalendarDate } from '../../../domain/calendar';
 import type { LinkTarget } from '../../../domain/callables/linking';
-import type { AccountAliases } from './matchAccounts';
+import type { ProviderAccountIds } from './matchAccounts';
 import type { ProviderAccount } from './provider';
 import type { SyncSchedule } from './syncSchedule';
 
@@ -19,7 +19,7 @@ export interface ProviderLink extends SyncSchedule {
   userId: string;
   accessToken: string;
   connectionId: string;
-  aliases: AccountAliases;
+  providerAccountIds: ProviderAccountIds;
   /** By our account id. Without one, a sync fetches the whole history. */
   checkpoints: Record<string, SyncCheckpoint | null>;
   /** True from a request for a sync until the start of the next sync. */
@@ -42,7 +42,7 @@ export interface LinkSession {
   /** The result; null until the session is completed. */
   institutionId: string | null;
   issuedAccessToken: string | null;
-  /** The token left over when a new link folds into an existing one. */
+  /** The unused token after a new link is merged into an existing one. */
   redundantAccessToken: string | null;
 }
 

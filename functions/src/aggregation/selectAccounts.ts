@@ -71,7 +71,7 @@ function applySelections(
   linkableAccounts: LinkableAccount[],
   selections: AccountSelection[],
 ): LinkState {
-  const aliases = { ...state.link.aliases };
+  const providerAccountIds = { ...state.link.providerAccountIds };
   const newAccounts: Account[] = [];
   for (const { providerAccountId, matchedAccountId } of selections) {
     const reported = getReportedAccount(state.link, providerAccountId);
@@ -85,15 +85,18 @@ function applySelections(
     if (matchedAccountId === null) {
       const account = createAccount(state.institution, reported);
       newAccounts.push(account);
-      aliases[account.id] = providerAccountId;
+      providerAccountIds[account.id] = providerAccountId;
     } else if (!linkable.possibleMatchIds.includes(matchedAccountId)) {
       throw createOutdatedListRefusal();
-    } else if (matchedAccountId in aliases) {
+    } else if (matchedAccountId in providerAccountIds) {
       // A match with another login's account stays with that login.
-      aliases[matchedAccountId] = providerAccountId;
+      providerAccountIds[matchedAccountId] = providerAccountId;
     }
   }
-  const { link, accounts } = applyLink(state, { ...state.link, aliases });
+  const { link, accounts } = applyLink(state, {
+    ...state.link,
+    providerAccountIds,
+  });
   return {
     institution: { ...state.institution, needsAccountSelection: false },
     link,

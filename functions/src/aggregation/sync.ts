@@ -17,10 +17,10 @@ import { notifyIfReconnectNeeded } from './reconnectNotice';
 import { getProviderLinks } from './records';
 import { acquireLease, LeaseLostError, type SyncLease } from './syncLease';
 import { scheduleRetry } from './syncSchedule';
-import { type LinkedAccount, syncAccount } from './transactions/syncAccount';
+import { type SyncTarget, syncAccount } from './transactions/syncAccount';
 
 /** `refresh` runs even if not due. `link` reuses the balances just fetched. */
-type SyncTrigger = 'link' | 'refresh' | 'schedule' | 'webhook';
+type SyncTrigger = 'link' | 'refresh' | 'schedule';
 
 interface SyncOutcome {
   /** Null if this sync fetched no balances. */
@@ -30,13 +30,15 @@ interface SyncOutcome {
   isComplete: boolean;
 }
 
-function listLinkedAccounts(
+function listSyncTargets(
   { accounts, link }: LinkState,
   reportedAccounts: ProviderAccount[],
-): LinkedAccount[] {
+): SyncTarget[] {
   return reportedAccounts.flatMap(({ providerAccountId }) =>
     accounts
-      .filter(account => link.aliases[account.id] === providerAccountId)
+      .filter(
+        account => link.providerAccountIds[account.id] === providerAccountId,
+      )
       .map(account => ({ account, providerAccountId })),
   );
 }
@@ -63,9 +65,9 @@ async function runSync(
     }
   }
   const report = outcome.reportedAccounts ?? state.link.reportedAccounts;
-  for (const linkedAccount of listLinkedAccounts(state, report)) {
+  for (const target of listSyncTargets(state, report)) {
     try {
-      const { isComplete } = await syncAccount(context, lease, linkedAccount);
+      const { isComplete } = await syncAccount(context, lease, target);
       outcome.isComplete &&= isComplete;
     } catch (error) {
       if (error instanceof LeaseLostError) {

@@ -8,7 +8,7 @@ const MAX_RETRY_AFTER_MS = DAY_MS;
 export interface SyncSchedule {
   /** When the job next handles the link; null while it needs a reconnect. */
   nextSyncAt: number | null;
-  /** The end of the provider's retry-after. It also holds back a refresh. */
+  /** The end of the provider's retry-after. It also blocks a refresh. */
   throttleEndsAt: number | null;
   consecutiveFailureCount: number;
 }

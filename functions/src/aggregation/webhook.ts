@@ -20,7 +20,7 @@ async function syncConnection(
   const schedule = scheduleImmediateSync(await context.clock.getEpochMs());
   await Promise.all(docs.map(({ ref }) => ref.update(schedule)));
   await processDocuments(docs, ({ id }) =>
-    syncInstitution(context, id, 'webhook'),
+    syncInstitution(context, id, 'schedule'),
   );
 }
 

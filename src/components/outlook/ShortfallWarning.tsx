@@ -6,7 +6,7 @@ import { formatDayPhrase } from '../../../domain/calendarText';
 import { formatDecimal, formatMoney, sumAmounts } from '../../../domain/money';
 import type {
   Shortfall,
-  ShortfallFix,
+  SuggestedTransfer,
 } from '../../../domain/outlook/shortfall';
 import { cornerRadius } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -25,13 +25,13 @@ interface Props {
   isAnnounced?: boolean;
 }
 
-const NO_FIX_ADVICE = {
+const NO_TRANSFER_ADVICE = {
   own: 'No other account here can spare the difference.',
   external: 'You can add money to it at its own bank.',
 };
 
 export function ShortfallWarning({
-  shortfall: { account, threshold, date, lowest, fix },
+  shortfall: { account, threshold, date, lowest, suggestedTransfer },
   cause,
   isAnnounced,
 }: Props) {
@@ -53,7 +53,7 @@ export function ShortfallWarning({
   const title = `${account.name} could ${outcome} ${formatDay(date)}`;
   useAnnouncement(isAnnounced ? title : null);
 
-  function handleFix({ fromAccount, amount }: ShortfallFix) {
+  function openTransfer({ fromAccount, amount }: SuggestedTransfer) {
     const preset: CustomerRoutes['Transfer'] = {
       fromAccountId: fromAccount.id,
       destinationId: account.id,
@@ -78,16 +78,16 @@ export function ShortfallWarning({
       </View>
       <AppText variant="message" color="warning">
         {cause}, it would reach {lowestText} {formatDay(lowest.date)}.{' '}
-        {fix
-          ? `A transfer can keep it at ${formatMoney(sumAmounts([lowest.balance, fix.amount]))} or more.`
-          : NO_FIX_ADVICE[account.source]}
+        {suggestedTransfer
+          ? `A transfer can keep it at ${formatMoney(sumAmounts([lowest.balance, suggestedTransfer.amount]))} or more.`
+          : NO_TRANSFER_ADVICE[account.source]}
       </AppText>
-      {fix && (
+      {suggestedTransfer && (
         <ActionButton
           variant="secondary"
-          label={`Move ${formatMoney(fix.amount)} from ${fix.fromAccount.name}`}
+          label={`Move ${formatMoney(suggestedTransfer.amount)} from ${suggestedTransfer.fromAccount.name}`}
           isDisabled={!isOnline}
-          onPress={() => handleFix(fix)}
+          onPress={() => openTransfer(suggestedTransfer)}
         />
       )}
     </View>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { InstitutionListing } from '../../../domain/callables/linking';
 import type { Institution } from '../../../domain/institutions';
+import { collapseWhitespace } from '../../../domain/text';
 import { useInstitutionSearchQuery } from '../../store/queries/institutions';
 import { usePortfolio } from '../accounts/usePortfolio';
 import { useDebouncedValue } from '../useDebouncedValue';
@@ -10,7 +11,7 @@ const SEARCH_DEBOUNCE_MS = 200;
 export function useInstitutionSearch() {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(
-    searchText.trim().replace(/\s+/g, ' ').toLowerCase(),
+    collapseWhitespace(searchText).toLowerCase(),
     SEARCH_DEBOUNCE_MS,
   );
   const listings = useInstitutionSearchQuery(query);

@@ -1,4 +1,7 @@
-import type { Dismissal } from '../../../domain/outlook/dismissals';
+import {
+  type Dismissal,
+  getDismissedIds,
+} from '../../../domain/outlook/dismissals';
 import {
   useDismissalsQuery,
   useSetDismissedMutation,
@@ -9,9 +12,8 @@ import { useIsOnline } from '../useIsOnline';
 export function useDismissal(dismissal: Dismissal) {
   const dismissals = useDismissalsQuery().data ?? [];
   const mutation = useSetDismissedMutation(dismissal);
-  const isDismissed = dismissals.some(
-    ({ kind, targetId }) =>
-      kind === dismissal.kind && targetId === dismissal.targetId,
+  const isDismissed = getDismissedIds(dismissals, dismissal.kind).has(
+    dismissal.targetId,
   );
   return {
     isDismissed,

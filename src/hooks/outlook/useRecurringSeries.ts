@@ -22,11 +22,11 @@ export function useRecurringSeries() {
       return undefined;
     }
     const dismissedIds = getDismissedIds(dismissals.data, 'series');
-    const linkedSeries = detected.data.filter(series =>
+    const seriesWithAccount = detected.data.filter(series =>
       accounts.has(series.accountId),
     );
     const [dismissed, active] = partition(
-      sortBy(linkedSeries, series => series.expectedDates[0]),
+      sortBy(seriesWithAccount, series => series.expectedDates[0]),
       series => dismissedIds.has(series.id),
     );
     return { active, dismissed, accounts };

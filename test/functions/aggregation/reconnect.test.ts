@@ -76,7 +76,7 @@ describe('a linked login', () => {
     ]);
   });
 
-  test('folds a new link into the existing institution', async () => {
+  test('merges a new link into the existing institution', async () => {
     expect(await fixture.connect(LAKESHORE)).toEqual({
       institutionId,
       needsAccountSelection: false,
@@ -84,7 +84,7 @@ describe('a linked login', () => {
     await expectReportedAccounts(accountIds);
   });
 
-  test('folds a new link after an account closed while it needed a login', async () => {
+  test('merges a new link after an account closed while it needed a login', async () => {
     await fixture.setFailure(LAKESHORE, 'loginRequired');
     await fixture.call('refreshInstitutions');
     await fixture.provider.controls.closeAccount({

@@ -25,14 +25,14 @@ const WINDOW_OVERLAP_DAYS = 60;
 const WINDOW_LOOKAHEAD_DAYS = 7;
 const MAX_BATCH_ROW_COUNT = 500;
 
-export interface LinkedAccount {
+export interface SyncTarget {
   account: Account;
   providerAccountId: string;
 }
 
 function createRequest(
   { state: { link } }: SyncLease,
-  { account, providerAccountId }: LinkedAccount,
+  { account, providerAccountId }: SyncTarget,
   today: CalendarDate,
 ): TransactionPageRequest {
   const stored = link.checkpoints[account.id];
@@ -96,10 +96,10 @@ function createBatches(
 export async function syncAccount(
   context: ServerContext,
   lease: SyncLease,
-  linkedAccount: LinkedAccount,
+  target: SyncTarget,
 ): Promise<{ isComplete: boolean }> {
   const { firestore, clock } = context;
-  const { account, providerAccountId } = linkedAccount;
+  const { account, providerAccountId } = target;
   const now = await clock.getEpochMs();
   const today = getBankDate(now);
 
@@ -110,7 +110,7 @@ export async function syncAccount(
     });
   }
 
-  const request = createRequest(lease, linkedAccount, today);
+  const request = createRequest(lease, target, today);
   const pages = await fetchPages(
     requireProvider(context),
     request,
