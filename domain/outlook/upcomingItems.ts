@@ -1,12 +1,12 @@
 import { addDays, type CalendarDate, toEpochDay } from '../calendar';
 import type { HistoryRow } from '../history/digest';
 import type { AccountIndex } from '../history/rows';
+import { isSameMerchant } from '../merchant';
 import { type MinorUnits, negateAmount } from '../money';
 import type { Movement } from '../movements/movement';
 import type { Order } from '../movements/order';
 import { getNextOccurrence } from '../movements/repeat';
 import type { Payee } from '../payees';
-import { isSameMerchant } from './recurring/merchant';
 import {
   type Cadence,
   FORECAST_DAY_COUNT,

@@ -1,9 +1,9 @@
 import { type CalendarDate, toEpochDay } from '../../calendar';
 import type { HistoryRow } from '../../history/digest';
+import { getMerchantName } from '../../merchant';
 import type { RecurringSeries } from '../series';
 import { estimateNextAmount, findPriceRise } from './amounts';
 import { listExpectedDates } from './expectedDates';
-import { getMerchantName } from './merchant';
 import { groupByMerchant } from './postings';
 import { selectFits } from './selectFits';
 import { createSeriesId, getPlanIndex } from './seriesId';

@@ -1,7 +1,7 @@
 import { toEpochDay } from '../../calendar';
 import { getQuantile } from '../../checkPhoto/statistics';
 import type { HistoryRow } from '../../history/digest';
-import { getMerchantKey } from './merchant';
+import { getMerchantKey } from '../../merchant';
 
 const NUMBER_PATTERN = /\d+/g;
 const MAXIMUM_GAP_QUARTILE_RATIO = 1.35;

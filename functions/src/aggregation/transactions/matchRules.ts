@@ -1,7 +1,6 @@
 import groupBy from 'lodash/groupBy';
-import intersection from 'lodash/intersection';
 import { toEpochDay } from '../../../../domain/calendar';
-import { foldForSearch } from '../../../../domain/text';
+import { isSameMerchant } from '../../../../domain/merchant';
 import type { StoredRow } from '../../history/digestParts';
 import type { ReportedRow, RowContent } from './update';
 
@@ -10,11 +9,6 @@ export const MAX_POSTING_DELAY_DAYS = 10;
 const MIN_POSTING_DELAY_DAYS = -1;
 // Allows for a tip or a currency conversion.
 const MAX_AMOUNT_CHANGE_PERCENT = 35;
-const GENERIC_WORDS = new Set(
-  'ach authorized card checkcard debit on pending pos purchase sq the tst'.split(
-    ' ',
-  ),
-);
 
 type Match = [StoredRow, ReportedRow];
 
@@ -70,19 +64,6 @@ function getContentAndStatusKey(row: RowContent): string {
   return `${row.status} ${getContentKey(row)}`;
 }
 
-function listMerchantWords({ description }: RowContent): string[] {
-  const words = foldForSearch(description).match(/\p{L}{2,}/gu);
-  return [...new Set(words)].filter(word => !GENERIC_WORDS.has(word));
-}
-
-/** True if the rows share most words of the shorter description. */
-function hasSameMerchant(first: RowContent, second: RowContent): boolean {
-  const firstWords = listMerchantWords(first);
-  const secondWords = listMerchantWords(second);
-  const sharedCount = intersection(firstWords, secondWords).length;
-  return sharedCount * 2 > Math.min(firstWords.length, secondWords.length);
-}
-
 function isSuccessor(pending: RowContent, posted: RowContent): boolean {
   const delayDays = toEpochDay(posted.date) - toEpochDay(pending.date);
   const amountChange = Math.abs(posted.amount - pending.amount);
@@ -92,7 +73,7 @@ function isSuccessor(pending: RowContent, posted: RowContent): boolean {
     delayDays <= MAX_POSTING_DELAY_DAYS &&
     amountChange * 100 <=
       Math.abs(pending.amount) * MAX_AMOUNT_CHANGE_PERCENT &&
-    hasSameMerchant(pending, posted)
+    isSameMerchant(pending.description, posted.description)
   );
 }
 

@@ -63,6 +63,27 @@ describe('a pending row with no pointer', () => {
     ).toEqual(['add t1', 'remove p1']);
   });
 
+  test('is not matched with another merchant in the same city', () => {
+    expect(
+      listWrites(
+        [createPending('p1', { description: 'SHELL SAN FRANCISCO CA' })],
+        [createReported('t1', { description: 'SAFEWAY SAN FRANCISCO CA' })],
+      ),
+    ).toEqual(['add t1', 'remove p1']);
+  });
+
+  test.each(['H&M 0123', '76 0456'])(
+    'is matched at the merchant %s',
+    description => {
+      expect(
+        listWrites(
+          [createPending('p1', { description })],
+          [createReported('t1', { description, date: '2027-03-12' })],
+        ),
+      ).toEqual(['p1 becomes t1']);
+    },
+  );
+
   test('is not matched with one of two plausible successors', () => {
     const rows = [
       createReported('t1', { amount: -48_00 }),

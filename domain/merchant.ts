@@ -1,4 +1,4 @@
-import { collapseWhitespace, foldForSearch } from '../../text';
+import { collapseWhitespace, foldForSearch } from './text';
 
 /** Words for the payment method, legal form or billing month. */
 const NOISE_WORDS = new Set(
