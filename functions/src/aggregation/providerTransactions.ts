@@ -56,8 +56,8 @@ interface PageFields {
   hasMore: boolean;
   nextCursor: string | null;
   /**
-   * The `YYYY-MM-DD` date at which the provider's history starts. Earlier rows
-   * are kept although absent. If null, the earliest listed date is used.
+   * The `YYYY-MM-DD` date at which the provider's history starts. Earlier posted
+   * rows are kept although absent. If null, the earliest listed date is used.
    */
   historyStartDate: string | null;
 }

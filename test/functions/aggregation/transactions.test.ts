@@ -311,6 +311,43 @@ describe.each(TRANSACTION_FORMS)('in %s form', form => {
   });
 });
 
+describe('a window with no historyStartDate', () => {
+  beforeEach(async () => {
+    fixture = await createHistoryFixture('window', [METRO, PENDING_CAFE]);
+    const { provider } = fixture;
+    const listTransactions = provider.listTransactions.bind(provider);
+    jest
+      .spyOn(provider, 'listTransactions')
+      .mockImplementation(async request => ({
+        ...(await listTransactions(request)),
+        historyStartDate: null,
+      }));
+  });
+
+  async function refreshWithTransactions(transactions) {
+    await fixture.callControl('replaceTransactions', { transactions });
+    await fixture.refreshLinks();
+  }
+
+  test('replaces a pending row dated before its earliest row', async () => {
+    await refreshWithTransactions([
+      { ...CAFE, id: 't1', date: '2020-01-01', amount: -48_00 },
+    ]);
+    expect(await fixture.readRows()).toMatchObject([
+      { description: 'CAFE', amount: -48_00, status: 'posted' },
+      { description: 'METRO', status: 'posted' },
+    ]);
+  });
+
+  test('removes only pending rows when it is empty', async () => {
+    await refreshWithTransactions([]);
+    expect(await fixture.readRows()).toMatchObject([
+      { description: 'CAFE', status: 'removed' },
+      { description: 'METRO', status: 'posted' },
+    ]);
+  });
+});
+
 test('an expired cursor restarts from the whole history', async () => {
   fixture = await createHistoryFixture('cursor', [CAFE]);
   const spy = jest

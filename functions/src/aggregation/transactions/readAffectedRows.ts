@@ -13,7 +13,7 @@ import type { Update } from './update';
 
 function filterAffectedParts(
   parts: DigestAliases[],
-  { rows, removedAliases, completeRange }: Update,
+  { rows, removedAliases, requestedRange }: Update,
 ): DigestAliases[] {
   const namedAliases = new Set([
     ...removedAliases,
@@ -25,15 +25,15 @@ function filterAffectedParts(
       .flatMap(({ date }) => [date, addDays(date, -MAX_POSTING_DELAY_DAYS)])
       .map(getMonth),
   );
-  const isInCompleteRange = (month: string) =>
-    completeRange !== null &&
-    month >= getMonth(completeRange.startDate) &&
-    month <= getMonth(completeRange.endDate);
+  const isInRequestedRange = (month: string) =>
+    requestedRange !== null &&
+    month >= getMonth(requestedRange.startDate) &&
+    month <= getMonth(requestedRange.endDate);
 
   return parts.filter(
     ({ month, aliases, hasTombstones }) =>
       (hasTombstones && nearbyMonths.has(month)) ||
-      isInCompleteRange(month) ||
+      isInRequestedRange(month) ||
       decodeAliases(aliases).some(alias => namedAliases.has(alias)),
   );
 }
@@ -47,8 +47,8 @@ export async function readAffectedRows(
   account: Account,
   update: Update,
 ): Promise<StoredRow[]> {
-  const { rows, removedAliases, completeRange } = update;
-  if (rows.length === 0 && removedAliases.size === 0 && !completeRange) {
+  const { rows, removedAliases, requestedRange } = update;
+  if (rows.length === 0 && removedAliases.size === 0 && !requestedRange) {
     return [];
   }
   const { digests, digestAliases } = getCollections(firestore);

@@ -29,6 +29,7 @@ function listWrites(storedRows, rows, updateFields) {
     rows,
     removedAliases: new Set(),
     malformedAliases: new Set(),
+    requestedRange: MARCH,
     completeRange: MARCH,
     ...updateFields,
   });
@@ -159,6 +160,7 @@ describe('absence', () => {
   test('means nothing in an incremental update', () => {
     expect(
       listWrites([createStored('t1')], [createReported('t2')], {
+        requestedRange: null,
         completeRange: null,
       }),
     ).toEqual(['add t2']);

@@ -19,15 +19,16 @@ export interface Reconciliation {
 /** True if the provider no longer has a row under this row's alias. */
 function isMissing(
   { alias, date, status }: StoredRow,
-  { removedAliases, malformedAliases, completeRange }: Update,
+  { removedAliases, malformedAliases, requestedRange, completeRange }: Update,
 ): boolean {
   if (alias === null || status === 'removed' || removedAliases.has(alias)) {
     return true;
   }
+  const range = status === 'pending' ? requestedRange : completeRange;
   return (
-    completeRange !== null &&
-    date >= completeRange.startDate &&
-    date <= completeRange.endDate &&
+    range !== null &&
+    date >= range.startDate &&
+    date <= range.endDate &&
     !malformedAliases.has(alias)
   );
 }
@@ -46,7 +47,7 @@ function removeReplacedRows(update: Update): Update {
 
 /**
  * Returns the writes that bring `storedRows` up to date. `storedRows` must hold
- * every row that `providerUpdate` names, and every row in its complete range.
+ * every row that `providerUpdate` names, and every row in its requested range.
  */
 export function reconcileRows(
   storedRows: readonly StoredRow[],

@@ -79,3 +79,10 @@ test('an update from a cursor has no complete range', () => {
     mergePages({ ...REQUEST, cursor: '1' }, [createPage([ROW])]).completeRange,
   ).toBeNull();
 });
+
+test('an update from a null cursor requests every date', () => {
+  expect(mergePages(REQUEST, [createPage([])]).requestedRange).toEqual({
+    startDate: '0001-01-01',
+    endDate: '9999-12-31',
+  });
+});

@@ -1,9 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import minBy from 'lodash/minBy';
-import {
-  type CalendarDate,
-  calendarDateSchema,
-} from '../../../../domain/calendar';
+import { calendarDateSchema } from '../../../../domain/calendar';
 import type { HistoryRow } from '../../../../domain/history/digest';
 import { computeSha256 } from '../../sha256';
 import {
@@ -14,7 +11,10 @@ import {
 
 // 80 bits make a collision within one account negligible.
 const ALIAS_LENGTH = 20;
-const MAX_DATE = calendarDateSchema.parse('9999-12-31');
+const ALL_DATES: DateInterval = {
+  startDate: calendarDateSchema.parse('0001-01-01'),
+  endDate: calendarDateSchema.parse('9999-12-31'),
+};
 
 const identifiedRowSchema = providerTransactionSchema.pick({
   providerTransactionId: true,
@@ -30,14 +30,19 @@ export interface ReportedRow extends RowContent {
   replacedAlias: string | null;
 }
 
+/** Both dates are inclusive. */
+type DateInterval = Pick<TransactionPageRequest, 'startDate' | 'endDate'>;
+
 /** The net effect of all pages of one update. */
 export interface Update {
   rows: ReportedRow[];
   removedAliases: ReadonlySet<string>;
   /** Rows that failed validation. Their stored versions stay as they are. */
   malformedAliases: ReadonlySet<string>;
-  /** The inclusive dates that were fetched whole, where absence removes a row. */
-  completeRange: { startDate: CalendarDate; endDate: CalendarDate } | null;
+  /** Where absence removes a pending row. Null in an incremental update. */
+  requestedRange: DateInterval | null;
+  /** The part that the provider's history covers, where absence removes any row. */
+  completeRange: DateInterval | null;
 }
 
 function toAlias(providerTransactionId: string): string {
@@ -64,23 +69,27 @@ function parseRow(input: unknown): ReportedRow | null {
   };
 }
 
+function getRequestedRange(
+  { cursor, startDate, endDate }: TransactionPageRequest,
+  page: TransactionPage | undefined,
+): DateInterval | null {
+  if (page?.type === 'window') {
+    return { startDate, endDate };
+  }
+  return cursor === null ? ALL_DATES : null;
+}
+
 function getCompleteRange(
-  request: TransactionPageRequest,
+  { startDate, endDate }: DateInterval,
   page: TransactionPage | undefined,
   rows: ReportedRow[],
-): Update['completeRange'] {
+): DateInterval | null {
   const historyStartDate =
     calendarDateSchema.safeParse(page?.historyStartDate).data ??
     minBy(rows, 'date')?.date;
-  if (!page || !historyStartDate) {
+  if (!historyStartDate) {
     return null;
   }
-  if (page.type === 'cursor') {
-    return request.cursor === null
-      ? { startDate: historyStartDate, endDate: MAX_DATE }
-      : null;
-  }
-  const { startDate, endDate } = request;
   return {
     startDate: historyStartDate > startDate ? historyStartDate : startDate,
     endDate,
@@ -118,6 +127,15 @@ export function mergePages(
     }
   }
   const rows = [...rowsByAlias.values()];
-  const completeRange = getCompleteRange(request, pages.at(-1), rows);
-  return { rows, removedAliases, malformedAliases, completeRange };
+  const lastPage = pages.at(-1);
+  const requestedRange = getRequestedRange(request, lastPage);
+  const completeRange =
+    requestedRange && getCompleteRange(requestedRange, lastPage, rows);
+  return {
+    rows,
+    removedAliases,
+    malformedAliases,
+    requestedRange,
+    completeRange,
+  };
 }
