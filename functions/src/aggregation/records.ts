@@ -10,7 +10,8 @@ export interface SyncCheckpoint {
   providerAccountId: string;
   /** Null in window form. */
   cursor: string | null;
-  syncedOn: CalendarDate;
+  /** If null, the next sync fetches the whole history again. */
+  syncedOn: CalendarDate | null;
 }
 
 /** The server-only part of an external institution, under the same id. */
@@ -20,8 +21,8 @@ export interface ProviderLink extends SyncSchedule {
   accessToken: string;
   connectionId: string;
   providerAccountIds: ProviderAccountIds;
-  /** By our account id. Without one, a sync fetches the whole history. */
-  checkpoints: Record<string, SyncCheckpoint | null>;
+  /** By our account id. Absent until the connection has synced the account. */
+  checkpoints: Record<string, SyncCheckpoint>;
   /** True from a request for a sync until the start of the next sync. */
   isSyncRequested: boolean;
   /** True from a reconnect notice until the link next succeeds. */

@@ -15,6 +15,8 @@ export type AccountMonth = Pick<Digest, 'userId' | 'accountId' | 'month'>;
 export interface StoredRow extends HistoryRow {
   /** A hash of the provider's id for the row; null at this bank. */
   alias: string | null;
+  /** For a tombstone: true if the row was pending when it was withdrawn. */
+  wasPending?: boolean;
 }
 
 /** The server-only index of one linked digest, under the same id. */
@@ -23,12 +25,15 @@ export interface DigestAliases extends AccountMonth {
   /** The alias of each row of the digest, in the same order. */
   aliases: string;
   hasTombstones: boolean;
+  /** The ids of the tombstones with `wasPending`. */
+  pendingTombstoneIds: string[];
 }
 
 export interface DigestPart {
   digest: Digest;
   /** As in `DigestAliases`; null at this bank. */
   aliases: string | null;
+  pendingTombstoneIds: string[];
 }
 
 interface EncodedPart extends DigestPart {
@@ -50,7 +55,12 @@ export function decodeAliases(aliases: string | null): string[] {
 export function decodePart(part: DigestPart): StoredRow[] {
   const aliases = decodeAliases(part.aliases);
   return decodeDigestRows(part.digest)
-    .map((row, index) => Object.assign(row, { alias: aliases[index] ?? null }))
+    .map((row, index) =>
+      Object.assign(row, {
+        alias: aliases[index] ?? null,
+        wasPending: part.pendingTombstoneIds.includes(row.id),
+      }),
+    )
     .reverse();
 }
 
@@ -66,6 +76,7 @@ export function encodeParts(
   return chunks.map((partRows, partIndex) => {
     const newestFirst = partRows.toReversed();
     const aliases = newestFirst.map(row => row.alias);
+    const tombstones = partRows.filter(row => row.status === 'removed');
     return {
       digest: {
         ...accountMonth,
@@ -74,7 +85,10 @@ export function encodeParts(
         rows: encodeDigestRows(newestFirst),
       },
       aliases: aliases.some(Boolean) ? aliases.join(ALIAS_SEPARATOR) : null,
-      hasTombstones: partRows.some(row => row.status === 'removed'),
+      hasTombstones: tombstones.length > 0,
+      pendingTombstoneIds: tombstones
+        .filter(row => row.wasPending)
+        .map(row => row.id),
     };
   });
 }

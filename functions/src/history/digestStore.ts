@@ -34,8 +34,9 @@ export function createDigestStore(
     ]);
     return digestSnapshots.map((snapshot, index) => {
       const digest = snapshot.data();
-      const aliases = aliasSnapshots[index]?.data()?.aliases ?? null;
-      return digest ? { digest, aliases } : null;
+      const { aliases = null, pendingTombstoneIds = [] } =
+        aliasSnapshots[index]?.data() ?? {};
+      return digest ? { digest, aliases, pendingTombstoneIds } : null;
     });
   }
 
@@ -73,7 +74,7 @@ export function createDigestStore(
   function saveMonth(stored: StoredMonth, rows: readonly StoredRow[]): void {
     const { accountMonth } = stored;
     const parts = encodeParts(accountMonth, rows);
-    for (const { digest, aliases, hasTombstones } of parts) {
+    for (const { digest, aliases, ...tombstoneFields } of parts) {
       const { id, partIndex } = digest;
       const storedPart = stored.parts[partIndex];
       const hasChangedRows = digest.rows !== storedPart?.digest.rows;
@@ -86,7 +87,7 @@ export function createDigestStore(
           ...accountMonth,
           id,
           aliases,
-          hasTombstones,
+          ...tombstoneFields,
         });
       }
     }

@@ -186,6 +186,42 @@ describe.each(TRANSACTION_FORMS)('in %s form', form => {
     ]);
   });
 
+  test('a withdrawn posted row is not restored by a later purchase', async () => {
+    await linkHistory([METRO]);
+    await annotateNewestRow({ note: 'Airport' });
+    await fixture.callControl('removeTransaction', { id: METRO.id });
+    await fixture.refreshLinks();
+    await addTransaction({ ...METRO, date: '2019-12-25' });
+    await fixture.refreshLinks();
+    expect(await fixture.readAnnotatedRows()).toMatchObject([
+      { date: '2019-12-25', status: 'posted' },
+      { date: METRO.date, status: 'removed', note: 'Airport' },
+    ]);
+  });
+
+  test('a note does not move to another merchant with the same date and amount', async () => {
+    await linkHistory([CAFE]);
+    await annotateNewestRow({ note: 'Lunch' });
+    await fixture.callControl('removeTransaction', { id: CAFE.id });
+    await addTransaction({ ...CAFE, description: 'NETFLIX' });
+    await fixture.refreshLinks();
+    expect(await fixture.readAnnotatedRows()).toMatchObject([
+      { description: 'NETFLIX', status: 'posted' },
+      { description: 'CAFE', status: 'removed', note: 'Lunch' },
+    ]);
+  });
+
+  test('a reconnect with a new id and description keeps the note', async () => {
+    await linkHistory([CAFE]);
+    await annotateNewestRow({ note: 'Lunch' });
+    const changes = { description: 'Coffee' };
+    await fixture.callControl('editTransaction', { id: CAFE.id, changes });
+    await fixture.reconnectWithNewIds();
+    expect(await fixture.readAnnotatedRows()).toMatchObject([
+      { ...changes, note: 'Lunch' },
+    ]);
+  });
+
   test('a reconnect with new ids keeps the account, rows and tag', async () => {
     await linkHistory([CAFE, METRO, { ...BOOKS, date: '2018-09-01' }]);
     await annotateNewestRow({ tags: ['work'] });

@@ -38,11 +38,11 @@ function createKeyRule(
 
 /** Pairs two rows only if each is the other's only plausible match. */
 function createUniqueRule(
-  storedStatus: StoredRow['status'],
+  isCandidate: (row: StoredRow) => boolean,
   isPlausible: (stored: RowContent, reported: RowContent) => boolean,
 ): MatchRule {
   return (storedRows, reportedRows) => {
-    const candidates = storedRows.filter(row => row.status === storedStatus);
+    const candidates = storedRows.filter(isCandidate);
     return candidates.flatMap((stored): Match[] => {
       const [reported, ...otherRows] = reportedRows.filter(row =>
         isPlausible(stored, row),
@@ -54,6 +54,18 @@ function createUniqueRule(
       return isUnique ? [[stored, reported]] : [];
     });
   };
+}
+
+function isPending(row: StoredRow): boolean {
+  return row.status === 'pending';
+}
+
+function isPosted(row: StoredRow): boolean {
+  return row.status === 'posted';
+}
+
+function isPendingTombstone(row: StoredRow): boolean {
+  return row.status === 'removed' && row.wasPending === true;
 }
 
 function getContentKey(row: RowContent): string {
@@ -103,11 +115,15 @@ export const ID_RULES: MatchRule[] = [
 /** For rows that the provider no longer lists, strongest evidence first. */
 export const CONTENT_RULES: MatchRule[] = [
   createKeyRule(getContentAndStatusKey, getContentAndStatusKey),
-  createUniqueRule('pending', isSuccessorWithSameAmount),
+  createUniqueRule(isPending, isSuccessorWithSameAmount),
   createKeyRule(getContentKey, getContentKey),
-  createUniqueRule('pending', isSuccessor),
-  // A new connection can describe the same row in other words.
-  createUniqueRule('posted', hasSameDateAndAmount),
+  createUniqueRule(isPending, isSuccessor),
   // A pending row can disappear one update before its successor arrives.
-  createUniqueRule('removed', isSuccessorWithSameAmount),
+  createUniqueRule(isPendingTombstone, isSuccessorWithSameAmount),
+];
+
+/** A new connection can change both the id and the description of a row. */
+export const NEW_CONNECTION_RULES: MatchRule[] = [
+  ...CONTENT_RULES,
+  createUniqueRule(isPosted, hasSameDateAndAmount),
 ];

@@ -67,8 +67,8 @@ export async function readAffectedRows(
       transaction.getAll(...parts.map(({ id }) => digests.doc(id))),
     { readOnly: true },
   );
-  return parts.flatMap(({ aliases }, index) => {
+  return parts.flatMap(({ aliases, pendingTombstoneIds }, index) => {
     const digest = snapshots[index]?.data();
-    return digest ? decodePart({ digest, aliases }) : [];
+    return digest ? decodePart({ digest, aliases, pendingTombstoneIds }) : [];
   });
 }

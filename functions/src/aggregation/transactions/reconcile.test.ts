@@ -24,14 +24,21 @@ const createReported = (alias, fields) => ({
 });
 
 /** Returns the writes as text, such as "p1 becomes t1". */
-function listWrites(storedRows, rows, updateFields) {
-  const { changed, added, removed } = reconcileRows(storedRows, {
+function listWrites(
+  storedRows,
+  rows,
+  { isNewConnection = false, ...updateFields } = {},
+) {
+  const update = {
     rows,
     removedAliases: new Set(),
     malformedAliases: new Set(),
     requestedRange: MARCH,
     completeRange: MARCH,
     ...updateFields,
+  };
+  const { changed, added, removed } = reconcileRows(storedRows, update, {
+    isNewConnection,
   });
   return [
     ...changed.map(({ row }) => `${row.id} becomes ${row.alias}`),
@@ -167,8 +174,8 @@ describe('absence', () => {
   });
 });
 
-test('a successor in a later update restores the tombstone', () => {
-  const tombstone = createStored('p1', { status: 'removed' });
+test('a successor in a later update restores a withdrawn pending row', () => {
+  const tombstone = createStored('p1', { status: 'removed', wasPending: true });
   expect(
     listWrites([tombstone], [createReported('t1', { date: '2027-03-12' })]),
   ).toEqual(['p1 becomes t1']);
@@ -184,11 +191,12 @@ test('a new id goes to the current row and not to an identical tombstone', () =>
   ]);
 });
 
-test('a new id with a new description is matched by date and amount', () => {
+test('a new connection matches a new id and description by date and amount', () => {
   expect(
     listWrites(
       [createStored('t1')],
       [createReported('n1', { description: 'Coffee' })],
+      { isNewConnection: true },
     ),
   ).toEqual(['t1 becomes n1']);
 });

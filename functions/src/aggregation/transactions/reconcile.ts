@@ -1,6 +1,11 @@
 import isEqual from 'lodash/isEqual';
 import type { StoredRow } from '../../history/digestParts';
-import { CONTENT_RULES, ID_RULES, type MatchRule } from './matchRules';
+import {
+  CONTENT_RULES,
+  ID_RULES,
+  type MatchRule,
+  NEW_CONNECTION_RULES,
+} from './matchRules';
 import type { ReportedRow, Update } from './update';
 
 interface RowChange {
@@ -52,6 +57,7 @@ function removeReplacedRows(update: Update): Update {
 export function reconcileRows(
   storedRows: readonly StoredRow[],
   providerUpdate: Update,
+  { isNewConnection }: { isNewConnection: boolean },
 ): Reconciliation {
   const update = removeReplacedRows(providerUpdate);
   const unmatchedReported = new Set(update.rows);
@@ -81,11 +87,16 @@ export function reconcileRows(
   const missingRows = applyRules(ID_RULES, storedRows).filter(row =>
     isMissing(row, update),
   );
-  const removed = applyRules(CONTENT_RULES, missingRows)
+  const contentRules = isNewConnection ? NEW_CONNECTION_RULES : CONTENT_RULES;
+  const removed = applyRules(contentRules, missingRows)
     .filter(row => row.status !== 'removed')
     .map((previous): RowChange => ({
       previous,
-      row: { ...previous, status: 'removed' },
+      row: {
+        ...previous,
+        status: 'removed',
+        wasPending: previous.status === 'pending',
+      },
     }));
   return { changed, added: [...unmatchedReported], removed };
 }

@@ -30,19 +30,26 @@ export interface SyncTarget {
   providerAccountId: string;
 }
 
-function createRequest(
+/** Returns null for the first sync of `account` through a connection. */
+function findCheckpoint(
   { state: { link } }: SyncLease,
   { account, providerAccountId }: SyncTarget,
+): SyncCheckpoint | null {
+  const stored = link.checkpoints[account.id];
+  return stored?.providerAccountId === providerAccountId ? stored : null;
+}
+
+function createRequest(
+  lease: SyncLease,
+  target: SyncTarget,
   today: CalendarDate,
 ): TransactionPageRequest {
-  const stored = link.checkpoints[account.id];
-  const checkpoint =
-    stored?.providerAccountId === providerAccountId ? stored : null;
+  const checkpoint = findCheckpoint(lease, target);
   return {
-    accessToken: link.accessToken,
-    providerAccountId,
+    accessToken: lease.state.link.accessToken,
+    providerAccountId: target.providerAccountId,
     cursor: checkpoint?.cursor ?? null,
-    startDate: checkpoint
+    startDate: checkpoint?.syncedOn
       ? addDays(checkpoint.syncedOn, -WINDOW_OVERLAP_DAYS)
       : addDays(today, -INITIAL_WINDOW_DAYS),
     endDate: addDays(today, WINDOW_LOOKAHEAD_DAYS),
@@ -102,11 +109,18 @@ export async function syncAccount(
   const { account, providerAccountId } = target;
   const now = await clock.getEpochMs();
   const today = getBankDate(now);
+  const isNewConnection = findCheckpoint(lease, target) === null;
+  // A connection stays new until its first update is stored in full.
+  const clearedCheckpoint = isNewConnection
+    ? null
+    : { providerAccountId, cursor: null, syncedOn: null };
 
   function commitBatch(writes: RowWrite[], checkpoint: SyncCheckpoint | null) {
     return lease.runTransaction(async (transaction, { checkpoints }) => {
       await writeRows(firestore, transaction, writes, now);
-      return { checkpoints: { ...checkpoints, [account.id]: checkpoint } };
+      return checkpoint
+        ? { checkpoints: { ...checkpoints, [account.id]: checkpoint } }
+        : {};
     });
   }
 
@@ -117,7 +131,7 @@ export async function syncAccount(
     lease.renewIfExpiring,
   );
   if (pages === 'cursorExpired') {
-    await commitBatch([], null);
+    await commitBatch([], clearedCheckpoint);
     return { isComplete: false };
   }
   if (pages === 'notReady') {
@@ -129,12 +143,12 @@ export async function syncAccount(
   const batches = createBatches(
     firestore,
     account,
-    reconcileRows(storedRows, update),
+    reconcileRows(storedRows, update, { isNewConnection }),
   );
   // The old cursor does not describe a partly applied update, so it is cleared:
   // the retry after a crash then compares the whole history.
   for (const batch of batches.slice(0, -1)) {
-    await commitBatch(batch, null);
+    await commitBatch(batch, clearedCheckpoint);
   }
   const lastPage = pages.at(-1);
   await commitBatch(batches.at(-1) ?? [], {
