@@ -4,6 +4,7 @@ import type { CallableHandler } from '../context';
 import { getAccountSummary, type LinkState } from './linkState';
 import { createLinkStore, type LinkStore, readOwnedState } from './linkStore';
 import {
+  filterByTypeAndMask,
   filterByTypeMaskAndName,
   findUnmatchedAccounts,
 } from './matchAccounts';
@@ -40,7 +41,7 @@ export async function findLinkableAccounts(
     .map(account => ({
       ...getAccountSummary(account),
       providerAccountId: account.providerAccountId,
-      possibleMatchIds: filterByTypeMaskAndName(matchCandidates, account).map(
+      possibleMatchIds: filterByTypeAndMask(matchCandidates, account).map(
         ({ id }) => id,
       ),
     }));

@@ -32,7 +32,7 @@ describe('matchAccounts', () => {
     });
   });
 
-  test.each([{ type: 'savings' }, { mask: '9999' }, { name: 'Bills' }])(
+  test.each([{ type: 'savings' }, { mask: '9999' }])(
     'does not match an account that differs by %o',
     difference => {
       const result = matchAccounts(
@@ -46,6 +46,30 @@ describe('matchAccounts', () => {
       });
     },
   );
+
+  test('is ambiguous when only the name differs', () => {
+    const result = matchAccounts(
+      [{ ...checking, id: 'a' }],
+      [{ ...checking, name: 'Total Checking', providerAccountId: 'new' }],
+      { a: 'old' },
+    );
+    expect(result).toEqual({
+      providerAccountIds: { a: 'old' },
+      isAmbiguous: true,
+    });
+  });
+
+  test('is not ambiguous when another account takes the only candidate', () => {
+    const result = matchAccounts(
+      [
+        { ...checking, name: 'Closed', id: 'a' },
+        { ...checking, id: 'b' },
+      ],
+      [{ ...checking, providerAccountId: 'new' }],
+      { a: 'old-1', b: 'old-2' },
+    );
+    expect(result.isAmbiguous).toBe(false);
+  });
 
   test('is ambiguous when two reported accounts have equal attributes', () => {
     const result = matchAccounts(

@@ -18,16 +18,21 @@ function normalizeName(name: string): string {
   return collapseWhitespace(name).toLowerCase();
 }
 
-/** Returns the `accounts` that have the type, mask and name of `target`. */
-export function filterByTypeMaskAndName<Account extends AccountAttributes>(
+export function filterByTypeAndMask<Account extends AccountAttributes>(
   accounts: readonly Account[],
   target: AccountAttributes,
 ): Account[] {
   return accounts.filter(
-    ({ type, mask, name }) =>
-      type === target.type &&
-      mask === target.mask &&
-      normalizeName(name) === normalizeName(target.name),
+    ({ type, mask }) => type === target.type && mask === target.mask,
+  );
+}
+
+export function filterByTypeMaskAndName<Account extends AccountAttributes>(
+  accounts: readonly Account[],
+  target: AccountAttributes,
+): Account[] {
+  return filterByTypeAndMask(accounts, target).filter(
+    ({ name }) => normalizeName(name) === normalizeName(target.name),
   );
 }
 
@@ -51,7 +56,8 @@ export function findUnmatchedAccounts<Reported extends ReportedAccount>(
 
 /**
  * Pairs accounts by provider id, then by attributes that are unique on both
- * sides. `isAmbiguous` is true if several accounts share the attributes.
+ * sides. `isAmbiguous` is true if a linked account and a reported one remain
+ * unpaired although they share a type and mask.
  */
 export function matchAccounts(
   linkedAccounts: readonly LinkedAccount[],
@@ -64,7 +70,6 @@ export function matchAccounts(
     previousIds,
   );
   const providerAccountIds = { ...previousIds };
-  let isAmbiguous = false;
   for (const account of unmatched.linked) {
     const [candidate, ...otherCandidates] = filterByTypeMaskAndName(
       unmatched.reported,
@@ -78,10 +83,16 @@ export function matchAccounts(
       filterByTypeMaskAndName(unmatched.linked, account).length === 1;
     if (isUnique) {
       providerAccountIds[account.id] = candidate.providerAccountId;
-    } else {
-      isAmbiguous = true;
     }
   }
+  const remaining = findUnmatchedAccounts(
+    linkedAccounts,
+    reportedAccounts,
+    providerAccountIds,
+  );
+  const isAmbiguous = remaining.linked.some(
+    account => filterByTypeAndMask(remaining.reported, account).length > 0,
+  );
   return { providerAccountIds, isAmbiguous };
 }
 

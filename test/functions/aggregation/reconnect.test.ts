@@ -9,6 +9,7 @@ import {
   LAKESHORE,
   SECOND_LOGIN,
   selectAsNew,
+  SUMMIT,
 } from './fixture';
 
 let fixture;
@@ -168,6 +169,44 @@ describe('a reconnect with ambiguous accounts', () => {
     await expect(selectMatches([accountIds[0], 'other'])).rejects.toMatchObject(
       { code: 'conflict' },
     );
+  });
+});
+
+describe('an account that returns with a new id and name', () => {
+  let institutionId, accountIds;
+  beforeEach(async () => {
+    institutionId = await fixture.linkInstitution(SUMMIT);
+    accountIds = await readAccountIds();
+    const { provider } = fixture;
+    const summit = provider.getInstitution(SUMMIT);
+    jest.spyOn(provider, 'getInstitution').mockReturnValue({
+      ...summit,
+      accounts: [{ ...summit.accounts[0], name: 'Premier Card' }],
+    });
+    await provider.controls.reissueIds(fixture.getScope(SUMMIT));
+  });
+
+  test('needs account selection after a reconnect', async () => {
+    expect(await fixture.reconnect(institutionId)).toMatchObject({
+      needsAccountSelection: true,
+    });
+  });
+
+  test('stays one account when the customer matches it', async () => {
+    await fixture.reconnect(institutionId);
+    const [{ providerAccountId }] = await fixture.listLinkable(institutionId);
+    await fixture.call('selectAccounts', {
+      institutionId,
+      selections: [{ providerAccountId, matchedAccountId: accountIds[0] }],
+    });
+    await expectReportedAccounts(accountIds);
+  });
+
+  test('is offered as a possible match in a new link', async () => {
+    const newLink = await fixture.connect(SUMMIT);
+    expect(await fixture.listLinkable(newLink.institutionId)).toMatchObject([
+      { name: 'Premier Card', possibleMatchIds: accountIds },
+    ]);
   });
 });
 
