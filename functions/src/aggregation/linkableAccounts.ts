@@ -1,4 +1,5 @@
 import type { LinkableAccount } from '../../../domain/callables/linking';
+import { isTransientFailure } from '../../../domain/institutions';
 import { MINUTE_MS } from '../../../domain/time';
 import type { CallableHandler } from '../context';
 import { getAccountSummary, type LinkState } from './linkState';
@@ -57,16 +58,19 @@ export const listLinkableAccounts: CallableHandler<
     userId,
     institutionId,
   );
-  const reportAgeMs = (await clock.getEpochMs()) - institution.lastSyncAt;
-  if (institution.syncFailure !== null || reportAgeMs >= MAX_REPORT_AGE_MS) {
+  const reportCutoffMs = (await clock.getEpochMs()) - MAX_REPORT_AGE_MS;
+  if (institution.lastSyncAt <= reportCutoffMs) {
     await syncInstitution(context, institutionId, 'refresh');
   }
   return firestore.runTransaction(
     async transaction => {
       const store = createLinkStore(firestore, transaction);
       const state = await store.getOwnedState(userId, institutionId);
-      if (state.institution.syncFailure !== null) {
-        throw toRefusal(state.institution.syncFailure);
+      const { syncFailure, lastSyncAt } = state.institution;
+      const isReportStale = lastSyncAt <= reportCutoffMs;
+      // A sync that failed only on transactions still updates the report.
+      if (syncFailure && (isReportStale || !isTransientFailure(syncFailure))) {
+        throw toRefusal(syncFailure);
       }
       return { accounts: await findLinkableAccounts(store, state) };
     },

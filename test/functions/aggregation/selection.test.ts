@@ -1,5 +1,6 @@
 import { accountSchema } from '../../../domain/accounts';
 import { HOUR_MS } from '../../../domain/time';
+import { ProviderError } from '../../../functions/src/aggregation/provider';
 import { runInParallel } from '../../support/runInParallel';
 import { createFixture, FARHARBOR, LAKESHORE, selectAsNew } from './fixture';
 
@@ -88,6 +89,15 @@ describe('after a completed link', () => {
       selectAccounts(loan, { providerAccountId: 'unknown' }),
     ).rejects.toMatchObject({ code: 'conflict' });
     expect(await fixture.readDocuments('accounts')).toEqual([]);
+  });
+
+  test('a failure of one account’s transactions does not block the listing', async () => {
+    await selectAccounts(savings);
+    jest
+      .spyOn(fixture.provider, 'listTransactions')
+      .mockRejectedValue(new ProviderError('outage'));
+    fixture.advanceTime(HOUR_MS);
+    expect(await fixture.listLinkable(institutionId)).toEqual([loan]);
   });
 
   test.each([
