@@ -8,11 +8,11 @@ import { getProviderLinks, type ProviderLink } from './records';
 import { INITIAL_BACKOFF_MS, scheduleRetry } from './syncSchedule';
 
 /** Deletes children before parents, so that a retry finds what remains. */
-async function deleteInstitution(
+async function deleteAccounts(
   firestore: Firestore,
   institutionId: string,
 ): Promise<void> {
-  const { institutions, accounts, ...collections } = getCollections(firestore);
+  const { accounts, ...collections } = getCollections(firestore);
   // Once the transactions are deleted, the rules accept no annotation or photo.
   const childCollections = [
     collections.digests,
@@ -32,14 +32,20 @@ async function deleteInstitution(
     }
     await account.ref.delete();
   }
+}
+
+async function deleteInstitution(
+  firestore: Firestore,
+  institutionId: string,
+): Promise<void> {
   await firestore
     .batch()
-    .delete(institutions.doc(institutionId))
+    .delete(getCollections(firestore).institutions.doc(institutionId))
     .delete(getProviderLinks(firestore).doc(institutionId))
     .commit();
 }
 
-async function deferRemoval(
+async function deferRevocation(
   { firestore, clock }: ServerContext,
   institutionId: string,
   retryAfterMs: number | null,
@@ -57,14 +63,18 @@ async function deferRemoval(
   });
 }
 
-/** Revokes a removed link and deletes its data, or schedules a retry. */
+/**
+ * Revokes a removed link and deletes its data. Only a failed revocation is
+ * deferred, because the app keeps the media of any photo record that remains.
+ */
 export async function finishRemoval(
   context: ServerContext,
   { id, accessToken }: ProviderLink,
 ): Promise<void> {
   const failure = await tryRevokeAccess(requireProvider(context), accessToken);
+  await deleteAccounts(context.firestore, id);
   if (failure) {
-    await deferRemoval(context, id, failure.retryAfterMs);
+    await deferRevocation(context, id, failure.retryAfterMs);
   } else {
     await deleteInstitution(context.firestore, id);
   }

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { ProviderError } from '../../../functions/src/aggregation/provider';
+import { collections } from '../../support/collections';
 import { createFixture, LAKESHORE, SUMMIT } from './fixture';
 
 let fixture, institutionId;
@@ -103,6 +104,8 @@ test('a reconnect that ends after the removal recreates nothing', async () => {
 
 describe('when revoking fails transiently', () => {
   beforeEach(async () => {
+    const [{ id: accountId, userId }] = await fixture.readDocuments('accounts');
+    await collections.photos.add({ userId, accountId });
     await fixture.setFailure(SUMMIT, 'outage');
     await removeInstitution();
     await fixture.setFailure(SUMMIT, null);
@@ -114,6 +117,13 @@ describe('when revoking fails transiently', () => {
       { linkStatus: 'removed', syncFailure: null },
     ]);
   });
+
+  test.each(['accounts', 'transactions', 'photos'])(
+    'the %s are deleted at once',
+    async collectionName => {
+      expect(await fixture.readDocuments(collectionName)).toEqual([]);
+    },
+  );
 
   test('the job finishes the removal', async () => {
     await fixture.runJobAfter(MINUTE_MS);
