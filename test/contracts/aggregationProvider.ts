@@ -183,17 +183,24 @@ export function describeAggregationProvider(
         await expectProviderError(readRows(), 'loginRequired');
       });
 
-      test('restores access with a reconnect', async () => {
+      async function reconnectExpiredLogin() {
         await sandbox.expireLogin();
         const reconnectPage = await startLink({
           mode: 'reconnect',
           accessToken: connection.accessToken,
         });
         await sandbox.signIn(reconnectPage.url);
-        const { accounts } = await listAccounts(
-          await completeLink(reconnectPage),
-        );
+        return completeLink(reconnectPage);
+      }
+
+      test('restores access with a reconnect', async () => {
+        const { accounts } = await listAccounts(await reconnectExpiredLogin());
         expect(accounts).not.toEqual([]);
+      });
+
+      test('keeps connectionId through a reconnect', async () => {
+        const { connectionId } = await reconnectExpiredLogin();
+        expect(connectionId).toBe(connection.connectionId);
       });
 
       test('revokes access repeatably', async () => {

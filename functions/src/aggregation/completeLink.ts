@@ -24,11 +24,12 @@ async function fetchConnectionReport(
   const connection = await callProvider(() =>
     provider.completeLink({ userId, linkToken }),
   );
+  const { accessToken, connectionId } = connection;
   // Recorded first, so that the job revokes the token if it is never linked.
   await getLinkSessions(context.firestore)
     .doc(id)
-    .update({ issuedAccessToken: connection.accessToken });
-  const accounts = await fetchAccounts(provider, connection.accessToken);
+    .update({ issuedConnection: { accessToken, connectionId } });
+  const accounts = await fetchAccounts(provider, accessToken);
   return {
     ...connection,
     accounts,

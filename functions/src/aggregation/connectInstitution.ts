@@ -112,9 +112,11 @@ export async function connectInstitution(
   const { userId, target } = session;
   if (target.mode === 'reconnect') {
     const state = await store.getOwnedState(userId, target.institutionId);
+    const { accessToken, connectionId } = state.link;
     return {
       state: applyConnection(state, report),
-      redundantAccessToken: null,
+      redundantAccessToken:
+        connectionId === report.connectionId ? null : accessToken,
     };
   }
 

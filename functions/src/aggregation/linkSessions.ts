@@ -13,7 +13,7 @@ import {
   toProviderError,
   tryRevokeAccess,
 } from './providerClient';
-import { getLinkSessions, type LinkSession } from './records';
+import { getLinkSessions, getProviderLinks, type LinkSession } from './records';
 
 // Until its cleanup, a session answers a repeated completeLink.
 const CLEANUP_DELAY_MS = DAY_MS;
@@ -74,19 +74,27 @@ export const startLink: CallableHandler<'startLink'> = async (
     linkToken,
     cleanupAt: (await context.clock.getEpochMs()) + CLEANUP_DELAY_MS,
     institutionId: null,
-    issuedAccessToken: null,
+    issuedConnection: null,
     redundantAccessToken: null,
   });
   return { linkSessionId: sessionRef.id, url, expiresAt };
 };
 
-function getUnusedToken(session: LinkSession): string | null {
-  if (session.target.mode === 'reconnect') {
+async function findUnusedToken(
+  { firestore }: ServerContext,
+  { institutionId, issuedConnection, redundantAccessToken }: LinkSession,
+): Promise<string | null> {
+  if (institutionId !== null) {
+    return redundantAccessToken;
+  }
+  if (issuedConnection === null) {
     return null;
   }
-  return session.institutionId === null
-    ? session.issuedAccessToken
-    : session.redundantAccessToken;
+  // A reconnect can return either the link's own connection or a new one.
+  const links = await getProviderLinks(firestore)
+    .where('connectionId', '==', issuedConnection.connectionId)
+    .get();
+  return links.empty ? issuedConnection.accessToken : null;
 }
 
 /** Revokes the token that `session` left unused, then deletes the session. */
@@ -95,7 +103,7 @@ export async function cleanUpSession(
   session: LinkSession,
 ): Promise<void> {
   const sessionRef = getLinkSessions(context.firestore).doc(session.id);
-  const accessToken = getUnusedToken(session);
+  const accessToken = await findUnusedToken(context, session);
   const failure =
     accessToken === null
       ? null

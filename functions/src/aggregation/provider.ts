@@ -39,7 +39,7 @@ export type StartLinkRequest = ProviderLinkTarget & {
 
 export interface ProviderConnection {
   accessToken: string;
-  /** Names the connection in webhook events. It is not a secret. */
+  /** Names the connection in webhook events, and survives a reconnect. Not secret. */
   connectionId: string;
   institution: InstitutionListing;
 }

@@ -42,8 +42,8 @@ export interface LinkSession {
   cleanupAt: number;
   /** The result; null until the session is completed. */
   institutionId: string | null;
-  issuedAccessToken: string | null;
-  /** The unused token after a new link is merged into an existing one. */
+  issuedConnection: { accessToken: string; connectionId: string } | null;
+  /** The unused token, if the session left two connections for one login. */
   redundantAccessToken: string | null;
 }
 

@@ -61,10 +61,50 @@ describe('a linked login', () => {
     await expectReportedAccounts(accountIds);
   });
 
-  test('reconnects after the provider has ended the connection', async () => {
-    await fixture.provider.revokeAccess(fixture.providerState.connections[0]);
-    await fixture.reconnect(institutionId);
+  async function reconnectWithFailedAccountRequest() {
+    jest
+      .spyOn(fixture.provider, 'listAccounts')
+      .mockRejectedValueOnce(new ProviderError('outage'));
+    await expect(fixture.reconnect(institutionId)).rejects.toMatchObject({
+      code: 'providerUnavailable',
+    });
+  }
+
+  test('keeps its connection after an incomplete reconnect', async () => {
+    await reconnectWithFailedAccountRequest();
+    await fixture.runJobAfter(DAY_MS);
     await expectReportedAccounts(accountIds);
+  });
+
+  describe('whose connection the provider has ended', () => {
+    beforeEach(() =>
+      fixture.provider.revokeAccess(fixture.providerState.connections[0]),
+    );
+
+    test('keeps the new connection of a reconnect', async () => {
+      await fixture.reconnect(institutionId);
+      await fixture.runJobAfter(DAY_MS);
+      await expectReportedAccounts(accountIds);
+    });
+
+    test('revokes the new connection of an incomplete reconnect', async () => {
+      await reconnectWithFailedAccountRequest();
+      await fixture.runJobAfter(DAY_MS);
+      expect(fixture.providerState.connections).toEqual([]);
+    });
+
+    test('keeps one connection after two overlapping reconnects', async () => {
+      const session = await fixture.finishPage({
+        mode: 'reconnect',
+        institutionId,
+      });
+      await fixture.reconnect(institutionId);
+      await fixture.call('completeLink', session);
+      const [{ accessToken }] = await fixture.readDocuments('providerLinks');
+      expect(fixture.providerState.connections).toMatchObject([
+        { accessToken },
+      ]);
+    });
   });
 
   test('ignores a sync failure that began before a reconnect', async () => {

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { ProviderError } from '../../../functions/src/aggregation/provider';
 import { collections } from '../../support/collections';
 import { createFixture, LAKESHORE, SUMMIT } from './fixture';
@@ -90,16 +90,26 @@ test('a sync that ends after the removal recreates nothing', async () => {
   expect(await readLinkDocuments()).toEqual([]);
 });
 
-test('a reconnect that ends after the removal recreates nothing', async () => {
-  const session = await fixture.finishPage({
-    mode: 'reconnect',
-    institutionId,
+describe('a reconnect that ends after the removal', () => {
+  beforeEach(async () => {
+    const session = await fixture.finishPage({
+      mode: 'reconnect',
+      institutionId,
+    });
+    await removeInstitution();
+    await expect(fixture.call('completeLink', session)).rejects.toMatchObject({
+      code: 'notFound',
+    });
   });
-  await removeInstitution();
-  await expect(fixture.call('completeLink', session)).rejects.toMatchObject({
-    code: 'notFound',
+
+  test('recreates nothing', async () => {
+    expect(await readLinkDocuments()).toEqual([]);
   });
-  expect(await readLinkDocuments()).toEqual([]);
+
+  test('is revoked by the job', async () => {
+    await fixture.runJobAfter(DAY_MS);
+    expect(fixture.providerState.connections).toEqual([]);
+  });
 });
 
 describe('when revoking fails transiently', () => {
