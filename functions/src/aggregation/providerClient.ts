@@ -58,15 +58,32 @@ export function requireProvider(context: ServerContext): AggregationProvider {
   return context.aggregationProvider;
 }
 
-/** Treats a timeout or any other untyped error as an outage. */
-export function toProviderError(error: unknown): ProviderError {
+/** Omits the message, which may quote an access token or a transaction. */
+function getLogFields(error: unknown) {
+  if (!(error instanceof Error)) {
+    return { errorName: typeof error };
+  }
+  return {
+    errorName: error.name,
+    // Firestore sets `code` to a gRPC status.
+    errorCode:
+      'code' in error && typeof error.code === 'number' ? error.code : null,
+    stack: error.stack?.match(/^ +at .*/gm)?.join('\n'),
+  };
+}
+
+/** Logs a timeout or any other untyped error, and treats it as an outage. */
+export function toProviderError(
+  error: unknown,
+  operationName = 'Provider request',
+): ProviderError {
   if (error instanceof ProviderError) {
     return error;
   }
-  // An adapter's error message may quote an access token.
-  logger.error('Provider request failed with an untyped error', {
-    errorName: error instanceof Error ? error.name : typeof error,
-  });
+  logger.error(
+    `${operationName} failed with an untyped error`,
+    getLogFields(error),
+  );
   return new ProviderError('outage');
 }
 

@@ -73,7 +73,10 @@ async function runSync(
       if (error instanceof LeaseLostError) {
         break;
       }
-      outcome.failure = toProviderError(error);
+      outcome.failure = toProviderError(
+        error,
+        `Sync of accountId "${target.account.id}"`,
+      );
       // Every other failure applies to the whole connection.
       if (outcome.failure.code !== 'outage') {
         break;

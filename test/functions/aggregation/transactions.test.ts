@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import times from 'lodash/times';
 import { MINUTE_MS } from '../../../domain/time';
 import { ProviderError } from '../../../functions/src/aggregation/provider';
@@ -381,6 +382,37 @@ describe('a window with no historyStartDate', () => {
       { description: 'CAFE', status: 'removed' },
       { description: 'METRO', status: 'posted' },
     ]);
+  });
+});
+
+describe('a failure in our own code', () => {
+  let accountId;
+  beforeEach(async () => {
+    fixture = await createHistoryFixture('window', [CAFE]);
+    const [digest] = await fixture.readDocuments('digests');
+    accountId = digest.accountId;
+    // JSON.parse quotes its input in the error message.
+    await collections.digests.doc(digest.id).update({ rows: CAFE.description });
+    logger.error.mockClear();
+    await fixture.refreshLinks();
+  });
+
+  test('is logged with the account id and the stack', () => {
+    expect(logger.error.mock.calls).toMatchObject([
+      [
+        expect.stringContaining(`Sync of accountId "${accountId}" failed`),
+        {
+          errorName: 'SyntaxError',
+          stack: expect.stringContaining('readAffectedRows'),
+        },
+      ],
+    ]);
+  });
+
+  test('is logged without transaction data', () => {
+    expect(JSON.stringify(logger.error.mock.calls)).not.toContain(
+      CAFE.description,
+    );
   });
 });
 
