@@ -68,6 +68,28 @@ test.each(['48.01', 'cafe party', '.*'])('%j finds nothing', text => {
   expect(searchIds({ text })).toEqual([]);
 });
 
+describe('an amount is read in each account’s currency', () => {
+  const currencies = ['USD', 'JPY', 'KWD'];
+  const accounts = new Map(
+    currencies.map(currency => [currency, buildAccount({ currency })]),
+  );
+  const digests = buildDigests(
+    currencies.map(accountId => buildRow({ accountId, amount: -50_000 })),
+  );
+
+  test.each([
+    ['500', 'USD'],
+    ['50000', 'JPY'],
+    ['−¥50,000', 'JPY'],
+    ['50', 'KWD'],
+    ['50.000', 'KWD'],
+  ])('%j finds only the %s row', (text, accountId) => {
+    expect(
+      searchHistory(digests, new Map(), { ...EMPTY_FILTER, text }, accounts),
+    ).toMatchObject([{ accountId }]);
+  });
+});
+
 test('filters by tag', () => {
   expect(searchIds({ tag: 'groceries' })).toEqual(['market']);
 });

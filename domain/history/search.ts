@@ -1,4 +1,7 @@
+import memoize from 'lodash/memoize';
+import { bankConfig } from '../bankConfig';
 import { type CalendarDate, getMonth } from '../calendar';
+import { getCurrencySymbol, getDecimalCount } from '../money';
 import { parseAmount } from '../parseAmount';
 import { foldForSearch } from '../text';
 import {
@@ -8,6 +11,7 @@ import {
 } from './annotations';
 import type { Digest, HistoryRow } from './digest';
 import { getDigestRows, getFoldedDescriptions } from './digestCache';
+import type { AccountIndex } from './rows';
 
 /** Both ends are inclusive; null leaves an end open. */
 export interface DateRange {
@@ -33,24 +37,30 @@ interface SearchTerm {
   amountRange: { min: number; max: number } | null;
 }
 
-/** "48" covers 48.00 to 48.99 and "48.5" covers 48.50 to 48.59. */
-function parseAmountRange(text: string): SearchTerm['amountRange'] {
-  const parsed = parseAmount(text.replace(/^[-−+]/, ''));
+/** In dollars, "48" covers 48.00 to 48.99 and "48.5" covers 48.50 to 48.59. */
+function parseAmountRange(
+  text: string,
+  currency: string,
+): SearchTerm['amountRange'] {
+  const symbol = foldForSearch(getCurrencySymbol(currency));
+  const numberText = text.replace(/^[-−+]/, '').replace(symbol, '');
+  const parsed = parseAmount(numberText, currency);
   if (!parsed.ok) {
     return null;
   }
-  const missingDecimalCount = 2 - (text.split('.')[1]?.length ?? 0);
+  const missingDecimalCount =
+    getDecimalCount(currency) - (text.split('.')[1]?.length ?? 0);
   return {
     min: parsed.amount,
     max: parsed.amount + 10 ** missingDecimalCount - 1,
   };
 }
 
-function parseSearchTerms(searchText: string): SearchTerm[] {
+function parseSearchTerms(searchText: string, currency: string): SearchTerm[] {
   return foldForSearch(searchText)
     .split(/\s+/)
     .filter(text => !/^[-−+]?\$?$/.test(text))
-    .map(text => ({ text, amountRange: parseAmountRange(text) }));
+    .map(text => ({ text, amountRange: parseAmountRange(text, currency) }));
 }
 
 export function isFilterActive({
@@ -112,18 +122,25 @@ function overlapsRange({ month }: Digest, { from, to }: DateRange): boolean {
 
 /**
  * Returns the matching rows in the order of `digests`. Each word of the text
- * must match the description, the note, a tag or the amount.
+ * must match the description, the note, a tag or the amount. An account that
+ * is absent from `accounts` has the bank's currency.
  */
 export function searchHistory(
   digests: readonly Digest[],
   annotations: AnnotationIndex,
   filter: HistoryFilter,
+  accounts?: AccountIndex,
 ): HistoryRow[] {
-  const terms = parseSearchTerms(filter.text);
+  const getTerms = memoize((currency: string) =>
+    parseSearchTerms(filter.text, currency),
+  );
   const matches: HistoryRow[] = [];
   for (const digest of digests.filter(candidate =>
     overlapsRange(candidate, filter),
   )) {
+    const terms = getTerms(
+      accounts?.get(digest.accountId)?.currency ?? bankConfig.currency,
+    );
     const descriptions =
       terms.length > 0 ? getFoldedDescriptions(digest) : null;
     getDigestRows(digest).forEach((row, index) => {

@@ -83,6 +83,7 @@ export function useTransactionSearch(accountId: string | undefined) {
       ),
       annotations,
       filter,
+      accounts,
     );
     return {
       rows: sortRowsNewestFirst(matches),
