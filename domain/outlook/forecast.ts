@@ -2,11 +2,8 @@ import type { Account } from '../accounts';
 import type { CalendarDate } from '../calendar';
 import { type MinorUnits, sumAmounts } from '../money';
 import { getCountedBalance, isDepositAccount } from '../netTotal';
-import {
-  listUpcomingItems,
-  type OutlookSources,
-  type UpcomingItem,
-} from './upcomingItems';
+import type { OutlookSources } from './sources';
+import { listUpcomingItems, type UpcomingItem } from './upcomingItems';
 
 export interface BalancePoint {
   date: CalendarDate;

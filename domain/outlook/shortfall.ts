@@ -5,7 +5,7 @@ import { type MinorUnits, toMinorUnits } from '../money';
 import type { Order } from '../movements/order';
 import { isFundingAccount } from '../movements/orderRules';
 import { type BalancePoint, buildForecasts, type Forecast } from './forecast';
-import type { OutlookSources } from './upcomingItems';
+import type { OutlookSources } from './sources';
 
 const TRANSFER_ROUNDING_CENTS = 10_00;
 

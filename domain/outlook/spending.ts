@@ -1,10 +1,17 @@
 import groupBy from 'lodash/groupBy';
-import { getMonth } from '../calendar';
+import { addMonths, getMonth } from '../calendar';
 import type { AnnotationIndex } from '../history/annotations';
-import type { HistoryRow } from '../history/digest';
-import type { AccountIndex } from '../history/rows';
+import type { Digest, HistoryRow } from '../history/digest';
+import {
+  type AccountIndex,
+  listCountedRows,
+  sortRowsNewestFirst,
+} from '../history/rows';
 import { type MinorUnits, sumAmounts, toMinorUnits } from '../money';
-import type { Pairing } from './pairing';
+import { type Dismissal, getDismissedIds } from './dismissals';
+import { findPairings, type Pairing } from './pairing';
+
+const MONTH_COUNT = 12;
 
 export interface RowTotal {
   /** Zero or positive. */
@@ -16,6 +23,22 @@ export interface MonthlyFlow {
   month: string;
   moneyIn: RowTotal;
   moneyOut: RowTotal;
+}
+
+export interface Spending {
+  /** Newest first. */
+  flows: MonthlyFlow[];
+  /** Includes dismissed pairings, so that the customer can restore them. */
+  pairings: Pairing[];
+}
+
+interface SpendingOptions {
+  /** True if older digests are not loaded. */
+  isPartial: boolean;
+  currentMonth: string;
+  currency: string;
+  accounts: AccountIndex;
+  dismissals: readonly Dismissal[];
 }
 
 interface FlowOptions {
@@ -54,6 +77,35 @@ export function summarizeMonths(
       moneyOut: totalRows(monthRows.filter(row => row.amount < 0)),
     };
   });
+}
+
+/** Summarizes the last twelve months of `digests`, which are newest first. */
+export function summarizeSpending(
+  digests: readonly Digest[],
+  { isPartial, currentMonth, currency, accounts, dismissals }: SpendingOptions,
+): Spending {
+  const oldestMonth = digests.at(-1)?.month ?? currentMonth;
+  // The oldest month of a partial history may lack some accounts.
+  const months = Array.from({ length: MONTH_COUNT }, (_, index) =>
+    addMonths(currentMonth, -index),
+  ).filter(month => (isPartial ? month > oldestMonth : month >= oldestMonth));
+  // One more month, since a transfer can leave in one and arrive in the next.
+  const firstMonth = addMonths(currentMonth, -MONTH_COUNT);
+  const rows = sortRowsNewestFirst(
+    listCountedRows(digests.filter(digest => digest.month >= firstMonth)),
+  );
+  const allPairings = findPairings(rows, accounts);
+  const dismissedIds = getDismissedIds(dismissals, 'pairing');
+  const pairings = allPairings.filter(
+    pairing => !dismissedIds.has(pairing.outgoing.id),
+  );
+  return {
+    flows: summarizeMonths(rows, { months, currency, accounts, pairings }),
+    pairings: allPairings.filter(
+      pairing =>
+        accounts.get(pairing.outgoing.accountId)?.currency === currency,
+    ),
+  };
 }
 
 /** Largest first. A row appears under each of its tags, or under null. */

@@ -1,17 +1,15 @@
 import { addDays, type CalendarDate, toEpochDay } from '../calendar';
-import type { HistoryRow } from '../history/digest';
-import type { AccountIndex } from '../history/rows';
 import { isSameMerchant } from '../merchant';
 import { type MinorUnits, negateAmount } from '../money';
 import type { Movement } from '../movements/movement';
 import type { Order } from '../movements/order';
 import { getNextOccurrence } from '../movements/repeat';
-import type { Payee } from '../payees';
 import {
   type Cadence,
   FORECAST_DAY_COUNT,
   type RecurringSeries,
 } from './series';
+import type { OutlookSources } from './sources';
 
 /** At most half a period, so that a known item matches only one estimate. */
 const MATCH_WINDOW_DAYS: Record<Cadence, number> = {
@@ -22,17 +20,6 @@ const MATCH_WINDOW_DAYS: Record<Cadence, number> = {
   yearly: 30,
 };
 const MAX_AMOUNT_RATIO = 2;
-
-export interface OutlookSources {
-  today: CalendarDate;
-  accounts: AccountIndex;
-  payees: readonly Payee[];
-  /** Scheduled movements, and possibly an order that is still under review. */
-  orders: readonly (Movement | Order)[];
-  series: readonly RecurringSeries[];
-  /** Recent pending rows and payments that belong to no series. */
-  unmatchedRows: readonly HistoryRow[];
-}
 
 interface DatedAmount {
   date: CalendarDate;

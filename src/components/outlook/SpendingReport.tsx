@@ -6,10 +6,10 @@ import { formatMoney } from '../../../domain/money';
 import {
   type MonthlyFlow,
   type RowTotal,
+  type Spending,
   summarizeTags,
 } from '../../../domain/outlook/spending';
 import { useAnnotations } from '../../hooks/history/useAnnotations';
-import type { Spending } from '../../hooks/outlook/useSpending';
 import { ActionRow } from '../common/ActionRow';
 import { RowGroup } from '../common/RowGroup';
 import { AmountBar } from './AmountBar';

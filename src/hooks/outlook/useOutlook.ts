@@ -1,15 +1,7 @@
 import { useMemo } from 'react';
-import {
-  addMonths,
-  type CalendarDate,
-  getMonth,
-} from '../../../domain/calendar';
-import type { Digest } from '../../../domain/history/digest';
-import { listCountedRows } from '../../../domain/history/rows';
 import { buildForecasts } from '../../../domain/outlook/forecast';
-import type { RecurringSeries } from '../../../domain/outlook/series';
 import { findShortfalls } from '../../../domain/outlook/shortfall';
-import type { OutlookSources } from '../../../domain/outlook/upcomingItems';
+import { buildOutlookSources } from '../../../domain/outlook/sources';
 import { useAlertsQuery } from '../../store/queries/alerts';
 import { useScheduledMovementsQuery } from '../../store/queries/movements';
 import { usePayeesQuery } from '../../store/queries/payees';
@@ -17,24 +9,6 @@ import { deriveLoadable } from '../../utils/loadable';
 import { useToday } from '../useToday';
 import { useOutlookHistory } from './useOutlookHistory';
 import { useRecurringSeries } from './useRecurringSeries';
-
-function listUnmatchedRows(
-  digests: Digest[],
-  series: RecurringSeries[],
-  today: CalendarDate,
-) {
-  const previousMonth = addMonths(getMonth(today), -1);
-  const matchedIds = new Set(
-    series.flatMap(({ rows }) => rows.map(row => row.id)),
-  );
-  return listCountedRows(
-    digests.filter(digest => digest.month >= previousMonth),
-  ).filter(
-    row =>
-      (row.status === 'pending' || row.kind === 'payment') &&
-      !matchedIds.has(row.id),
-  );
-}
 
 export function useOutlook() {
   const today = useToday();
@@ -55,15 +29,13 @@ export function useOutlook() {
       return undefined;
     }
     const { active: series, accounts } = recurring.data;
-    const unmatchedRows = listUnmatchedRows(history.data, series, today);
-    const sources: OutlookSources = {
+    const sources = buildOutlookSources(history.data, {
       today,
       accounts,
       series,
-      unmatchedRows,
       orders: scheduled.data,
       payees: payees.data,
-    };
+    });
     const forecasts = buildForecasts(sources);
     return {
       sources,
