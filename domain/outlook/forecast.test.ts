@@ -1,6 +1,11 @@
-import { buildAccount, buildRow } from '../../test/fakes/documents';
+import {
+  buildAccount,
+  buildDigests,
+  buildRow,
+} from '../../test/fakes/documents';
 import { buildForecasts } from './forecast';
 import { findShortfallAfterOrder, findShortfalls } from './shortfall';
+import { buildOutlookSources } from './sources';
 
 const POWER_BILL = {
   accountId: 'checking',
@@ -8,6 +13,7 @@ const POWER_BILL = {
   cadence: 'monthly',
   usualAmount: -140_00,
   expectedDates: ['2027-01-14'],
+  rows: [],
 };
 
 function buildPayment(overrides) {
@@ -22,7 +28,7 @@ function buildPayment(overrides) {
   };
 }
 
-function buildSources(overrides, savingsOverrides = {}) {
+function buildSources({ rows = [], ...overrides } = {}, savingsOverrides = {}) {
   const accounts = [
     buildAccount({ availableBalance: 500_00 }),
     buildAccount({
@@ -32,7 +38,7 @@ function buildSources(overrides, savingsOverrides = {}) {
       ...savingsOverrides,
     }),
   ];
-  return {
+  return buildOutlookSources(buildDigests(rows), {
     today: '2027-01-08',
     accounts: new Map(accounts.map(account => [account.id, account])),
     payees: [
@@ -41,9 +47,8 @@ function buildSources(overrides, savingsOverrides = {}) {
     ],
     orders: [],
     series: [],
-    unmatchedRows: [],
     ...overrides,
-  };
+  });
 }
 
 function listCheckingLines(overrides) {
@@ -75,9 +80,9 @@ describe('a forecast', () => {
       amount: -151_00,
       status: 'pending',
     });
-    expect(
-      listCheckingLines({ series: [POWER_BILL], unmatchedRows: [row] }),
-    ).toEqual([]);
+    expect(listCheckingLines({ series: [POWER_BILL], rows: [row] })).toEqual(
+      [],
+    );
   });
 
   test('includes each occurrence of a repeat in the next 30 days', () => {
@@ -115,6 +120,43 @@ describe('a forecast', () => {
       '2027-01-12 scheduled 64200',
       '2027-01-12 scheduled 50000',
     ]);
+  });
+});
+
+describe('a pending row', () => {
+  const rent = buildRow({
+    accountId: 'savings',
+    description: 'Rent',
+    amount: -900_00,
+    status: 'pending',
+  });
+  const bill = { ...POWER_BILL, accountId: 'savings', usualAmount: -200_00 };
+
+  function getLowestSavingsBalance(row, availableBalance) {
+    const [, forecast] = buildForecasts(
+      buildSources(
+        { rows: [row], series: [bill] },
+        { availableBalance, currentBalance: 1000_00 },
+      ),
+    );
+    return forecast.lowest.balance;
+  }
+
+  test.each([
+    [-900_00, -100_00],
+    [900_00, 1700_00],
+  ])('of %i is added to the current balance', (amount, expected) => {
+    expect(getLowestSavingsBalance({ ...rent, amount }, null)).toBe(expected);
+  });
+
+  test('is not added to the available balance', () => {
+    expect(getLowestSavingsBalance(rent, 100_00)).toBe(-100_00);
+  });
+
+  test('is not added to another account', () => {
+    expect(
+      getLowestSavingsBalance({ ...rent, accountId: 'checking' }, null),
+    ).toBe(800_00);
   });
 });
 

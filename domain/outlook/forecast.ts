@@ -22,15 +22,33 @@ export interface Forecast {
 }
 
 /** Returns null unless `account` is checking or savings with a known balance. */
-function buildForecast(
+function getStartingBalance(
   account: Account,
-  sources: OutlookSources,
-): Forecast | null {
+  { pendingRows }: OutlookSources,
+): MinorUnits | null {
   const counted = getCountedBalance(account);
   if (!counted || !isDepositAccount(account)) {
     return null;
   }
-  const start = { date: sources.today, balance: counted.amount };
+  if (counted.basis === 'available') {
+    return counted.amount;
+  }
+  // Neither the current balance nor the upcoming items include pending rows.
+  const pendingAmounts = pendingRows
+    .filter(row => row.accountId === account.id)
+    .map(row => row.amount);
+  return sumAmounts([counted.amount, ...pendingAmounts]);
+}
+
+function buildForecast(
+  account: Account,
+  sources: OutlookSources,
+): Forecast | null {
+  const balance = getStartingBalance(account, sources);
+  if (balance === null) {
+    return null;
+  }
+  const start = { date: sources.today, balance };
   const lines: ForecastLine[] = [];
   let lowest = start;
   for (const item of listUpcomingItems(account.id, sources)) {

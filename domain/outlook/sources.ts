@@ -16,6 +16,7 @@ interface OutlookInputs {
 }
 
 export interface OutlookSources extends OutlookInputs {
+  pendingRows: readonly HistoryRow[];
   /** Recent pending rows and payments that belong to no series. */
   unmatchedRows: readonly HistoryRow[];
 }
@@ -34,6 +35,7 @@ export function buildOutlookSources(
   );
   return {
     ...inputs,
+    pendingRows: recentRows.filter(row => row.status === 'pending'),
     unmatchedRows: recentRows.filter(
       row =>
         (row.status === 'pending' || row.kind === 'payment') &&
