@@ -3,8 +3,8 @@ import type { MinorUnits } from '../../../domain/money';
 import { Refusal } from '../../../domain/refusals';
 import { requireMediaStore } from '../../services/mediaStore';
 import { useServices } from '../../services/ServicesContext';
+import { useWithOrphanCleanup } from '../../store/queries/orphanedMedia';
 import { logFailure } from '../../utils/errors';
-import { useWithOrphanCleanup } from '../media/useOrphanCleanup';
 import type { CheckPhoto } from './useDepositForm';
 
 interface DepositDraft extends Record<CheckSide, CheckPhoto> {

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { InstitutionGroup } from '../../../domain/portfolio';
 import { useServices } from '../../services/ServicesContext';
 import { useAnnotationsQuery } from '../../store/queries/annotations';
+import { useWithOrphanCleanup } from '../../store/queries/orphanedMedia';
 import { usePhotosQuery } from '../../store/queries/photos';
 import { deriveLoadable } from '../../utils/loadable';
-import { useWithOrphanCleanup } from '../media/useOrphanCleanup';
 
 export function useInstitutionRemoval({
   institution,

@@ -7,8 +7,8 @@ import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { StoredPhoto } from '../../components/media/StoredPhoto';
-import { useReceiptDeletion } from '../../hooks/history/useReceiptDeletion';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useDeleteReceiptMutation } from '../../store/queries/photos';
 import type { RouteProps } from '../../types/routes';
 
 export function PhotoViewerScreen({
@@ -16,7 +16,7 @@ export function PhotoViewerScreen({
   route,
 }: RouteProps<'PhotoViewer'>) {
   const { title, photoId, attachedTo } = route.params;
-  const deletion = useReceiptDeletion(photoId);
+  const deletion = useDeleteReceiptMutation(photoId);
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
 

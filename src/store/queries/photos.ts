@@ -1,18 +1,30 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { z } from 'zod';
-import { photoSchema } from '../../../domain/photos';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  MAX_PHOTO_COUNT,
+  type TransactionReference,
+} from '../../../domain/history/annotations';
+import { type Photo, photoSchema } from '../../../domain/photos';
+import { Refusal } from '../../../domain/refusals';
+import { requireMediaStore } from '../../services/mediaStore';
 import { useServices } from '../../services/ServicesContext';
 import { encodeBase64, toJpegDataUri } from '../../utils/base64';
 import { useCustomerScope } from '../customerScope';
-import { useLiveQuery } from './liveQuery';
-import { useOutboxList } from './outboxList';
+import { useUpdateAnnotation } from './annotations';
+import { upsertLiveDocument, useLiveQuery } from './liveQuery';
+import { useWithOrphanCleanup } from './orphanedMedia';
 
-const storageKeysSchema = z.array(z.string());
+const COLLECTION = 'photos';
+
+interface NewPhoto {
+  /** Stays the same on a retry, so a lost response cannot attach it twice. */
+  id: string;
+  jpeg: Uint8Array;
+}
 
 export function usePhotosQuery() {
   return useLiveQuery({
-    name: 'photos',
-    query: { collection: 'photos' },
+    name: COLLECTION,
+    query: { collection: COLLECTION },
     schema: photoSchema,
   });
 }
@@ -34,40 +46,76 @@ export function usePhotoUriQuery(storageKey: string | undefined) {
   });
 }
 
-/**
- * The MediaStore and Firestore cannot change atomically. So media is listed
- * here before its photo record is created or deleted, and is collected later:
- * deleted if no record exists by then, and kept otherwise.
- */
-export function useOrphanCandidates() {
-  const { backend, mediaStore } = useServices();
-  const { userId } = useCustomerScope();
-  const { items, updateItems } = useOutboxList(
-    'orphanCandidates',
-    storageKeysSchema,
-  );
+export function useAttachReceiptMutation(reference: TransactionReference) {
+  const { clock, mediaStore } = useServices();
+  const { userId, queryClient } = useCustomerScope();
+  const updateAnnotation = useUpdateAnnotation();
+  const runWithOrphanCleanup = useWithOrphanCleanup();
 
-  return {
-    candidates: items,
-
-    addCandidates: (storageKeys: string[]) =>
-      updateItems(candidates => [...candidates, ...storageKeys]),
-
-    /** Call only when no write to their photo records can still be in flight. */
-    async collectOrphans(storageKeys: string[]) {
-      for (const storageKey of storageKeys) {
-        const records = await backend.fetchDocuments({
-          collection: 'photos',
-          userId,
-          filters: [['storageKey', '==', storageKey]],
-        });
-        if (records.length === 0) {
-          await mediaStore?.delete(storageKey);
-        }
-        await updateItems(candidates =>
-          candidates.filter(candidate => candidate !== storageKey),
+  async function createRecord(photo: Photo) {
+    let wasAlreadyAttached = false;
+    await updateAnnotation(reference, (annotation, transaction) => {
+      wasAlreadyAttached = annotation.photoIds.includes(photo.id);
+      if (wasAlreadyAttached) {
+        return annotation;
+      }
+      if (annotation.photoIds.length >= MAX_PHOTO_COUNT) {
+        throw new Refusal(
+          'invalidRequest',
+          `A transaction has at most ${MAX_PHOTO_COUNT} photos.`,
         );
       }
+      transaction.set(COLLECTION, photo.id, photo);
+      return { ...annotation, photoIds: [...annotation.photoIds, photo.id] };
+    });
+    // An earlier attempt's record keeps its own `storageKey`.
+    if (!wasAlreadyAttached) {
+      upsertLiveDocument(queryClient, COLLECTION, photo);
+    }
+  }
+
+  return useMutation({
+    async mutationFn({ id, jpeg }: NewPhoto) {
+      const storageKey = await requireMediaStore(mediaStore).put(
+        jpeg,
+        'receipt',
+      );
+      const photo: Photo = {
+        ...reference,
+        id,
+        userId,
+        storageKey,
+        kind: 'receipt',
+        createdAt: clock.getEpochMs(),
+      };
+      await runWithOrphanCleanup([storageKey], () => createRecord(photo));
     },
-  };
+  });
+}
+
+export function useDeleteReceiptMutation(photoId: string) {
+  const photos = usePhotosQuery().data ?? [];
+  const updateAnnotation = useUpdateAnnotation();
+  const runWithOrphanCleanup = useWithOrphanCleanup();
+
+  function deleteRecord(reference: TransactionReference) {
+    return updateAnnotation(reference, (annotation, transaction) => {
+      if (annotation.photoIds.includes(photoId)) {
+        transaction.delete(COLLECTION, photoId);
+      }
+      return {
+        ...annotation,
+        photoIds: annotation.photoIds.filter(id => id !== photoId),
+      };
+    });
+  }
+
+  return useMutation({
+    mutationFn(reference: TransactionReference) {
+      const storageKeys = photos
+        .filter(photo => photo.id === photoId)
+        .map(photo => photo.storageKey);
+      return runWithOrphanCleanup(storageKeys, () => deleteRecord(reference));
+    },
+  });
 }
