@@ -12,7 +12,9 @@ interface Props {
 
 /** Fills its parent with the photo, or says that it cannot be fetched. */
 export function StoredPhoto({ photoId, resizeMode }: Props) {
-  const storageKey = usePhotosQuery().data?.find(
+  const photos = usePhotosQuery();
+  const isRecordLoading = !photos.data && !photos.error && !photos.isPaused;
+  const storageKey = photos.data?.find(
     photo => photo.id === photoId,
   )?.storageKey;
   const { data: uri, isLoading } = usePhotoUriQuery(storageKey);
@@ -29,7 +31,7 @@ export function StoredPhoto({ photoId, resizeMode }: Props) {
   }
   return (
     <View style={[styles.fill, styles.placeholder]}>
-      {isLoading ? (
+      {isRecordLoading || isLoading ? (
         <Spinner />
       ) : (
         <>

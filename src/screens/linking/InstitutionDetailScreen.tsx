@@ -7,6 +7,7 @@ import { InstitutionAccounts } from '../../components/accounts/InstitutionAccoun
 import { ActionRow } from '../../components/common/ActionRow';
 import { DetailRow } from '../../components/common/DetailRow';
 import { EmptyState } from '../../components/common/EmptyState';
+import { LoadableContent } from '../../components/common/LoadableContent';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -26,7 +27,8 @@ export function InstitutionDetailScreen({
   route,
 }: RouteProps<'InstitutionDetail'>) {
   const { institutionId } = route.params;
-  const group = usePortfolio().data?.groups.find(
+  const portfolio = usePortfolio();
+  const group = portfolio.data?.groups.find(
     ({ institution }) => institution.id === institutionId,
   );
   const refresh = useRefresh();
@@ -82,11 +84,15 @@ export function InstitutionDetailScreen({
           </RowGroup>
         </ScreenContent>
       ) : (
-        <EmptyState
-          icon={Landmark}
-          title="No longer linked"
-          message="This institution was removed."
-        />
+        <LoadableContent source={portfolio} subject="this institution">
+          {() => (
+            <EmptyState
+              icon={Landmark}
+              title="No longer linked"
+              message="This institution was removed."
+            />
+          )}
+        </LoadableContent>
       )}
       {groupToRemove && (
         <RemoveInstitutionSheet

@@ -94,7 +94,8 @@ export function useAttachReceiptMutation(reference: TransactionReference) {
 }
 
 export function useDeleteReceiptMutation(photoId: string) {
-  const photos = usePhotosQuery().data ?? [];
+  const { backend } = useServices();
+  const { userId } = useCustomerScope();
   const updateAnnotation = useUpdateAnnotation();
   const runWithOrphanCleanup = useWithOrphanCleanup();
 
@@ -111,10 +112,16 @@ export function useDeleteReceiptMutation(photoId: string) {
   }
 
   return useMutation({
-    mutationFn(reference: TransactionReference) {
-      const storageKeys = photos
-        .filter(photo => photo.id === photoId)
-        .map(photo => photo.storageKey);
+    async mutationFn(reference: TransactionReference) {
+      // The live query may not have loaded this record yet.
+      const records = await backend.fetchDocuments({
+        collection: COLLECTION,
+        userId,
+        filters: [['id', '==', photoId]],
+      });
+      const storageKeys = records.map(
+        record => photoSchema.parse(record).storageKey,
+      );
       return runWithOrphanCleanup(storageKeys, () => deleteRecord(reference));
     },
   });
