@@ -11,6 +11,7 @@ import {
 } from '../../../domain/outlook/spending';
 import { useAnnotations } from '../../hooks/history/useAnnotations';
 import { ActionRow } from '../common/ActionRow';
+import { Banner } from '../common/Banner';
 import { RowGroup } from '../common/RowGroup';
 import { AmountBar } from './AmountBar';
 
@@ -36,6 +37,8 @@ export function SpendingReport({ spending, selectedFlow, currency }: Props) {
   const pairings = spending.pairings.filter(({ outgoing, incoming }) =>
     [outgoing, incoming].some(row => getMonth(row.date) === selectedFlow.month),
   );
+  const hasRows =
+    selectedFlow.moneyIn.rows.length + selectedFlow.moneyOut.rows.length > 0;
 
   function getBarProps(
     label: string,
@@ -74,6 +77,12 @@ export function SpendingReport({ spending, selectedFlow, currency }: Props) {
   return (
     <>
       {renderFlow(selectedFlow)}
+      {!hasRows && (
+        <Banner
+          tone="neutral"
+          message={`No income or spending in ${formatMonth(selectedFlow.month)}.`}
+        />
+      )}
       {tagTotals.length > 0 && (
         <RowGroup
           title="Money out by tag"
