@@ -38,10 +38,15 @@ const ANNOTATIONS = new Map([
 ]);
 
 function searchIds(filter) {
-  return searchHistory(DIGESTS, ANNOTATIONS, {
-    ...EMPTY_FILTER,
-    ...filter,
-  }).map(row => row.id);
+  return searchHistory(
+    DIGESTS,
+    ANNOTATIONS,
+    {
+      ...EMPTY_FILTER,
+      ...filter,
+    },
+    new Map([['checking', buildAccount()]]),
+  ).map(row => row.id);
 }
 
 test.each([

@@ -1,5 +1,4 @@
 import memoize from 'lodash/memoize';
-import { bankConfig } from '../bankConfig';
 import { type CalendarDate, getMonth } from '../calendar';
 import { getCurrencySymbol, getDecimalCount } from '../money';
 import { parseAmount } from '../parseAmount';
@@ -123,24 +122,24 @@ function overlapsRange({ month }: Digest, { from, to }: DateRange): boolean {
 /**
  * Returns the matching rows in the order of `digests`. Each word of the text
  * must match the description, the note, a tag or the amount. An account that
- * is absent from `accounts` has the bank's currency.
+ * is absent from `accounts` is not searched.
  */
 export function searchHistory(
   digests: readonly Digest[],
   annotations: AnnotationIndex,
   filter: HistoryFilter,
-  accounts?: AccountIndex,
+  accounts: AccountIndex,
 ): HistoryRow[] {
   const getTerms = memoize((currency: string) =>
     parseSearchTerms(filter.text, currency),
   );
   const matches: HistoryRow[] = [];
-  for (const digest of digests.filter(candidate =>
-    overlapsRange(candidate, filter),
-  )) {
-    const terms = getTerms(
-      accounts?.get(digest.accountId)?.currency ?? bankConfig.currency,
-    );
+  for (const digest of digests) {
+    const account = accounts.get(digest.accountId);
+    if (!account || !overlapsRange(digest, filter)) {
+      continue;
+    }
+    const terms = getTerms(account.currency);
     const descriptions =
       terms.length > 0 ? getFoldedDescriptions(digest) : null;
     getDigestRows(digest).forEach((row, index) => {

@@ -77,10 +77,7 @@ export function useTransactionSearch(accountId: string | undefined) {
       return undefined;
     }
     const matches = searchHistory(
-      digests.filter(
-        digest =>
-          accounts.has(digest.accountId) && isInScope(digest, accountId),
-      ),
+      digests.filter(digest => isInScope(digest, accountId)),
       annotations,
       filter,
       accounts,
