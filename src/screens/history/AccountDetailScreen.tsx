@@ -1,7 +1,7 @@
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { AppText } from '../../components/common/AppText';
-import { DeferWhileBlurred } from '../../components/common/DeferWhileBlurred';
+import { FreezeWhileBlurred } from '../../components/common/FreezeWhileBlurred';
 import { EmptyState } from '../../components/common/EmptyState';
 import { HeaderTotal } from '../../components/common/HeaderTotal';
 import { IconButton } from '../../components/common/IconButton';
@@ -63,7 +63,7 @@ export function AccountDetailScreen({
   // Above the keyboard, a short window needs this space for the results.
   const showsBalance = !isShort || search.filter.text === '';
   return (
-    <DeferWhileBlurred>
+    <FreezeWhileBlurred>
       <ScreenLayout>
         <ScreenHeader
           title={account.name}
@@ -97,6 +97,6 @@ export function AccountDetailScreen({
         <OfflineNotice />
         <SearchableHistory search={search} />
       </ScreenLayout>
-    </DeferWhileBlurred>
+    </FreezeWhileBlurred>
   );
 }

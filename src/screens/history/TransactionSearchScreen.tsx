@@ -1,4 +1,4 @@
-import { DeferWhileBlurred } from '../../components/common/DeferWhileBlurred';
+import { FreezeWhileBlurred } from '../../components/common/FreezeWhileBlurred';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -12,7 +12,7 @@ export function TransactionSearchScreen({
 }: RouteProps<'TransactionSearch'>) {
   const search = useTransactionSearch(undefined);
   return (
-    <DeferWhileBlurred>
+    <FreezeWhileBlurred>
       <ScreenLayout>
         <ScreenHeader
           title="All transactions"
@@ -22,6 +22,6 @@ export function TransactionSearchScreen({
         <OfflineNotice />
         <SearchableHistory search={search} isAcrossAccounts />
       </ScreenLayout>
-    </DeferWhileBlurred>
+    </FreezeWhileBlurred>
   );
 }
