@@ -6,7 +6,11 @@ export const reorderReasonSchema = z.enum(['lost', 'stolen', 'damaged']);
 export type ReorderReason = z.infer<typeof reorderReasonSchema>;
 
 /** In the order in which they occur. */
-export const orderStatusSchema = z.enum(['received', 'shipped', 'delivered']);
+export const cardOrderStatusSchema = z.enum([
+  'received',
+  'shipped',
+  'delivered',
+]);
 
 export const cardSchema = z.object({
   id: idSchema,
@@ -23,7 +27,7 @@ export const cardSchema = z.object({
   order: z
     .object({
       replacesCardId: idSchema,
-      status: orderStatusSchema,
+      status: cardOrderStatusSchema,
       mailingAddress: z.string(),
     })
     .nullable(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { accountTypeSchema } from '../accounts';
 import { calendarDateSchema } from '../calendar';
-import { orderStatusSchema } from '../cards';
+import { cardOrderStatusSchema } from '../cards';
 import { depositSchema } from '../deposits';
 import { idSchema } from '../ids';
 import { limitKindSchema } from '../limits';
@@ -217,7 +217,7 @@ export const bankCallables = {
     caller: 'bank',
     request: operationSchema.extend({
       cardId: idSchema,
-      status: orderStatusSchema.exclude(['received']),
+      status: cardOrderStatusSchema.exclude(['received']),
     }),
     result: emptySchema,
   },

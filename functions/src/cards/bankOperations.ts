@@ -1,4 +1,4 @@
-import { orderStatusSchema } from '../../../domain/cards';
+import { cardOrderStatusSchema } from '../../../domain/cards';
 import { isDepositAccount } from '../../../domain/netTotal';
 import { Refusal } from '../../../domain/refusals';
 import { readAccount } from '../bank/accounts';
@@ -7,7 +7,7 @@ import type { CallableHandler } from '../context';
 import { createNotice } from '../notices/createNotice';
 import { createCard, readCard, saveCard } from './records';
 
-const ORDER_STATUSES = orderStatusSchema.options;
+const CARD_ORDER_STATUSES = cardOrderStatusSchema.options;
 
 export const issueCard: CallableHandler<'issueCard'> = (
   context,
@@ -56,7 +56,8 @@ export const advanceCardOrder: CallableHandler<'advanceCardOrder'> = (
         throw new Refusal('conflict', `Card "${cardId}" has no order.`);
       }
       if (
-        ORDER_STATUSES.indexOf(status) <= ORDER_STATUSES.indexOf(order.status)
+        CARD_ORDER_STATUSES.indexOf(status) <=
+        CARD_ORDER_STATUSES.indexOf(order.status)
       ) {
         throw new Refusal(
           'conflict',

@@ -39,17 +39,20 @@ async function runDueOccurrences(
 async function runCustomerMovements(
   { firestore, clock }: ServerContext,
   movements: readonly MovementRecord[],
-  awaitingAccountIds: Set<string>,
+  pendingCreditAccountIds: Set<string>,
 ): Promise<void> {
   const now = await clock.getEpochMs();
   for (const movement of movements) {
     try {
-      await runDueOccurrences(firestore, movement, { now, awaitingAccountIds });
+      await runDueOccurrences(firestore, movement, {
+        now,
+        pendingCreditAccountIds,
+      });
     } catch (error) {
       // The item stays scheduled, so the next run retries it.
       logger.error(`Failed to run ${movement.type} ${movement.id}`, error);
       if (movement.type === 'transfer') {
-        awaitingAccountIds.add(movement.toAccountId);
+        pendingCreditAccountIds.add(movement.toAccountId);
       }
     }
   }
@@ -58,7 +61,7 @@ async function runCustomerMovements(
 async function runPages(
   context: ServerContext,
   query: Query<MovementRecord>,
-  awaitingAccountIds: Set<string>,
+  pendingCreditAccountIds: Set<string>,
 ): Promise<void> {
   const limit = pLimit(MAX_CONCURRENT_CUSTOMERS);
   let page = await query.limit(DUE_PAGE_SIZE).get();
@@ -70,7 +73,7 @@ async function runPages(
           runCustomerMovements,
           context,
           customerMovements,
-          awaitingAccountIds,
+          pendingCreditAccountIds,
         ),
       ),
     );
@@ -81,7 +84,7 @@ async function runPages(
 /** Runs due items, oldest first. Transfers go first, since they may fund payments. */
 export async function runDueMovements(context: ServerContext): Promise<void> {
   const today = getBankDate(await context.clock.getEpochMs());
-  const awaitingAccountIds = new Set<string>();
+  const pendingCreditAccountIds = new Set<string>();
   for (const type of ['transfer', 'payment'] as const) {
     await runPages(
       context,
@@ -90,7 +93,7 @@ export async function runDueMovements(context: ServerContext): Promise<void> {
         .where('sendOn', '<=', today)
         .orderBy('sendOn')
         .orderBy('createdAt'),
-      awaitingAccountIds,
+      pendingCreditAccountIds,
     );
   }
 }

@@ -50,14 +50,14 @@ function describeFinalFailure(
 export interface JobRun {
   now: number;
   /** Accounts whose incoming transfer threw in this run and will be retried. */
-  awaitingAccountIds: ReadonlySet<string>;
+  pendingCreditAccountIds: ReadonlySet<string>;
 }
 
 /** Executes or fails one due item. Does nothing unless it is still scheduled. */
 export function runDueMovement(
   firestore: Firestore,
   { type, id }: Pick<Movement, 'type' | 'id'>,
-  { now, awaitingAccountIds }: JobRun,
+  { now, pendingCreditAccountIds }: JobRun,
 ): Promise<void> {
   const reference = getMovementCollection(firestore, type).doc(id);
   const today = getBankDate(now);
@@ -84,7 +84,7 @@ export function runDueMovement(
     const violation = findViolation(movement, parties, today);
     if (
       violation?.code === 'insufficientFunds' &&
-      awaitingAccountIds.has(movement.fromAccountId)
+      pendingCreditAccountIds.has(movement.fromAccountId)
     ) {
       return;
     }

@@ -15,7 +15,7 @@ const DOUBLE_TAP_WINDOW_MS = 400;
 export function ConfirmFooter({ request, label, isDisabled, onPress }: Props) {
   const isOnline = useIsOnline();
   // This button replaces the form's, so a double tap there would confirm here.
-  const isTapDeliberate = useHasElapsed(DOUBLE_TAP_WINDOW_MS);
+  const hasDoubleTapWindowElapsed = useHasElapsed(DOUBLE_TAP_WINDOW_MS);
   return (
     <ScreenFooter>
       <Banner tone="error" message={request.errorMessage} />
@@ -30,7 +30,7 @@ export function ConfirmFooter({ request, label, isDisabled, onPress }: Props) {
       <ActionButton
         label={request.isChecking ? 'Checking…' : label}
         isBusy={request.isSending || request.isChecking}
-        isDisabled={isDisabled || !isOnline || !isTapDeliberate}
+        isDisabled={isDisabled || !isOnline || !hasDoubleTapWindowElapsed}
         onPress={onPress}
       />
     </ScreenFooter>

@@ -6,7 +6,7 @@ import {
   type OrderOptions,
   useOrderOptions,
 } from '../../hooks/movements/useOrderOptions';
-import { useCallBank } from '../../hooks/useCallBank';
+import { useOpenDialer } from '../../hooks/useOpenDialer';
 import { EmptyState } from '../common/EmptyState';
 import { LoadableContent } from '../common/LoadableContent';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -22,7 +22,7 @@ interface Props {
 export function MoneyFlowLayout({ title, needsTwoAccounts, children }: Props) {
   const navigation = useNavigation();
   const optionsQuery = useOrderOptions();
-  const callBank = useCallBank();
+  const callSupport = useOpenDialer();
   const options = optionsQuery.data;
 
   if (
@@ -40,7 +40,7 @@ export function MoneyFlowLayout({ title, needsTwoAccounts, children }: Props) {
             icon={Landmark}
             title="Open an account first"
             message={`This needs ${needsTwoAccounts ? 'two accounts' : 'a checking or savings account'} at ${bankConfig.name}. Linked accounts are view-only.`}
-            action={{ label: 'Call the bank', onPress: callBank }}
+            action={{ label: 'Call the bank', onPress: callSupport }}
           />
         )}
       </LoadableContent>

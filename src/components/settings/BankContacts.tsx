@@ -1,13 +1,13 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Phone from 'lucide-react-native/icons/phone';
 import { bankConfig } from '../../../domain/bankConfig';
-import { useCallBank } from '../../hooks/useCallBank';
+import { useOpenDialer } from '../../hooks/useOpenDialer';
 import { ActionRow } from '../common/ActionRow';
 import { RowGroup } from '../common/RowGroup';
 
 export function BankContacts() {
-  const callSupport = useCallBank();
-  const callLostCardLine = useCallBank(bankConfig.lostCardPhone);
+  const callSupport = useOpenDialer();
+  const callLostCardLine = useOpenDialer(bankConfig.lostCardPhone);
   return (
     <RowGroup title={`Contact ${bankConfig.name}`}>
       <ActionRow

@@ -18,7 +18,7 @@ import {
   ScreenLayout,
 } from '../../components/common/ScreenLayout';
 import { usePortfolio } from '../../hooks/accounts/usePortfolio';
-import { useCallBank } from '../../hooks/useCallBank';
+import { useOpenDialer } from '../../hooks/useOpenDialer';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCardsQuery } from '../../store/queries/cards';
 
@@ -26,8 +26,8 @@ export function CardsScreen() {
   const cardsQuery = useCardsQuery();
   const accounts = usePortfolio().data?.accountsById;
   const isOnline = useIsOnline();
-  const callBank = useCallBank();
-  const callLostCardLine = useCallBank(bankConfig.lostCardPhone);
+  const callSupport = useOpenDialer();
+  const callLostCardLine = useOpenDialer(bankConfig.lostCardPhone);
 
   function renderCards(allCards: Card[]) {
     if (allCards.length === 0) {
@@ -36,7 +36,7 @@ export function CardsScreen() {
           icon={CreditCard}
           title="No debit card yet"
           message="Call us to get one for your account."
-          action={{ label: 'Call the bank', onPress: callBank }}
+          action={{ label: 'Call the bank', onPress: callSupport }}
         />
       );
     }

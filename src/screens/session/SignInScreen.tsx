@@ -15,7 +15,7 @@ import {
 import { TextField } from '../../components/common/TextField';
 import { SignInCodeSheet } from '../../components/session/SignInCodeSheet';
 import { useSignInForm } from '../../hooks/session/useSignInForm';
-import { useCallBank } from '../../hooks/useCallBank';
+import { useOpenDialer } from '../../hooks/useOpenDialer';
 import type { RouteProps } from '../../types/routes';
 
 export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
@@ -27,7 +27,7 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
     codeRequest,
     cancelCodeRequest,
   } = useSignInForm();
-  const callBank = useCallBank();
+  const callSupport = useOpenDialer();
   const passwordInput = useRef<TextInput>(null);
 
   return (
@@ -49,7 +49,7 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
             tone="error"
             message={errorMessage}
             action={
-              needsSupport ? { label: 'Call', onPress: callBank } : undefined
+              needsSupport ? { label: 'Call', onPress: callSupport } : undefined
             }
           />
         ) : (

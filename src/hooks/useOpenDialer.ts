@@ -3,7 +3,9 @@ import { useServices } from '../services/ServicesContext';
 import { showErrorToast } from '../utils/toasts';
 
 /** Returns a function that opens the dialer with `phoneNumber`. */
-export function useCallBank(phoneNumber = bankConfig.supportPhone): () => void {
+export function useOpenDialer(
+  phoneNumber = bankConfig.supportPhone,
+): () => void {
   const { externalApps } = useServices();
   return () => {
     externalApps
