@@ -6,6 +6,8 @@ import { depositCallables } from './deposits';
 import { finderCallables } from './finder';
 import { linkingCallables } from './linking';
 import { movementCallables } from './movements';
+import { payeeCallables } from './payees';
+import { requestCallables } from './requests';
 import { sessionCallables } from './session';
 import { statementCallables } from './statements';
 
@@ -15,7 +17,9 @@ export const callables = {
   ...calendarCallables,
   ...linkingCallables,
   ...movementCallables,
+  ...payeeCallables,
   ...depositCallables,
+  ...requestCallables,
   ...cardCallables,
   ...statementCallables,
   ...finderCallables,

@@ -27,7 +27,7 @@ import type { DigestAliases } from './history/digestParts';
 import type { LimitUsage } from './limits/dailyLimits';
 import type { PaymentRecord, TransferRecord } from './movements/records';
 import type { NoticeRecord } from './notices/createNotice';
-import type { RequestKeyRecord } from './requestKeys/requestKeys';
+import type { RequestKeyRecord } from './requests/requestKeys';
 import type { SignInAttempts } from './session/attempts';
 import type { StoredCredential } from './session/credentials';
 import type { KnownDevice } from './session/knownDevices';

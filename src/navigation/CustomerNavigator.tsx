@@ -14,7 +14,7 @@ import { ChangePasscodeScreen } from '../screens/more/ChangePasscodeScreen';
 import { MovementDetailScreen } from '../screens/movements/MovementDetailScreen';
 import { MovementsScreen } from '../screens/movements/MovementsScreen';
 import { PaymentScreen } from '../screens/movements/PaymentScreen';
-import { RequestOutcomeScreen } from '../screens/movements/RequestOutcomeScreen';
+import { RequestOutcomeScreen } from '../screens/requests/RequestOutcomeScreen';
 import { TransferScreen } from '../screens/movements/TransferScreen';
 import { PairingsScreen } from '../screens/outlook/PairingsScreen';
 import { SeriesDetailScreen } from '../screens/outlook/SeriesDetailScreen';

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { BalanceAlert } from '../../domain/alerts';
 import type { LinkTarget } from '../../domain/callables/linking';
-import type { Receipt } from '../../domain/callables/movements';
+import type { RequestReceipt } from '../../domain/callables/requests';
 import type { TransactionReference } from '../../domain/history/annotations';
 import type { HistoryRow } from '../../domain/history/digest';
 import type { Movement } from '../../domain/movements/movement';
@@ -66,7 +66,7 @@ export type CustomerRoutes = {
   Deposit: undefined;
   DepositHistory: undefined;
   DepositDetail: { depositId: string };
-  RequestOutcome: { description: string; receipt: Receipt | null };
+  RequestOutcome: { description: string; receipt: RequestReceipt | null };
   TransactionDetail: { row: HistoryRow };
   /** Only a photo that is attached to a transaction can be deleted. */
   PhotoViewer: {

@@ -21,7 +21,7 @@ import { getSendTerms } from '../movements/getSendTerms';
 import { submitOrder } from '../movements/submitOrder';
 import { deletePayee } from '../payees/deletePayee';
 import { savePayee } from '../payees/savePayee';
-import { resolveRequestKey } from '../requestKeys/requestKeys';
+import { resolveRequestKey } from '../requests/requestKeys';
 import { confirmPassword } from '../session/confirmPassword';
 import { endSession } from '../session/sessions';
 import { signIn } from '../session/signIn';

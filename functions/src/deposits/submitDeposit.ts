@@ -12,8 +12,8 @@ import {
   getLimitForNewItem,
   getUsageReference,
 } from '../limits/dailyLimits';
-import { generateConfirmation } from '../movements/confirmation';
-import { runKeyedRequest } from '../requestKeys/requestKeys';
+import { generateConfirmation } from '../requests/confirmation';
+import { runKeyedRequest } from '../requests/requestKeys';
 import { parseCheckImages } from './checkImages';
 import { getReceivedDate } from './receivedDate';
 import { createDepositRecords } from './records';

@@ -2,7 +2,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { type MinorUnits, negateAmount } from '../../../domain/money';
 import { getNextOccurrence } from '../../../domain/movements/repeat';
 import { addLimitUsage } from '../limits/dailyLimits';
-import { generateConfirmation } from './confirmation';
+import { generateConfirmation } from '../requests/confirmation';
 import {
   getDeliveryFields,
   getMovementLimitKind,

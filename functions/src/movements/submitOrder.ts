@@ -7,8 +7,8 @@ import { Refusal } from '../../../domain/refusals';
 import { getBankDate } from '../clock';
 import type { CallableHandler } from '../context';
 import { getLimitForNewItem } from '../limits/dailyLimits';
-import { runKeyedRequest } from '../requestKeys/requestKeys';
-import { generateConfirmation } from './confirmation';
+import { generateConfirmation } from '../requests/confirmation';
+import { runKeyedRequest } from '../requests/requestKeys';
 import { executeMovement } from './executeMovement';
 import { getPartyReferences, type Parties, validateParties } from './parties';
 import {

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { CheckSide } from '../../../domain/deposits';
 import { useDepositForm } from '../../hooks/deposits/useDepositForm';
-import { useKeyedRequest } from '../../hooks/movements/useKeyedRequest';
-import type { OrderOptions } from '../../hooks/movements/useOrderOptions';
-import { ReceiptStep } from '../movements/ReceiptStep';
+import { useKeyedRequest } from '../../hooks/requests/useKeyedRequest';
+import type { RequestOptions } from '../../hooks/requests/useRequestOptions';
+import { ReceiptStep } from '../requests/ReceiptStep';
 import { CaptureStep } from './CaptureStep';
 import { DepositFormStep } from './DepositFormStep';
 import { DepositReviewStep } from './DepositReviewStep';
 import { EndorsementStep } from './EndorsementStep';
 
 interface Props {
-  options: OrderOptions;
+  options: RequestOptions;
 }
 
 export function DepositFlow({ options }: Props) {

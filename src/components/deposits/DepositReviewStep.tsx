@@ -8,8 +8,8 @@ import type {
   DepositForm,
 } from '../../hooks/deposits/useDepositForm';
 import { useSendDeposit } from '../../hooks/deposits/useSendDeposit';
-import type { KeyedRequest } from '../../hooks/movements/useKeyedRequest';
-import { useReviewBack } from '../../hooks/movements/useReviewBack';
+import type { KeyedRequest } from '../../hooks/requests/useKeyedRequest';
+import { useReviewBack } from '../../hooks/requests/useReviewBack';
 import { toJpegDataUri } from '../../utils/base64';
 import { SIDE_TITLES } from '../../utils/depositText';
 import { ActionButton } from '../common/ActionButton';
@@ -17,7 +17,7 @@ import { DetailList } from '../common/DetailList';
 import { ScreenContent } from '../common/ScreenLayout';
 import { StepHeader } from '../common/StepHeader';
 import { SummaryBox } from '../common/SummaryBox';
-import { ConfirmFooter } from '../movements/ConfirmFooter';
+import { ConfirmFooter } from '../requests/ConfirmFooter';
 import { DepositFields } from './DepositFields';
 
 interface Props {

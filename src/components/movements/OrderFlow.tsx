@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import type { Order } from '../../../domain/movements/order';
-import { useKeyedRequest } from '../../hooks/movements/useKeyedRequest';
 import {
   type OrderPreset,
   useOrderForm,
 } from '../../hooks/movements/useOrderForm';
-import type { OrderOptions } from '../../hooks/movements/useOrderOptions';
+import { useKeyedRequest } from '../../hooks/requests/useKeyedRequest';
+import type { RequestOptions } from '../../hooks/requests/useRequestOptions';
+import { ReceiptStep } from '../requests/ReceiptStep';
 import { OrderFormStep } from './OrderFormStep';
 import { OrderReviewStep } from './OrderReviewStep';
-import { ReceiptStep } from './ReceiptStep';
 
 interface Props {
   preset: OrderPreset;
-  options: OrderOptions;
+  options: RequestOptions;
   onDone(): void;
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getLatestSendDate } from '../../../domain/movements/orderRules';
 import type { Frequency } from '../../hooks/movements/orderFormSchema';
 import type { OrderForm } from '../../hooks/movements/useOrderForm';
-import type { OrderOptions } from '../../hooks/movements/useOrderOptions';
+import type { RequestOptions } from '../../hooks/requests/useRequestOptions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { toAccountOption } from '../../utils/accountText';
 import {
@@ -21,7 +21,7 @@ import { TextField } from '../common/TextField';
 
 interface Props {
   form: OrderForm;
-  options: OrderOptions;
+  options: RequestOptions;
 }
 
 const FREQUENCIES: Frequency[] = [

@@ -1,14 +1,14 @@
 import { formatMoney } from '../../../domain/money';
 import type { Order } from '../../../domain/movements/order';
-import type { KeyedRequest } from '../../hooks/movements/useKeyedRequest';
 import type { OrderForm } from '../../hooks/movements/useOrderForm';
-import { useReviewBack } from '../../hooks/movements/useReviewBack';
+import type { KeyedRequest } from '../../hooks/requests/useKeyedRequest';
+import { useReviewBack } from '../../hooks/requests/useReviewBack';
 import { useServices } from '../../services/ServicesContext';
 import { ScreenContent } from '../common/ScreenLayout';
 import { StepHeader } from '../common/StepHeader';
 import { SummaryBox } from '../common/SummaryBox';
 import { OrderShortfall } from '../outlook/ShortfallWarnings';
-import { ConfirmFooter } from './ConfirmFooter';
+import { ConfirmFooter } from '../requests/ConfirmFooter';
 import { OrderDetails } from './OrderDetails';
 
 interface Props {

@@ -1,6 +1,6 @@
 import { useEditSender } from '../../hooks/history/useEditSender';
 import { useStartupOrphanCleanup } from '../../hooks/media/useOrphanCleanup';
-import { useRequestRecovery } from '../../hooks/movements/useRequestRecovery';
+import { useRequestRecovery } from '../../hooks/requests/useRequestRecovery';
 import { useNotificationTaps } from '../../hooks/notices/useNotificationTaps';
 import { usePushNotifications } from '../../hooks/notices/usePushNotifications';
 import { useAnnotationsQuery } from '../../store/queries/annotations';

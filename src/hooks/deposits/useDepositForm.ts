@@ -10,7 +10,7 @@ import {
   useDepositsQuery,
   useDepositTermsQuery,
 } from '../../store/queries/deposits';
-import type { OrderOptions } from '../movements/useOrderOptions';
+import type { RequestOptions } from '../requests/useRequestOptions';
 import { useSchemaForm } from '../useSchemaForm';
 
 const depositFormSchema = z.object({
@@ -27,7 +27,7 @@ export interface CheckPhoto {
 export type DepositForm = ReturnType<typeof useDepositForm>;
 
 export function useDepositForm(
-  { today, fundingAccounts }: OrderOptions,
+  { today, fundingAccounts }: RequestOptions,
   onSubmit: () => void,
 ) {
   const terms = useDepositTermsQuery().data;

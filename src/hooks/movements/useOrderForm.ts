@@ -8,9 +8,9 @@ import {
   SAME_ACCOUNT_VIOLATION,
 } from '../../../domain/movements/orderRules';
 import { useSendTermsQuery } from '../../store/queries/movements';
+import type { RequestOptions } from '../requests/useRequestOptions';
 import { useSchemaForm } from '../useSchemaForm';
 import { orderFormSchema, type OrderFormValues } from './orderFormSchema';
-import type { OrderOptions } from './useOrderOptions';
 
 export type OrderPreset = Pick<OrderFormValues, 'type'> &
   Partial<OrderFormValues>;
@@ -18,7 +18,7 @@ export type OrderForm = ReturnType<typeof useOrderForm>;
 
 function getInitialValues(
   preset: OrderPreset,
-  { today, fundingAccounts, ownAccounts }: OrderOptions,
+  { today, fundingAccounts, ownAccounts }: RequestOptions,
 ): OrderFormValues {
   const fromAccountId = fundingAccounts[0]?.id ?? '';
   return {
@@ -36,7 +36,7 @@ function getInitialValues(
 
 export function useOrderForm(
   preset: OrderPreset,
-  options: OrderOptions,
+  options: RequestOptions,
   onSubmit: (order: Order) => void,
 ) {
   const { today, ownAccounts, payees } = options;

@@ -18,8 +18,8 @@ import {
   ScreenLayout,
 } from '../../components/common/ScreenLayout';
 import { usePortfolio } from '../../hooks/accounts/usePortfolio';
-import { useOpenDialer } from '../../hooks/useOpenDialer';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOpenDialer } from '../../hooks/useOpenDialer';
 import { useCardsQuery } from '../../store/queries/cards';
 
 export function CardsScreen() {

@@ -3,7 +3,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { DepositFlow } from '../../components/deposits/DepositFlow';
-import { MoneyFlowLayout } from '../../components/movements/MoneyFlowLayout';
+import { MoneyFlowLayout } from '../../components/requests/MoneyFlowLayout';
 import { useServices } from '../../services/ServicesContext';
 import type { RouteProps } from '../../types/routes';
 

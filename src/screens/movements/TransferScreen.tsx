@@ -1,5 +1,5 @@
-import { MoneyFlowLayout } from '../../components/movements/MoneyFlowLayout';
 import { OrderFlow } from '../../components/movements/OrderFlow';
+import { MoneyFlowLayout } from '../../components/requests/MoneyFlowLayout';
 import type { RouteProps } from '../../types/routes';
 
 export function TransferScreen({ navigation, route }: RouteProps<'Transfer'>) {

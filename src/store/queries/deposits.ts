@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { depositSchema } from '../../../domain/deposits';
 import { useServices } from '../../services/ServicesContext';
 import { useLiveQuery } from './liveQuery';
-import { getTermsQueryOptions } from './requestKeys';
+import { getTermsQueryOptions } from './terms';
 
 /** The newest comes first. */
 export function useDepositsQuery() {

@@ -11,7 +11,7 @@ import { useServices } from '../../services/ServicesContext';
 import type { Loadable } from '../../types/loadable';
 import { deriveLoadable } from '../../utils/loadable';
 import { useLiveQuery } from './liveQuery';
-import { getTermsQueryOptions } from './requestKeys';
+import { getTermsQueryOptions } from './terms';
 
 type Constraints = Omit<DocumentQuery, 'collection' | 'userId'>;
 

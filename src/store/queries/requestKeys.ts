@@ -6,13 +6,6 @@ import { useServices } from '../../services/ServicesContext';
 import { useOutboxList } from './outboxList';
 
 export const KEYED_REQUEST_MUTATION_KEY = ['keyedRequest'];
-export const TERMS_QUERY_KEY = ['terms'];
-
-/** For the limits and dates that a form shows before a keyed request. */
-export function getTermsQueryOptions(name: string) {
-  // Each request changes what is left, so a closed form's result is not reused.
-  return { queryKey: [...TERMS_QUERY_KEY, name], retry: true, gcTime: 0 };
-}
 
 const unresolvedRequestSchema = z.object({
   requestKey: idSchema,

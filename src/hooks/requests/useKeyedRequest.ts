@@ -1,22 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import type { Receipt } from '../../../domain/callables/movements';
+import type { RequestReceipt } from '../../../domain/callables/requests';
 import { isRefusal, Refusal } from '../../../domain/refusals';
 import { useCustomerScope } from '../../store/customerScope';
 import {
   KEYED_REQUEST_MUTATION_KEY,
-  TERMS_QUERY_KEY,
   type UnresolvedRequest,
   useRequestOutcomeQuery,
   useUnresolvedRequest,
 } from '../../store/queries/requestKeys';
+import { TERMS_QUERY_KEY } from '../../store/queries/terms';
 import { getErrorMessage, runInBackground } from '../../utils/errors';
 import { generateId } from '../../utils/generateId';
 
 const NOT_SENT_MESSAGE =
   'This didn’t reach the bank, and no money moved. You can try again.';
 
-type SendRequest = (requestKey: string) => Promise<Receipt>;
+type SendRequest = (requestKey: string) => Promise<RequestReceipt>;
 
 export type KeyedRequest = ReturnType<typeof useKeyedRequest>;
 

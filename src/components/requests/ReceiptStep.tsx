@@ -1,20 +1,20 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
-import type { Receipt } from '../../../domain/callables/movements';
+import type { RequestReceipt } from '../../../domain/callables/requests';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
 import { ScreenContent, ScreenFooter } from '../common/ScreenLayout';
 import { StepHeader } from '../common/StepHeader';
 import { DepositDetails } from '../deposits/DepositDetails';
-import { MovementDetails } from './MovementDetails';
+import { MovementDetails } from '../movements/MovementDetails';
 
 interface Props {
-  receipt: Receipt;
+  receipt: RequestReceipt;
   onDone(): void;
 }
 
-function getHeadline({ type, status }: Receipt): string {
+function getHeadline({ type, status }: RequestReceipt): string {
   switch (type) {
     case 'deposit':
       return 'Deposit submitted';

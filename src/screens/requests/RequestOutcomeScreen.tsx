@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
-import { ReceiptStep } from '../../components/movements/ReceiptStep';
+import { ReceiptStep } from '../../components/requests/ReceiptStep';
 import type { RouteProps } from '../../types/routes';
 
 export function RequestOutcomeScreen({

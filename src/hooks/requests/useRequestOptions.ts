@@ -9,14 +9,14 @@ import { deriveLoadable } from '../../utils/loadable';
 import { usePortfolio } from '../accounts/usePortfolio';
 
 /** What the customer can choose from when moving money. */
-export interface OrderOptions {
+export interface RequestOptions {
   today: CalendarDate;
   ownAccounts: Account[];
   fundingAccounts: Account[];
   payees: Payee[];
 }
 
-export function useOrderOptions(): Loadable<OrderOptions> {
+export function useRequestOptions(): Loadable<RequestOptions> {
   const bankDay = useBankDayQuery();
   const portfolio = usePortfolio();
   const payees = usePayeesQuery();

@@ -1,6 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { CallableName } from '../../../domain/callables';
-import type { Receipt } from '../../../domain/callables/movements';
+import type { RequestReceipt } from '../../../domain/callables/requests';
 import { Refusal } from '../../../domain/refusals';
 import { getCollections } from '../collections';
 import type { CallableHandler, ServerContext } from '../context';
@@ -15,7 +15,7 @@ export interface RequestKeyRecord {
   id: string;
   userId: string;
   /** Null if the key was voided before any request used it. */
-  result: { fingerprint: string; receipt: Receipt } | null;
+  result: { fingerprint: string; receipt: RequestReceipt } | null;
   createdAt: number;
 }
 
@@ -39,7 +39,7 @@ function getKeyReference(
 function replayReceipt(
   { result }: RequestKeyRecord,
   fingerprint: string,
-): Receipt {
+): RequestReceipt {
   if (result === null) {
     throw new Refusal(
       'requestKeyVoided',
@@ -61,7 +61,7 @@ function replayReceipt(
  */
 export function runKeyedRequest<
   References extends DocumentReferences,
-  Result extends Receipt,
+  Result extends RequestReceipt,
 >(
   { firestore, clock }: ServerContext,
   { name, request, userId, references }: KeyedRequest<References>,

@@ -1,4 +1,4 @@
-import type { KeyedRequest } from '../../hooks/movements/useKeyedRequest';
+import type { KeyedRequest } from '../../hooks/requests/useKeyedRequest';
 import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { type Action, ActionButton } from '../common/ActionButton';

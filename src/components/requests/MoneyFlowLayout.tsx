@@ -3,9 +3,9 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 import { bankConfig } from '../../../domain/bankConfig';
 import {
-  type OrderOptions,
-  useOrderOptions,
-} from '../../hooks/movements/useOrderOptions';
+  type RequestOptions,
+  useRequestOptions,
+} from '../../hooks/requests/useRequestOptions';
 import { useOpenDialer } from '../../hooks/useOpenDialer';
 import { EmptyState } from '../common/EmptyState';
 import { LoadableContent } from '../common/LoadableContent';
@@ -15,13 +15,13 @@ import { ScreenLayout } from '../common/ScreenLayout';
 interface Props {
   title: string;
   needsTwoAccounts?: boolean;
-  children(options: OrderOptions): ReactNode;
+  children(options: RequestOptions): ReactNode;
 }
 
 /** Shows the flow once the customer's accounts are loaded and sufficient. */
 export function MoneyFlowLayout({ title, needsTwoAccounts, children }: Props) {
   const navigation = useNavigation();
-  const optionsQuery = useOrderOptions();
+  const optionsQuery = useRequestOptions();
   const callSupport = useOpenDialer();
   const options = optionsQuery.data;
 
