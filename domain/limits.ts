@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatMoney, minorUnitsSchema } from './money';
+import { formatMoney, type MinorUnits, minorUnitsSchema } from './money';
 
 export const limitKindSchema = z.enum([
   'transfers',
@@ -21,4 +21,15 @@ export function describeLimit(
   dayText: string,
 ): string {
   return `${formatMoney(remaining)} of your ${formatMoney(limit)} daily limit is left ${dayText}.`;
+}
+
+/** Returns the error text if `amount` exceeds what is left, else null. */
+export function checkLimit(
+  amount: MinorUnits,
+  dailyLimit: DailyLimit,
+  dayText: string,
+): string | null {
+  return amount > dailyLimit.remaining
+    ? `Only ${describeLimit(dailyLimit, dayText)}`
+    : null;
 }

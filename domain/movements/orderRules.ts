@@ -1,7 +1,7 @@
 import type { Account } from '../accounts';
 import { addDays, type CalendarDate } from '../calendar';
 import { formatDate, formatDayPhrase } from '../calendarText';
-import { type DailyLimit, describeLimit, type LimitKind } from '../limits';
+import { checkLimit, type DailyLimit, type LimitKind } from '../limits';
 import { formatMoney, toMinorUnits } from '../money';
 import { isDepositAccount } from '../netTotal';
 import type { PayeeKind } from '../payees';
@@ -9,6 +9,9 @@ import type { RefusalCode } from '../refusals';
 import type { Order } from './order';
 
 const MAX_DAYS_AHEAD = 366;
+
+export const FUNDING_ACCOUNT_MESSAGE =
+  'Choose a checking or savings account at this bank.';
 
 export const SAME_ACCOUNT_VIOLATION: OrderViolation = {
   code: 'invalidAccount',
@@ -61,7 +64,7 @@ function checkAccounts({
     return {
       code,
       field: 'fromAccountId',
-      message: 'Choose a checking or savings account at this bank.',
+      message: FUNDING_ACCOUNT_MESSAGE,
     };
   }
   if (toAccount?.source === 'external') {
@@ -77,6 +80,19 @@ function checkAccounts({
   return null;
 }
 
+export function checkLatestSendDate(
+  sendOn: CalendarDate,
+  today: CalendarDate,
+): OrderViolation | null {
+  return sendOn > getLatestSendDate(today)
+    ? {
+        code: 'invalidDate',
+        field: 'sendOn',
+        message: 'Choose a date within the next year.',
+      }
+    : null;
+}
+
 function checkDates(
   { sendOn, repeat }: Order,
   today: CalendarDate,
@@ -87,13 +103,6 @@ function checkDates(
       code,
       field: 'sendOn',
       message: `That date has passed. Choose ${formatDate(today, today)} or later.`,
-    };
-  }
-  if (sendOn > getLatestSendDate(today)) {
-    return {
-      code,
-      field: 'sendOn',
-      message: 'Choose a date within the next year.',
     };
   }
   if (repeat?.endOn && repeat.endOn < sendOn) {
@@ -130,12 +139,11 @@ export function checkAmount(
       message: `Only ${formatMoney(owed)} is owed on ${toAccount.name}.`,
     };
   }
-  if (dailyLimit && amount > dailyLimit.remaining) {
-    return {
-      code: 'limitExceeded',
-      field,
-      message: `Only ${describeLimit(dailyLimit, formatDayPhrase(sendOn, today))}`,
-    };
+  const limitMessage =
+    dailyLimit &&
+    checkLimit(amount, dailyLimit, formatDayPhrase(sendOn, today));
+  if (limitMessage) {
+    return { code: 'limitExceeded', field, message: limitMessage };
   }
   return null;
 }
@@ -147,6 +155,7 @@ export function checkOrder(
 ): OrderViolation | null {
   return (
     checkAccounts(context) ??
+    checkLatestSendDate(order.sendOn, context.today) ??
     checkDates(order, context.today) ??
     checkAmount(order, context)
   );

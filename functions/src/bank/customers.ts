@@ -17,6 +17,13 @@ export interface UserRecord extends User {
   dailyLimits: Partial<Record<LimitKind, MinorUnits>> | null;
 }
 
+export function createUnenrolledRefusal(): Refusal {
+  return new Refusal(
+    'notEnrolled',
+    'You’re no longer enrolled in mobile banking.',
+  );
+}
+
 export async function readCustomer(
   firestore: Firestore,
   transaction: Transaction,

@@ -1,5 +1,5 @@
 import { cardOrderStatusSchema } from '../../../domain/cards';
-import { isDepositAccount } from '../../../domain/netTotal';
+import { isFundingAccount } from '../../../domain/movements/orderRules';
 import { Refusal } from '../../../domain/refusals';
 import { readAccount } from '../bank/accounts';
 import { runOperation } from '../bank/operation';
@@ -21,7 +21,7 @@ export const issueCard: CallableHandler<'issueCard'> = (
     { name: 'issueCard', request, caller },
     async (transaction, now) => {
       const account = await readAccount(firestore, transaction, accountId);
-      if (account.source !== 'own' || !isDepositAccount(account)) {
+      if (!isFundingAccount(account)) {
         throw new Refusal(
           'invalidAccount',
           'A debit card needs a checking or savings account at this bank.',

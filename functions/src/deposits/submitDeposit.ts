@@ -1,9 +1,13 @@
 import type { Account } from '../../../domain/accounts';
 import type { Deposit } from '../../../domain/deposits';
-import { type DailyLimit, describeLimit } from '../../../domain/limits';
+import { checkLimit, type DailyLimit } from '../../../domain/limits';
 import type { MinorUnits } from '../../../domain/money';
-import { isFundingAccount } from '../../../domain/movements/orderRules';
+import {
+  FUNDING_ACCOUNT_MESSAGE,
+  isFundingAccount,
+} from '../../../domain/movements/orderRules';
 import { Refusal } from '../../../domain/refusals';
+import { createUnenrolledRefusal } from '../bank/customers';
 import { getBankDate } from '../clock';
 import { getCollections } from '../collections';
 import type { CallableHandler } from '../context';
@@ -30,19 +34,14 @@ function assertDepositAccount(
     );
   }
   if (!isFundingAccount(account)) {
-    throw new Refusal(
-      'invalidAccount',
-      'Choose a checking or savings account at this bank.',
-    );
+    throw new Refusal('invalidAccount', FUNDING_ACCOUNT_MESSAGE);
   }
 }
 
 function assertWithinLimit(amount: MinorUnits, dailyLimit: DailyLimit): void {
-  if (amount > dailyLimit.remaining) {
-    throw new Refusal(
-      'limitExceeded',
-      `This check is over your deposit limit. ${describeLimit(dailyLimit, 'today')}`,
-    );
+  const message = checkLimit(amount, dailyLimit, 'today');
+  if (message) {
+    throw new Refusal('limitExceeded', message);
   }
 }
 
@@ -68,10 +67,7 @@ export const submitDeposit: CallableHandler<'submitDeposit'> = async (
     async (transaction, documents, now) => {
       const { user, account, frontHashRecord, backHashRecord } = documents;
       if (!user?.enrolled) {
-        throw new Refusal(
-          'notEnrolled',
-          'You’re no longer enrolled in mobile banking.',
-        );
+        throw createUnenrolledRefusal();
       }
       assertDepositAccount(account, userId);
       if (frontHashRecord || backHashRecord) {

@@ -1,4 +1,4 @@
-import { getLatestSendDate } from '../../../domain/movements/orderRules';
+import { checkLatestSendDate } from '../../../domain/movements/orderRules';
 import { Refusal } from '../../../domain/refusals';
 import { getBankDate } from '../clock';
 import type { CallableHandler } from '../context';
@@ -14,8 +14,9 @@ export const getSendTerms: CallableHandler<'getSendTerms'> = async (
     clock.getEpochMs(),
     readLimitDocuments(firestore, { userId, date: sendOn }),
   ]);
-  if (sendOn > getLatestSendDate(getBankDate(now))) {
-    throw new Refusal('invalidDate', 'Choose a date within the next year.');
+  const violation = checkLatestSendDate(sendOn, getBankDate(now));
+  if (violation) {
+    throw new Refusal(violation.code, violation.message);
   }
   return {
     limits: {

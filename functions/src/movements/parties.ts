@@ -4,7 +4,7 @@ import type { CalendarDate } from '../../../domain/calendar';
 import type { Order } from '../../../domain/movements/order';
 import type { Payee } from '../../../domain/payees';
 import { Refusal } from '../../../domain/refusals';
-import type { UserRecord } from '../bank/customers';
+import { createUnenrolledRefusal, type UserRecord } from '../bank/customers';
 import { getCollections } from '../collections';
 import { getUsageReference, type LimitUsage } from '../limits/dailyLimits';
 import type { Documents } from '../readDocuments';
@@ -45,10 +45,7 @@ export function validateParties({
   destination,
 }: Documents<ReturnType<typeof getPartyReferences>>): Parties | Refusal {
   if (!user?.enrolled) {
-    return new Refusal(
-      'notEnrolled',
-      'You’re no longer enrolled in mobile banking.',
-    );
+    return createUnenrolledRefusal();
   }
   if (fromAccount?.userId !== user.id) {
     return new Refusal(

@@ -4,7 +4,7 @@ import {
   type CheckSide,
   findPossibleDuplicate,
 } from '../../../domain/deposits';
-import { describeLimit } from '../../../domain/limits';
+import { checkLimit, describeLimit } from '../../../domain/limits';
 import { amountTextSchema } from '../../../domain/parseAmount';
 import {
   useDepositsQuery,
@@ -41,21 +41,18 @@ export function useDepositForm(
     onSubmit,
   });
   const amount = amountTextSchema.safeParse(form.values.amount).data;
-  const limitHint = terms && describeLimit(terms.dailyLimit, 'today');
-  const isOverLimit =
-    amount !== undefined &&
-    terms !== undefined &&
-    amount > terms.dailyLimit.remaining;
+  const limitError =
+    terms && amount !== undefined
+      ? checkLimit(amount, terms.dailyLimit, 'today')
+      : null;
 
   return {
     ...form,
     accounts: fundingAccounts,
     amount,
-    amountError: isOverLimit
-      ? `Only ${limitHint}`
-      : form.getFieldError('amount'),
-    limitHint,
-    isOverLimit,
+    amountError: limitError ?? form.getFieldError('amount'),
+    limitHint: terms && describeLimit(terms.dailyLimit, 'today'),
+    isOverLimit: limitError !== null,
     receivedOn: terms?.receivedOn,
     possibleDuplicate:
       amount === undefined
