@@ -6,6 +6,7 @@ import {
   type CallableInput,
   type CallableName,
   type CallableRequest,
+  type CallableResult,
   callables,
 } from '../../domain/callables';
 import type { BankCallableName } from '../../domain/callables/bank';
@@ -48,7 +49,8 @@ export function createIsolatedBank() {
       input,
     ) as CallableRequest<Name>;
     const caller = { userId, sessionId: 'session' } as Caller<Name>;
-    return handlers[name](context, request, caller);
+    const result = await handlers[name](context, request, caller);
+    return callables[name].result.parse(result) as CallableResult<Name>;
   }
 
   function callAsCustomer<Name extends CallableName>(

@@ -57,7 +57,7 @@ function parseRequest<Name extends CallableName>(
   return result.data as CallableRequest<Name>;
 }
 
-/** Wraps the handler of `name` with its session, role and input checks. */
+/** Wraps the handler of `name` with its caller, request and result checks. */
 export function createCallable<Name extends CallableName>(
   context: ServerContext,
   name: Name,
@@ -70,7 +70,13 @@ export function createCallable<Name extends CallableName>(
         auth?.token,
       );
       const request = parseRequest(name, data);
-      return await handlers[name](context, request, caller as Caller<Name>);
+      const result = await handlers[name](
+        context,
+        request,
+        caller as Caller<Name>,
+      );
+      // Parsing also removes the server-only fields of stored records.
+      return callables[name].result.parse(result);
     } catch (error) {
       throw error instanceof Refusal ? toHttpsError(error) : error;
     }

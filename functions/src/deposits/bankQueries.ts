@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import assert from 'node:assert';
 import { FieldPath, type Firestore } from 'firebase-admin/firestore';
-import { depositSchema } from '../../../domain/deposits';
 import { Refusal } from '../../../domain/refusals';
 import { runOperation } from '../bank/operation';
 import { getCollections } from '../collections';
@@ -20,7 +19,7 @@ export const listDeposits: CallableHandler<'listDeposits'> = async (
     .limit(DEPOSIT_PAGE_SIZE);
   const { docs } = await (cursor ? query.startAfter(cursor) : query).get();
   return {
-    deposits: docs.map(document => depositSchema.parse(document.data())),
+    deposits: docs.map(document => document.data()),
     nextCursor: docs[DEPOSIT_PAGE_SIZE - 1]?.id ?? null,
   };
 };

@@ -5,7 +5,6 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import { negateAmount } from '../../../domain/money';
-import { paymentSchema } from '../../../domain/movements/movement';
 import { Refusal } from '../../../domain/refusals';
 import { runOperation } from '../bank/operation';
 import { getCollections } from '../collections';
@@ -30,7 +29,7 @@ export const listPayments: CallableHandler<'listPayments'> = async (
     .limit(PAYMENT_PAGE_SIZE);
   const { docs } = await (cursor ? query.startAfter(cursor) : query).get();
   return {
-    payments: docs.map(document => paymentSchema.parse(document.data())),
+    payments: docs.map(document => document.data()),
     nextCursor: docs[PAYMENT_PAGE_SIZE - 1]?.id ?? null,
   };
 };

@@ -1,6 +1,5 @@
 import assert from 'node:assert';
 import type { CalendarDate } from '../../../domain/calendar';
-import { movementSchema } from '../../../domain/movements/movement';
 import type { Order } from '../../../domain/movements/order';
 import { checkOrder, getLimitKind } from '../../../domain/movements/orderRules';
 import { Refusal } from '../../../domain/refusals';
@@ -80,7 +79,7 @@ export const submitOrder: CallableHandler<'submitOrder'> = (
       const movement = buildMovement(order, parties, { id, now });
       if (order.sendOn > today) {
         scheduleMovement(firestore, transaction, movement);
-        return movementSchema.parse(movement);
+        return movement;
       }
       const executed = await executeMovement(firestore, transaction, {
         movement,
@@ -88,7 +87,7 @@ export const submitOrder: CallableHandler<'submitOrder'> = (
         now,
       });
       scheduleNextOccurrence(firestore, transaction, movement);
-      return movementSchema.parse(executed);
+      return executed;
     },
   );
 };
