@@ -26,6 +26,16 @@ export async function createBankIdToken(): Promise<string> {
   );
 }
 
+/** Generates the `operationId` of an operation that takes one, unless `request` has it. */
+export function addOperationId(
+  name: BankCallableName,
+  request: object,
+): object {
+  return 'operationId' in bankCallables[name].request.shape
+    ? { operationId: randomUUID(), ...request }
+    : request;
+}
+
 /** Calls the emulated bank operations from Node, as the bank's systems do. */
 export function createBankClient(): BankClient {
   return {
@@ -33,9 +43,7 @@ export function createBankClient(): BankClient {
     call: async (name, request) =>
       callFunction(
         name,
-        'operationId' in bankCallables[name].request.shape
-          ? { operationId: randomUUID(), ...request }
-          : request,
+        addOperationId(name, request),
         await createBankIdToken(),
       ),
   };

@@ -19,6 +19,10 @@ const MAX_POSTING_AMOUNT = 100_000_000_000;
 const operationSchema = z.strictObject({ operationId: idSchema });
 const customerOperationSchema = operationSchema.extend({ userId: idSchema });
 
+/** `cursor` is the `nextCursor` of the previous page. */
+const pageRequestSchema = z.strictObject({ cursor: idSchema.nullish() });
+const pageSchema = z.object({ nextCursor: idSchema.nullable() });
+
 /** Text for the customer. */
 const reasonSchema = z.string().trim().min(1).max(200);
 const checkImageSchema = z.object({ jpegBase64: z.string() });
@@ -107,18 +111,10 @@ export const bankCallables = {
     }),
     result: z.object({ transactionIds: z.array(idSchema) }),
   },
-  // It only reads, so `operationId` is optional and ignored.
   listPayments: {
     caller: 'bank',
-    request: operationSchema.partial().extend({
-      status: paymentSchema.shape.status,
-      /** The `nextCursor` of the previous page. */
-      cursor: idSchema.nullish(),
-    }),
-    result: z.object({
-      payments: z.array(paymentSchema),
-      nextCursor: idSchema.nullable(),
-    }),
+    request: pageRequestSchema.extend({ status: paymentSchema.shape.status }),
+    result: pageSchema.extend({ payments: z.array(paymentSchema) }),
   },
   // Only a `processing` payment can be settled. `failed` refunds it.
   settlePayment: {
@@ -131,23 +127,14 @@ export const bankCallables = {
     }),
     result: emptySchema,
   },
-  // It only reads, so `operationId` is optional and ignored.
   listDeposits: {
     caller: 'bank',
-    request: operationSchema.partial().extend({
-      status: depositSchema.shape.status,
-      /** The `nextCursor` of the previous page. */
-      cursor: idSchema.nullish(),
-    }),
-    result: z.object({
-      deposits: z.array(depositSchema),
-      nextCursor: idSchema.nullable(),
-    }),
+    request: pageRequestSchema.extend({ status: depositSchema.shape.status }),
+    result: pageSchema.extend({ deposits: z.array(depositSchema) }),
   },
-  // It only reads, so `operationId` is optional and ignored.
   getDepositImages: {
     caller: 'bank',
-    request: operationSchema.partial().extend({ depositId: idSchema }),
+    request: z.strictObject({ depositId: idSchema }),
     result: z.object({ front: checkImageSchema, back: checkImageSchema }),
   },
   // A deposit moves from `submitted` to `underReview`, then to a final status.

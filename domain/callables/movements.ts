@@ -11,7 +11,7 @@ export const movementCallables = {
     caller: 'customer',
     request: z.strictObject({ sendOn: calendarDateSchema }),
     result: z.object({
-      limits: z.record(limitKindSchema, dailyLimitSchema),
+      limits: z.record(limitKindSchema.exclude(['deposits']), dailyLimitSchema),
       companyExpectedOn: calendarDateSchema,
     }),
   },

@@ -48,7 +48,7 @@ export function getLatestSendDate(today: CalendarDate): CalendarDate {
 export function getLimitKind(
   orderType: Order['type'],
   payeeKind: PayeeKind | undefined,
-): LimitKind | null {
+): Exclude<LimitKind, 'deposits'> | null {
   if (orderType === 'transfer') {
     return 'transfers';
   }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getFirestore } from 'firebase-admin/firestore';
-import type { BankInput } from '../../dev/bankClient';
+import { addOperationId, type BankInput } from '../../dev/bankClient';
 import { getAdminAuth } from '../../dev/emulators/controls';
 import {
   type CallableInput,
@@ -65,7 +65,7 @@ export function createIsolatedBank() {
     name: Name,
     input: BankInput<Name>,
   ) {
-    return callHandler('bank', name, { operationId: randomUUID(), ...input });
+    return callHandler('bank', name, addOperationId(name, input));
   }
 
   async function enrollCustomer(

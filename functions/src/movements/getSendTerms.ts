@@ -22,7 +22,6 @@ export const getSendTerms: CallableHandler<'getSendTerms'> = async (
     limits: {
       transfers: getLimitForNewItem('transfers', documents),
       personPayments: getLimitForNewItem('personPayments', documents),
-      deposits: getLimitForNewItem('deposits', documents),
     },
     companyExpectedOn: getCompanyExpectedDate(sendOn),
   };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addOperationId } from '../../../dev/bankClient';
 import { addDays } from '../../../domain/calendar';
 import { callables } from '../../../domain/callables';
 import { DAY_MS } from '../../../domain/time';
@@ -240,8 +241,10 @@ const REQUEST_FACTORIES = {
 /** A callable with no entry gets an empty request, which fails if it needs fields. */
 export function listRequestFactories(name) {
   const factories = [REQUEST_FACTORIES[name] ?? (() => ({}))].flat();
-  return factories.map(createFields => async fixture => ({
-    ...(callables[name].caller === 'bank' && { operationId: randomUUID() }),
-    ...(await createFields(fixture)),
-  }));
+  return factories.map(createFields => async fixture => {
+    const fields = await createFields(fixture);
+    return callables[name].caller === 'bank'
+      ? addOperationId(name, fields)
+      : fields;
+  });
 }
