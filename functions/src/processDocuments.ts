@@ -24,19 +24,30 @@ export async function processDocuments<Snapshot extends QueryDocumentSnapshot>(
   );
 }
 
+/** Reads each page only after the caller has handled the previous one. */
+export async function* readPages<Document>(
+  query: Query<Document>,
+  pageSize: number,
+  maxPageCount = Infinity,
+): AsyncGenerator<QueryDocumentSnapshot<Document>[]> {
+  let pageQuery = query.limit(pageSize);
+  for (let pageCount = 0; pageCount < maxPageCount; pageCount++) {
+    const { docs } = await pageQuery.get();
+    yield docs;
+    if (docs.length < pageSize) {
+      return;
+    }
+    pageQuery = pageQuery.startAfter(docs.at(-1));
+  }
+}
+
 /** Documents beyond `maxPageCount` are left for the next run. */
 export async function processPages<Document extends DocumentData>(
   query: Query<Document, Document>,
   maxPageCount: number,
   task: (document: Document) => Promise<void>,
 ): Promise<void> {
-  let pageQuery = query.limit(PAGE_SIZE);
-  for (let pageCount = 0; pageCount < maxPageCount; pageCount++) {
-    const { docs } = await pageQuery.get();
-    await processDocuments(docs, document => task(document.data()));
-    if (docs.length < PAGE_SIZE) {
-      return;
-    }
-    pageQuery = pageQuery.startAfter(docs.at(-1));
+  for await (const documents of readPages(query, PAGE_SIZE, maxPageCount)) {
+    await processDocuments(documents, document => task(document.data()));
   }
 }

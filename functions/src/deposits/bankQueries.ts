@@ -1,27 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import assert from 'node:assert';
-import { FieldPath, type Firestore } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import { Refusal } from '../../../domain/refusals';
 import { runOperation } from '../bank/operation';
+import { readListPage } from '../bank/readListPage';
 import { getCollections } from '../collections';
 import type { CallableHandler } from '../context';
-
-export const DEPOSIT_PAGE_SIZE = 100;
 
 export const listDeposits: CallableHandler<'listDeposits'> = async (
   { firestore },
   { status, cursor },
 ) => {
-  const { deposits: collection } = getCollections(firestore);
-  const query = collection
-    .where('status', '==', status)
-    .orderBy(FieldPath.documentId())
-    .limit(DEPOSIT_PAGE_SIZE);
-  const { docs } = await (cursor ? query.startAfter(cursor) : query).get();
-  return {
-    deposits: docs.map(document => document.data()),
-    nextCursor: docs[DEPOSIT_PAGE_SIZE - 1]?.id ?? null,
-  };
+  const { documents, nextCursor } = await readListPage(
+    getCollections(firestore).deposits.where('status', '==', status),
+    cursor,
+  );
+  return { deposits: documents, nextCursor };
 };
 
 async function readCheckImage(firestore: Firestore, photoId: string) {

@@ -1,12 +1,9 @@
 import assert from 'node:assert';
-import {
-  FieldPath,
-  type Firestore,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { negateAmount } from '../../../domain/money';
 import { Refusal } from '../../../domain/refusals';
 import { runOperation } from '../bank/operation';
+import { readListPage } from '../bank/readListPage';
 import { getCollections } from '../collections';
 import type { CallableHandler } from '../context';
 import { postToAccounts } from '../ledger/postToAccounts';
@@ -14,7 +11,6 @@ import { addLimitUsage } from '../limits/dailyLimits';
 import { failMovement } from './failMovement';
 import { getMovementLimitKind, type PaymentRecord } from './records';
 
-export const PAYMENT_PAGE_SIZE = 100;
 const DEFAULT_FAILURE_REASON =
   'It couldn’t be delivered. Check the payee’s details.';
 
@@ -22,16 +18,11 @@ export const listPayments: CallableHandler<'listPayments'> = async (
   { firestore },
   { status, cursor },
 ) => {
-  const { payments: collection } = getCollections(firestore);
-  const query = collection
-    .where('status', '==', status)
-    .orderBy(FieldPath.documentId())
-    .limit(PAYMENT_PAGE_SIZE);
-  const { docs } = await (cursor ? query.startAfter(cursor) : query).get();
-  return {
-    payments: docs.map(document => document.data()),
-    nextCursor: docs[PAYMENT_PAGE_SIZE - 1]?.id ?? null,
-  };
+  const { documents, nextCursor } = await readListPage(
+    getCollections(firestore).payments.where('status', '==', status),
+    cursor,
+  );
+  return { payments: documents, nextCursor };
 };
 
 /** Credits the account, and frees the limit of the date that `payment` used. */

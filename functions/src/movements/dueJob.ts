@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import { getNextOccurrence } from '../../../domain/movements/repeat';
 import { getBankDate } from '../clock';
 import type { ServerContext } from '../context';
+import { readPages } from '../processDocuments';
 import {
   getMovementCollection,
   getOccurrenceId,
@@ -58,15 +59,14 @@ async function runCustomerMovements(
   }
 }
 
-async function runPages(
+async function runMatchingMovements(
   context: ServerContext,
   query: Query<MovementRecord>,
   pendingCreditAccountIds: Set<string>,
 ): Promise<void> {
   const limit = pLimit(MAX_CONCURRENT_CUSTOMERS);
-  let page = await query.limit(DUE_PAGE_SIZE).get();
-  while (!page.empty) {
-    const movements = page.docs.map(document => document.data());
+  for await (const documents of readPages(query, DUE_PAGE_SIZE)) {
+    const movements = documents.map(document => document.data());
     await Promise.all(
       Object.values(groupBy(movements, 'userId')).map(customerMovements =>
         limit(
@@ -77,7 +77,6 @@ async function runPages(
         ),
       ),
     );
-    page = await query.startAfter(page.docs.at(-1)).limit(DUE_PAGE_SIZE).get();
   }
 }
 
@@ -86,7 +85,7 @@ export async function runDueMovements(context: ServerContext): Promise<void> {
   const today = getBankDate(await context.clock.getEpochMs());
   const pendingCreditAccountIds = new Set<string>();
   for (const type of ['transfer', 'payment'] as const) {
-    await runPages(
+    await runMatchingMovements(
       context,
       getMovementCollection(context.firestore, type)
         .where('status', '==', 'scheduled')

@@ -1,4 +1,4 @@
-import { DEPOSIT_PAGE_SIZE } from '../../../functions/src/deposits/bankQueries';
+import { LIST_PAGE_SIZE } from '../../../functions/src/bank/readListPage';
 import { AMOUNT, OPENING_BALANCE, TODAY, TOMORROW } from '../movements/fixture';
 import { createDepositFixture, DEPOSIT_LIMIT } from './fixture';
 
@@ -113,7 +113,7 @@ test('getDepositImages leaves an audit record', async () => {
 test('listDeposits pages through the deposits with one status', async () => {
   const status = 'underReview';
   const ids = Array.from(
-    { length: DEPOSIT_PAGE_SIZE + 1 },
+    { length: LIST_PAGE_SIZE + 1 },
     (_, index) => `deposit-${index}`,
   );
   const batch = bank.context.firestore.batch();

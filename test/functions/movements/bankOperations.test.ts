@@ -1,4 +1,4 @@
-import { PAYMENT_PAGE_SIZE } from '../../../functions/src/movements/bankOperations';
+import { LIST_PAGE_SIZE } from '../../../functions/src/bank/readListPage';
 import {
   AMOUNT,
   createFixture,
@@ -59,7 +59,7 @@ test('listPayments pages through the payments with one status', async () => {
   const scheduled = await bank.submitPayment({ sendOn: TOMORROW });
   const status = 'processing';
   const ids = Array.from(
-    { length: PAYMENT_PAGE_SIZE + 1 },
+    { length: LIST_PAGE_SIZE + 1 },
     (_, index) => `payment-${index}`,
   );
   const batch = bank.context.firestore.batch();
