@@ -30,7 +30,8 @@ export interface StatementPart {
 export interface StatementRun {
   id: string;
   lastAccountId: string | null;
-  hasFailures: boolean;
+  failedAccountIds: string[];
+  /** True once every account has been visited. */
   isComplete: boolean;
 }
 

@@ -153,9 +153,16 @@ describe('when an account fails', () => {
     );
   });
 
-  test('retries it in the next run', async () => {
+  test('visits no other account in the next run', async () => {
     await runJobAt('2027-02-02');
+    await copyAccount('unvisited');
+    expect(await runJobAt('2027-02-03')).toMatchObject([{ accountId }]);
+  });
+
+  test('retries it until it succeeds', async () => {
+    await runJobAt('2027-02-02');
+    await runJobAt('2027-02-03');
     await bank.enrollCustomer({ userId: 'missing' });
-    expect(await runJobAt('2027-02-03')).toHaveLength(2);
+    expect(await runJobAt('2027-02-04')).toHaveLength(2);
   });
 });
