@@ -12,6 +12,8 @@ import type { NoticeRecord } from './createNotice';
 export const MAIL_LEASE_MS = 10 * MINUTE_MS;
 const INITIAL_BACKOFF_MS = MINUTE_MS;
 const MAX_BACKOFF_MS = HOUR_MS;
+/** With the backoff, these attempts span three days. */
+const MAX_ATTEMPT_COUNT = 78;
 const MAX_PAGE_COUNT = 5;
 
 type NoticeReference = DocumentReference<NoticeRecord, NoticeRecord>;
@@ -76,9 +78,16 @@ export async function mailNotice(
   try {
     await sendToCustomer(context, notice);
   } catch (error) {
-    logger.warn(`Failed to mail ${reference.path}`, error);
-    const now = await context.clock.getEpochMs();
-    mailDueAt = now + getBackoffMs(notice.mailAttemptCount);
+    if (notice.mailAttemptCount < MAX_ATTEMPT_COUNT) {
+      logger.warn(`Failed to mail ${reference.path}`, error);
+      const now = await context.clock.getEpochMs();
+      mailDueAt = now + getBackoffMs(notice.mailAttemptCount);
+    } else {
+      logger.error(
+        `Failed to mail ${reference.path} in ${notice.mailAttemptCount} attempts`,
+        error,
+      );
+    }
   }
   await reference.update({ mailDueAt });
 }

@@ -107,6 +107,23 @@ test('doubles the delay after each failure, up to an hour', async () => {
   expect(delaysInMinutes).toEqual([1, 2, 4, 8, 16, 32, 60, 60]);
 });
 
+test.each([
+  { attemptNumber: 77, isRetried: true },
+  { attemptNumber: 78, isRetried: false },
+])(
+  'after failed attempt $attemptNumber, isRetried is $isRetried',
+  async ({ attemptNumber, isRetried }) => {
+    sendMail.mockRejectedValue(new Error('Mailbox unavailable'));
+    await collections.notices
+      .doc(noticeId)
+      .update({ mailAttemptCount: attemptNumber - 1 });
+    await runTrigger();
+
+    const { mailDueAt } = await readDocument(collections.notices, noticeId);
+    expect(mailDueAt !== null).toBe(isRetried);
+  },
+);
+
 test('the job sends mail whose first attempt failed', async () => {
   sendMail.mockRejectedValueOnce(new Error('Connection refused'));
   await runTrigger();
