@@ -37,6 +37,15 @@ export async function readCustomer(
   return user;
 }
 
+export async function findCustomerByUsername(
+  firestore: Firestore,
+  username: string,
+): Promise<UserRecord | undefined> {
+  const { users } = getCollections(firestore);
+  const { docs } = await users.where('username', '==', username).limit(1).get();
+  return docs[0]?.data();
+}
+
 export async function assertUsernameAvailable(
   firestore: Firestore,
   transaction: Transaction,
@@ -52,7 +61,7 @@ export async function assertUsernameAvailable(
   }
 }
 
-/** Writes both documents together, so their `credentialVersion` agrees. */
+/** Writes both together, so a new password never has the old `credentialVersion`. */
 export function saveUserAndCredential(
   firestore: Firestore,
   transaction: Transaction,
@@ -64,7 +73,6 @@ export function saveUserAndCredential(
   transaction.set(credential, {
     id: credential.id,
     userId: user.id,
-    credentialVersion: user.credentialVersion,
     passwordHash,
   });
 }

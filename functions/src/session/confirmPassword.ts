@@ -49,8 +49,8 @@ export const confirmPassword: CallableHandler<'confirmPassword'> = async (
     throw createSessionEndedRefusal();
   }
   try {
-    const verified = await checkPassword(context, { username, password });
-    if (verified?.userId !== userId) {
+    const verifiedUserId = await checkPassword(context, { username, password });
+    if (verifiedUserId !== userId) {
       throw new Refusal('incorrectCredentials', 'Incorrect password');
     }
   } catch (error) {

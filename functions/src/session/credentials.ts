@@ -10,19 +10,21 @@ import {
 
 export interface VerifiedCredential {
   userId: string;
-  /** The user's `credentialVersion` when the password was checked. */
+  /** The user's `credentialVersion` before the password was checked. */
   credentialVersion: number;
 }
 
 export interface CredentialVerifier {
-  /** Returns null, in the same time, for a wrong password or username. */
-  verifyCredentials(
-    credentials: Credentials,
-  ): Promise<VerifiedCredential | null>;
+  /**
+   * Returns the `userId` that the bank passed to `enrollCustomer`. Returns null,
+   * in the same time, for a wrong password or username.
+   */
+  verifyCredentials(credentials: Credentials): Promise<string | null>;
 }
 
-export interface StoredCredential extends VerifiedCredential {
+export interface StoredCredential {
   id: string;
+  userId: string;
   passwordHash: PasswordHash;
 }
 
@@ -43,9 +45,7 @@ export function createStoredCredentialVerifier(
         password,
         stored?.passwordHash ?? UNMATCHABLE_HASH,
       );
-      return stored && isMatch
-        ? { userId: stored.userId, credentialVersion: stored.credentialVersion }
-        : null;
+      return stored && isMatch ? stored.userId : null;
     },
   };
 }

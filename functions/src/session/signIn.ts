@@ -1,6 +1,6 @@
 import { bankConfig } from '../../../domain/bankConfig';
 import { Refusal } from '../../../domain/refusals';
-import type { UserRecord } from '../bank/customers';
+import { findCustomerByUsername, type UserRecord } from '../bank/customers';
 import { getCollections } from '../collections';
 import type { CallableHandler, ServerContext } from '../context';
 import { checkPassword } from './checkPassword';
@@ -80,18 +80,23 @@ export const signIn: CallableHandler<'signIn'> = async (
 ) => {
   const { firestore, auth } = context;
 
-  const verified = await checkPassword(context, { username, password });
-  if (!verified) {
+  // Read first, so that a password change during the check outdates its version.
+  const user = await findCustomerByUsername(firestore, username);
+  const userId = await checkPassword(context, { username, password });
+  if (!userId) {
     throw createRefusal('incorrectCredentials');
   }
+  if (user?.id !== userId) {
+    throw createRefusal('notEnrolled');
+  }
 
-  const credential = { ...verified, deviceSecret };
+  const { credentialVersion } = user;
+  const credential = { userId, credentialVersion, deviceSecret };
   const isNewDevice = !(await isDeviceKnown(firestore, credential));
   if (isNewDevice) {
     await verifyNewDevice(context, credential, code);
   }
 
-  const { userId } = verified;
   const sessionId = await startSession(context, credential, isNewDevice);
   const customToken = await auth.createCustomToken(userId, { sessionId });
   return { customToken, userId, username, sessionId };

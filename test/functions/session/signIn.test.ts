@@ -96,6 +96,27 @@ describe('credentials', () => {
   });
 });
 
+describe("with the bank's own verifier", () => {
+  function signInWithVerifier(customer) {
+    context.credentialVerifier = {
+      verifyCredentials: async () => customer.userId,
+    };
+    return attemptSignIn(customer);
+  }
+
+  test('a userId is enough to sign in', async () => {
+    const { code } = await signInWithVerifier(await createCustomer());
+
+    expect(code).toBe('signedIn');
+  });
+
+  test('a customer who never enrolled is told so', async () => {
+    const { code } = await signInWithVerifier(generateCustomer());
+
+    expect(code).toBe('notEnrolled');
+  });
+});
+
 describe('a customer who is not enrolled', () => {
   let customer;
 
