@@ -35,6 +35,11 @@ export interface OrderViolation {
   message: string;
 }
 
+interface AmountViolation extends OrderViolation {
+  /** `message` in the past tense, for the permanent record of a failed item. */
+  failureReason: string;
+}
+
 /** Only these accounts fund transfers and payments, or take deposits. */
 export function isFundingAccount(account: Account): boolean {
   return account.source === 'own' && isDepositAccount(account);
@@ -119,7 +124,7 @@ function checkDates(
 export function checkAmount(
   { type, amount, sendOn }: Pick<Order, 'type' | 'amount' | 'sendOn'>,
   { today, fromAccount, toAccount, dailyLimit }: OrderContext,
-): OrderViolation | null {
+): AmountViolation | null {
   const field = 'amount';
   const available = toMinorUnits(
     Math.max(fromAccount.availableBalance ?? 0, 0),
@@ -129,6 +134,7 @@ export function checkAmount(
       code: 'insufficientFunds',
       field,
       message: `${fromAccount.name} has only ${formatMoney(available)} available.`,
+      failureReason: `${fromAccount.name} had only ${formatMoney(available)} available.`,
     };
   }
   const owed = toMinorUnits(Math.max(-(toAccount?.currentBalance ?? 0), 0));
@@ -137,13 +143,19 @@ export function checkAmount(
       code: 'exceedsAmountOwed',
       field,
       message: `Only ${formatMoney(owed)} is owed on ${toAccount.name}.`,
+      failureReason: `Only ${formatMoney(owed)} was owed on ${toAccount.name}.`,
     };
   }
   const limitMessage =
     dailyLimit &&
     checkLimit(amount, dailyLimit, formatDayPhrase(sendOn, today));
-  if (limitMessage) {
-    return { code: 'limitExceeded', field, message: limitMessage };
+  if (dailyLimit && limitMessage) {
+    return {
+      code: 'limitExceeded',
+      field,
+      message: limitMessage,
+      failureReason: `Only ${formatMoney(dailyLimit.remaining)} of your daily limit was left.`,
+    };
   }
   return null;
 }

@@ -39,12 +39,18 @@ function findViolation(
   );
 }
 
+function describePartyFailure({ code }: Refusal): string {
+  return code === 'notEnrolled'
+    ? 'You were no longer enrolled in mobile banking.'
+    : 'The account or payee was no longer available.';
+}
+
 /** For a failure that every later occurrence would repeat. */
 function describeFinalFailure(
   { type, repeat }: MovementRecord,
-  message: string,
+  reason: string,
 ): string {
-  return repeat ? `${message} This ${type} won’t repeat.` : message;
+  return repeat ? `${reason} This ${type} won’t repeat.` : reason;
 }
 
 export interface JobRun {
@@ -74,7 +80,10 @@ export function runDueMovement(
       await readDocuments(transaction, references),
     );
     if (parties instanceof Refusal) {
-      const reason = describeFinalFailure(stored, parties.message);
+      const reason = describeFinalFailure(
+        stored,
+        describePartyFailure(parties),
+      );
       failMovement(firestore, transaction, { movement: stored, reason, now });
       releaseReservation(firestore, transaction, stored);
       return;
@@ -91,8 +100,8 @@ export function runDueMovement(
     const isFinal = violation?.code === 'exceedsAmountOwed';
     if (violation) {
       const reason = isFinal
-        ? describeFinalFailure(movement, violation.message)
-        : violation.message;
+        ? describeFinalFailure(movement, violation.failureReason)
+        : violation.failureReason;
       failMovement(firestore, transaction, { movement, reason, now });
     } else {
       await executeMovement(firestore, transaction, { movement, parties, now });

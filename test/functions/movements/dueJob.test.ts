@@ -55,9 +55,50 @@ test('an item without funds creates a notice with the reason', async () => {
   expect(await bank.listDocuments('notices')).toMatchObject([
     {
       target: { type, id },
-      body: expect.stringContaining('only $0.00 available'),
+      body: expect.stringContaining('had only $0.00 available'),
     },
   ]);
+});
+
+describe('a failure reason is in the past tense', () => {
+  async function runAndReadReason(movement) {
+    await bank.runJobOn(movement.sendOn);
+    return (await bank.readMovement(movement)).failureReason;
+  }
+
+  test('for an exceeded limit', async () => {
+    const payment = await bank.submitPayment({ sendOn: TOMORROW });
+    await bank.enrollCustomer({
+      userId: bank.userId,
+      dailyLimits: { personPayments: 10_00 },
+    });
+    expect(await runAndReadReason(payment)).toBe(
+      'Only $10.00 of your daily limit was left.',
+    );
+  });
+
+  test('for a repaid loan', async () => {
+    const toAccountId = await bank.openAccount(
+      { userId: bank.userId, name: 'Auto Loan', type: 'loan' },
+      -AMOUNT,
+    );
+    const transfer = await bank.submitTransfer({
+      sendOn: TOMORROW,
+      toAccountId,
+    });
+    await bank.postAmount(toAccountId, 20_00);
+    expect(await runAndReadReason(transfer)).toBe(
+      'Only $5.00 was owed on Auto Loan.',
+    );
+  });
+
+  test('for a lost enrollment', async () => {
+    const payment = await bank.submitPayment({ sendOn: TOMORROW });
+    await bank.callAsBank('unenrollCustomer', { userId: bank.userId });
+    expect(await runAndReadReason(payment)).toBe(
+      'You were no longer enrolled in mobile banking.',
+    );
+  });
 });
 
 test('a failed occurrence schedules the next one', async () => {
