@@ -10,7 +10,7 @@ export type LimitKind = z.infer<typeof limitKindSchema>;
 
 export const dailyLimitSchema = z.object({
   limit: minorUnitsSchema,
-  /** What is left after that date's completed and scheduled items. */
+  /** What is left after that date's completed, scheduled and repeating items. */
   remaining: minorUnitsSchema,
 });
 export type DailyLimit = z.infer<typeof dailyLimitSchema>;

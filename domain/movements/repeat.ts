@@ -36,3 +36,18 @@ export function getNextOccurrence(
       : addDays(date, frequency === 'weekly' ? 7 : 14);
   return endOn !== null && nextDate > endOn ? null : nextDate;
 }
+
+/** True if an occurrence after the one on `sendOn` falls on `date`. */
+export function hasLaterOccurrenceOn(
+  { repeat, sendOn }: { repeat: RepeatSeries | null; sendOn: CalendarDate },
+  date: CalendarDate,
+): boolean {
+  if (!repeat) {
+    return false;
+  }
+  let nextDate = getNextOccurrence(repeat, sendOn);
+  while (nextDate !== null && nextDate < date) {
+    nextDate = getNextOccurrence(repeat, nextDate);
+  }
+  return nextDate === date;
+}

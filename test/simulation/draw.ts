@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 import { type Command, createCancelCommand } from './commands';
-import { getToday, shiftDate } from './model/dates';
+import { getNextDate, getToday, shiftDate } from './model/dates';
+import { listScheduledItems } from './model/schedule';
 import type { ModelItem, ModelOrder, ModelRequest } from './model/state';
 import type { World } from './world';
 
@@ -43,6 +44,18 @@ function drawRepeat(world: World, sendOn: string): ModelOrder['repeat'] {
   };
 }
 
+/** Favors the dates on which the customer's repeats have no reservation yet. */
+function drawSendDate(world: World, userId: string): string {
+  const repeatDates = listScheduledItems(world.model)
+    .filter(item => item.userId === userId)
+    .flatMap(item => getNextDate(item) ?? []);
+  if (repeatDates.length > 0 && drawBoolean(world, 10)) {
+    return drawElement(world, repeatDates);
+  }
+  const dayOffset = drawBoolean(world, 45) ? 0 : world.drawInteger([-1, 5]);
+  return shiftDate(getToday(world.model), dayOffset);
+}
+
 function drawOrder(world: World, userId: string): ModelOrder {
   const { accounts, payees } = world.model;
   // Unrestricted orders may name a loan, one account twice, or another customer's data.
@@ -57,8 +70,7 @@ function drawOrder(world: World, userId: string): ModelOrder {
   );
   const isDestination = (entry: { id: string; userId: string }) =>
     isUnrestricted || (entry.userId === userId && entry.id !== from.id);
-  const dayOffset = drawBoolean(world, 45) ? 0 : world.drawInteger([-1, 5]);
-  const sendOn = shiftDate(getToday(world.model), dayOffset);
+  const sendOn = drawSendDate(world, userId);
   const fields = {
     fromAccountId: from.id,
     amount: drawAmount(world, from.balance),

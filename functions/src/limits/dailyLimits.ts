@@ -26,7 +26,7 @@ interface UsageKey {
 export type LimitUsage = { id: string } & UsageKey &
   Partial<Record<LimitKind, UsageAmounts>>;
 
-interface LimitDocuments {
+export interface LimitDocuments {
   user: UserRecord;
   usage: LimitUsage | undefined;
 }
@@ -66,13 +66,17 @@ function subtractFromLimit(
   return { limit, remaining: toMinorUnits(Math.max(limit - amount, 0)) };
 }
 
-/** A new item must fit together with those scheduled for the same date. */
+/**
+ * A new item must fit together with those scheduled for the same date, and with
+ * `projectedAmount`: the occurrences of repeats that are yet to be scheduled.
+ */
 export function getLimitForNewItem(
   kind: LimitKind,
   { user, usage }: LimitDocuments,
+  projectedAmount = 0,
 ): DailyLimit {
   const { used = 0, reserved = 0 } = usage?.[kind] ?? {};
-  return subtractFromLimit(user, kind, used + reserved);
+  return subtractFromLimit(user, kind, used + reserved + projectedAmount);
 }
 
 /** A due item ignores reservations, since one of them is its own. */

@@ -1,15 +1,16 @@
 import assert from 'node:assert';
+import type { Firestore } from 'firebase-admin/firestore';
 import type { CalendarDate } from '../../../domain/calendar';
 import type { Order } from '../../../domain/movements/order';
 import { checkOrder, getLimitKind } from '../../../domain/movements/orderRules';
 import { Refusal } from '../../../domain/refusals';
 import { getBankDate } from '../clock';
 import type { CallableHandler } from '../context';
-import { getLimitForNewItem } from '../limits/dailyLimits';
 import { generateConfirmation } from '../requests/confirmation';
 import { runKeyedRequest } from '../requests/requestKeys';
 import { executeMovement } from './executeMovement';
 import { getPartyReferences, type Parties, validateParties } from './parties';
+import { readOrderLimit } from './readOrderLimit';
 import {
   getDeliveryFields,
   getMovementCollection,
@@ -18,14 +19,16 @@ import {
 } from './records';
 import { scheduleMovement, scheduleNextOccurrence } from './schedule';
 
-function assertOrderAllowed(
+async function assertOrderAllowed(
+  firestore: Firestore,
   order: Order,
-  parties: Parties,
-  today: CalendarDate,
-): void {
-  const limitKind = getLimitKind(order.type, parties.payee?.kind);
-  const dailyLimit = limitKind && getLimitForNewItem(limitKind, parties);
-  const violation = checkOrder(order, { ...parties, today, dailyLimit });
+  context: Parties & { today: CalendarDate },
+): Promise<void> {
+  const { type, sendOn } = order;
+  const kind = getLimitKind(type, context.payee?.kind);
+  const dailyLimit =
+    kind && (await readOrderLimit(firestore, { ...context, kind, sendOn }));
+  const violation = checkOrder(order, { ...context, dailyLimit });
   if (violation) {
     throw new Refusal(violation.code, violation.message);
   }
@@ -75,7 +78,7 @@ export const submitOrder: CallableHandler<'submitOrder'> = (
       if (parties instanceof Refusal) {
         throw parties;
       }
-      assertOrderAllowed(order, parties, today);
+      await assertOrderAllowed(firestore, order, { ...parties, today });
       const movement = buildMovement(order, parties, { id, now });
       if (order.sendOn > today) {
         scheduleMovement(firestore, transaction, movement);

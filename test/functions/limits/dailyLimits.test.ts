@@ -83,3 +83,52 @@ test('getSendTerms refuses a date on which nothing can be scheduled', async () =
     bank.call('getSendTerms', { sendOn: '9999-12-31' }),
   ).rejects.toMatchObject({ code: 'invalidDate' });
 });
+
+describe('with a weekly payment of $400 from Mar 8 to Mar 22', () => {
+  let firstOccurrence;
+
+  beforeEach(async () => {
+    firstOccurrence = await bank.submitPayment({
+      amount: 40_000,
+      sendOn: '2027-03-08',
+      repeat: { frequency: 'weekly', endOn: '2027-03-22' },
+    });
+  });
+
+  test.each([
+    ['2027-03-08', 10_000],
+    ['2027-03-15', 10_000],
+    ['2027-03-16', PERSON_LIMIT],
+    ['2027-03-22', 10_000],
+    ['2027-03-29', PERSON_LIMIT],
+  ])('the remaining limit on %s is %i', async (sendOn, expected) => {
+    expect(await bank.readRemainingLimit(sendOn)).toBe(expected);
+  });
+
+  test('an order that does not fit with a later occurrence is refused', async () => {
+    await expect(
+      bank.submitPayment({ amount: 10_001, sendOn: '2027-03-15' }),
+    ).rejects.toMatchObject({ code: 'limitExceeded' });
+  });
+
+  test('stopping the series frees its later dates', async () => {
+    await bank.cancelMovement(firstOccurrence, 'series');
+    expect(await bank.readRemainingLimit('2027-03-15')).toBe(PERSON_LIMIT);
+  });
+});
+
+test('an accepted order runs before an occurrence of a newer series', async () => {
+  const rent = await bank.submitPayment({
+    amount: 40_000,
+    sendOn: '2027-03-15',
+  });
+  bank.setDate(TOMORROW);
+  await bank.submitPayment({
+    amount: 40_000,
+    sendOn: '2027-03-08',
+    repeat: { frequency: 'weekly', endOn: null },
+  });
+  await bank.runJobOn('2027-03-08');
+  await bank.runJobOn('2027-03-15');
+  expect((await bank.readMovement(rent)).status).toBe('processing');
+});

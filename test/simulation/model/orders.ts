@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import sumBy from 'lodash/sumBy';
 import { getToday } from './dates';
-import { addNextOccurrence } from './series';
+import { addNextOccurrence, listLaterOccurrences } from './series';
 import {
   DAILY_LIMITS,
   getById,
@@ -23,7 +23,11 @@ export function getRemainingLimit(
   if (limitKind === null) {
     return Infinity;
   }
-  const countedItems = model.items.filter(
+  const laterOccurrences =
+    limitDate > getToday(model)
+      ? model.items.flatMap(item => listLaterOccurrences(item, limitDate))
+      : [];
+  const countedItems = [...model.items, ...laterOccurrences].filter(
     item =>
       item.userId === userId &&
       item.limitKind === limitKind &&

@@ -23,3 +23,16 @@ export function addNextOccurrence(
   model.items.push(next);
   return next;
 }
+
+/** Returns the occurrences that will follow a scheduled `item`, up to `lastDate`. */
+export function listLaterOccurrences(
+  item: ModelItem,
+  lastDate: string,
+): ModelItem[] {
+  const sendOn = item.status === 'scheduled' ? getNextDate(item) : null;
+  if (sendOn === null || sendOn > lastDate) {
+    return [];
+  }
+  const next = { ...item, sendOn, limitDate: sendOn };
+  return [next, ...listLaterOccurrences(next, lastDate)];
+}
