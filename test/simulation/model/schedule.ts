@@ -15,10 +15,14 @@ export function listDueItems(model: Model): ModelItem[] {
 
 function runItem(model: Model, item: ModelItem): void {
   item.limitDate = getToday(model);
-  if (findAmountRefusal(model, item, EXECUTED_STATUSES)) {
+  const refusalCode = findAmountRefusal(model, item, EXECUTED_STATUSES);
+  if (refusalCode) {
     item.status = 'failed';
   } else {
     executeItem(model, item);
+  }
+  if (refusalCode === 'exceedsAmountOwed') {
+    return;
   }
   const next = addNextOccurrence(model, item);
   if (next && next.sendOn <= getToday(model)) {
