@@ -16,7 +16,8 @@ export const cardSchema = z.object({
   id: idSchema,
   userId: idSchema,
   accountId: idSchema,
-  mask: z.string(),
+  /** Null until the bank ships a replacement card. */
+  mask: z.string().nullable(),
   /** A `reordered` card works until its replacement is activated. */
   lifecycle: z.enum(['ordered', 'active', 'reordered', 'closed']),
   /** The customer's switch, which is independent of the lifecycle. */

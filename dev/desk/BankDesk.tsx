@@ -47,7 +47,10 @@ function CustomerPanels({ customer, today }: CustomerPanelsProps) {
         <TransactionPanel accounts={details.ownAccounts} />
       )}
       <CardsPanel accounts={details.ownAccounts} cards={details.cards} />
-      <CardPurchasesPanel cards={details.cards} holds={details.holds} />
+      <CardPurchasesPanel
+        cards={details.cards.filter(card => card.mask !== null)}
+        holds={details.holds}
+      />
       <PaymentsPanel payments={details.processingPayments} />
       <DepositsPanel deposits={details.pendingDeposits} />
       <LinksPanel institutions={details.linkedInstitutions} />

@@ -54,7 +54,7 @@ type BankOperations = {
   [
     Name in Exclude<
       BankCallableName,
-      'listPayments' | 'listDeposits' | 'loadLocations'
+      'listPayments' | 'listDeposits' | 'listCardOrders' | 'loadLocations'
     >
   ]: (request: BankInput<Name>) => Promise<CallableResult<Name>>;
 };

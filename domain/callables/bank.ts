@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { accountTypeSchema } from '../accounts';
 import { calendarDateSchema } from '../calendar';
-import { cardOrderStatusSchema } from '../cards';
+import { cardOrderStatusSchema, cardSchema } from '../cards';
 import { depositSchema } from '../deposits';
 import { idSchema } from '../ids';
 import { limitKindSchema } from '../limits';
@@ -199,12 +199,20 @@ export const bankCallables = {
     request: operationSchema.extend({ transactionId: idSchema }),
     result: emptySchema,
   },
+  // Lists the replacement cards whose order has `status`.
+  listCardOrders: {
+    caller: 'bank',
+    request: pageRequestSchema.extend({ status: cardOrderStatusSchema }),
+    result: pageSchema.extend({ cards: z.array(cardSchema) }),
+  },
   // `cardId` is the replacement's. An order only moves forward.
   advanceCardOrder: {
     caller: 'bank',
     request: operationSchema.extend({
       cardId: idSchema,
       status: cardOrderStatusSchema.exclude(['received']),
+      /** Required while the card has none. */
+      mask: maskSchema.optional(),
     }),
     result: emptySchema,
   },

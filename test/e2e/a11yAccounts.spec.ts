@@ -135,6 +135,7 @@ describeEachDisplay(() => {
     await bank.call('advanceCardOrder', {
       cardId: cards.find(card => card.order).id,
       status: 'shipped',
+      mask: '8842',
     });
     await auditScreen('Cards order', getButton(page, 'Activate this card'));
     await pressButton(page, 'Activate this card');

@@ -42,8 +42,10 @@ test('ships a replacement card', async ({ page, customer }) => {
   const session = await signInAs(customer);
   await session.call('reorderCard', { cardId, reason: 'damaged' });
   const panel = await openPanel(page, customer, 'Debit cards');
+  await getField(panel, 'Replacement ends in').fill('8842');
   await pressButton(panel, 'Mark shipped');
 
+  await expect(panel).toContainText('•• 8842 ordered');
   await expect(getButton(panel, 'Mark delivered')).toBeVisible();
 });
 

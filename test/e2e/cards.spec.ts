@@ -74,13 +74,14 @@ test('a damaged card stays open until its replacement is activated', async ({
   await bank.call('advanceCardOrder', {
     cardId: replacement.id,
     status: 'shipped',
+    mask: '8842',
   });
 
   await pressButton(page, 'Activate this card');
   await pressSheetButton(page, 'Activate');
 
   await expect(
-    page.getByRole('img', { name: `ending in ${replacement.mask}, Active` }),
+    page.getByRole('img', { name: 'ending in 8842, Active' }),
   ).toBeVisible();
   await expect(getDetail(page, 'Ending in 6012')).toContainText('Closed');
 });
@@ -111,14 +112,13 @@ test('a replacement that is lost in the mail is ordered again', async ({
   await bank.call('advanceCardOrder', {
     cardId: replacement.id,
     status: 'shipped',
+    mask: '8842',
   });
 
   await pressButton(page, 'It didn’t arrive');
   await page.getByRole('radio', { name: 'Lost' }).click();
   await pressSheetButton(page, 'Order a new card');
 
-  await expect(getDetail(page, `Ending in ${replacement.mask}`)).toContainText(
-    'Closed',
-  );
+  await expect(getDetail(page, 'Ending in 8842')).toContainText('Closed');
   await expect(getDetail(page, 'Order status')).toContainText('Order received');
 });

@@ -8,34 +8,40 @@ import { SelectField } from '../components/SelectField';
 import { callDesk } from '../deskClient';
 import { type DeskAction, useDeskAction } from '../useDeskAction';
 
-const NEXT_ORDER_STATUSES = {
-  received: 'shipped',
-  shipped: 'delivered',
-  delivered: null,
-} as const;
-
 interface CardsPanelProps {
   accounts: Account[];
   cards: Card[];
 }
 
 function CardRow({ card, action }: { card: Card; action: DeskAction }) {
-  const nextStatus = card.order && NEXT_ORDER_STATUSES[card.order.status];
+  const orderStatus = card.order?.status;
 
-  function advanceOrder(status: 'shipped' | 'delivered') {
+  function advanceOrder(status: 'shipped' | 'delivered', mask?: string) {
     action.runTask(`Card ${status}.`, () =>
-      callDesk('advanceCardOrder', { cardId: card.id, status }),
+      callDesk('advanceCardOrder', { cardId: card.id, status, mask }),
     );
   }
 
+  if (orderStatus === 'received') {
+    return (
+      <li>
+        <DeskForm
+          submitLabel="Mark shipped"
+          onSubmit={readField => advanceOrder('shipped', readField('mask'))}
+        >
+          <InputField label="Replacement ends in" name="mask" pattern="\d{4}" />
+        </DeskForm>
+      </li>
+    );
+  }
   return (
     <li>
       <span>
         •• {card.mask} <strong>{getCardStatus(card)}</strong>
       </span>
-      {nextStatus && (
-        <button onClick={() => advanceOrder(nextStatus)}>
-          Mark {nextStatus}
+      {orderStatus === 'shipped' && (
+        <button onClick={() => advanceOrder('delivered')}>
+          Mark delivered
         </button>
       )}
     </li>

@@ -3,6 +3,8 @@ import { isFundingAccount } from '../../../domain/movements/orderRules';
 import { Refusal } from '../../../domain/refusals';
 import { readAccount } from '../bank/accounts';
 import { runOperation } from '../bank/operation';
+import { readListPage } from '../bank/readListPage';
+import { getCollections } from '../collections';
 import type { CallableHandler } from '../context';
 import { createNotice } from '../notices/createNotice';
 import { createCard, readCard, saveCard } from './records';
@@ -39,6 +41,17 @@ export const issueCard: CallableHandler<'issueCard'> = (
   );
 };
 
+export const listCardOrders: CallableHandler<'listCardOrders'> = async (
+  { firestore },
+  { status, cursor },
+) => {
+  const { documents, nextCursor } = await readListPage(
+    getCollections(firestore).cards.where('order.status', '==', status),
+    cursor,
+  );
+  return { cards: documents, nextCursor };
+};
+
 export const advanceCardOrder: CallableHandler<'advanceCardOrder'> = (
   context,
   request,
@@ -64,8 +77,16 @@ export const advanceCardOrder: CallableHandler<'advanceCardOrder'> = (
           `The order of card "${cardId}" is already ${order.status}.`,
         );
       }
+      const mask = request.mask ?? card.mask;
+      if (mask === null) {
+        throw new Refusal(
+          'invalidRequest',
+          `mask is required, because card "${cardId}" has none.`,
+        );
+      }
       saveCard(firestore, transaction, {
         ...card,
+        mask,
         order: { ...order, status },
       });
       if (card.lifecycle !== 'ordered') {
@@ -75,7 +96,7 @@ export const advanceCardOrder: CallableHandler<'advanceCardOrder'> = (
         id: `card-${status}-${cardId}`,
         userId: card.userId,
         title: `Replacement card ${status}`,
-        body: `Your new card ending in ${card.mask} was ${status}. Activate it in the app once you have it.`,
+        body: `Your new card ending in ${mask} was ${status}. Activate it in the app once you have it.`,
         target: { type: 'card', id: cardId },
         createdAt: now,
       });

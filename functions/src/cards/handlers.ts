@@ -1,5 +1,5 @@
 import { authorizePurchase } from './authorizePurchase';
-import { advanceCardOrder, issueCard } from './bankOperations';
+import { advanceCardOrder, issueCard, listCardOrders } from './bankOperations';
 import { activateCard, switchCard } from './controls';
 import { releaseHold, settleHold } from './holds';
 import { reorderCard } from './reorderCard';
@@ -9,6 +9,7 @@ export const cardHandlers = {
   reorderCard,
   activateCard,
   issueCard,
+  listCardOrders,
   advanceCardOrder,
   authorizePurchase,
   settleHold,

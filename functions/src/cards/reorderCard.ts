@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { bankConfig } from '../../../domain/bankConfig';
 import {
@@ -12,22 +11,12 @@ import type { CallableHandler } from '../context';
 import { createNotice } from '../notices/createNotice';
 import { createCard, readOwnedCard, saveCard } from './records';
 
-const MASK_LENGTH = 4;
 const FRAUD_WARNING = `If this wasn’t you, call ${bankConfig.lostCardPhone} right away.`;
 
 interface CardReport {
   card: Card;
   reason: ReorderReason;
   now: number;
-}
-
-/** Differs from `previousMask`, so the customer can tell the two cards apart. */
-function generateMask(previousMask: string): string {
-  let mask: string;
-  do {
-    mask = String(randomInt(10 ** MASK_LENGTH)).padStart(MASK_LENGTH, '0');
-  } while (mask === previousMask);
-  return mask;
 }
 
 async function orderReplacement(
@@ -51,7 +40,7 @@ async function orderReplacement(
   const replacementId = createCard(firestore, transaction, {
     userId,
     accountId,
-    mask: generateMask(card.mask),
+    mask: null,
     order: { replacesCardId, status: 'received', mailingAddress },
     createdAt: now,
   });

@@ -30,11 +30,14 @@ const STATUSES: Record<CardStatus, { label: string; tone: Tone }> = {
 export function CardFace({ card, accountName }: Props) {
   const styles = useStyles();
   const status = getCardStatus(card);
+  const cardName = card.mask
+    ? `Debit card ending in ${card.mask}`
+    : 'New debit card';
   return (
     <View
       accessible
       role="img"
-      aria-label={`Debit card ending in ${card.mask}, ${STATUSES[status].label}`}
+      aria-label={`${cardName}, ${STATUSES[status].label}`}
       style={styles.card}
     >
       <HeaderBackdrop />
@@ -56,7 +59,7 @@ export function CardFace({ card, accountName }: Props) {
         isNumeric
         maxFontSizeMultiplier={1}
       >
-        •••• {card.mask}
+        {card.mask ? `•••• ${card.mask}` : 'New card'}
       </AppText>
       <View style={styles.line}>
         <AppText

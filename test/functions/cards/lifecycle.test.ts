@@ -87,10 +87,33 @@ describe('after reordering a damaged card', () => {
     ).id;
   });
 
-  const advanceOrder = status =>
-    bank.callAsBank('advanceCardOrder', { cardId: replacementId, status });
+  const advanceOrder = (status, fields = { mask: '8842' }) =>
+    bank.callAsBank('advanceCardOrder', {
+      cardId: replacementId,
+      status,
+      ...fields,
+    });
   const activateReplacement = () =>
     bank.callOnCard('activateCard', { cardId: replacementId });
+
+  test('the bank finds the replacement among the received orders', async () => {
+    const { cards } = await bank.callAsBank('listCardOrders', {
+      status: 'received',
+    });
+
+    expect(cards).toMatchObject([{ id: replacementId, mask: null }]);
+  });
+
+  test('the replacement cannot ship without a mask', async () => {
+    await expectRefusal(advanceOrder('shipped', {}), 'invalidRequest');
+  });
+
+  test('the replacement keeps the mask that it shipped with', async () => {
+    await advanceOrder('shipped', { mask: '1957' });
+    await advanceOrder('delivered', {});
+
+    expect((await bank.readDocument('cards', replacementId)).mask).toBe('1957');
+  });
 
   test('the card still works', async () => {
     expect(await readStatus()).toBe('reordered');

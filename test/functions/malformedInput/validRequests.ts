@@ -218,9 +218,11 @@ const REQUEST_FACTORIES = {
     amount: 2_00,
   }),
   releaseHold: createHold,
+  listCardOrders: () => ({ status: 'received', cursor: null }),
   advanceCardOrder: async fixture => ({
     ...(await orderCard(fixture)),
     status: 'shipped',
+    mask: '8842',
   }),
   loadLocations: () => ({
     locations: [
