@@ -45,6 +45,10 @@ function listCancellations({ type, sendOn, repeat }: Movement): Cancellation[] {
   ];
 }
 
+function describeLateStop({ type, sendOn }: Movement): string {
+  return `It’s too late to stop the ${type} on ${formatDate(sendOn)}. Nothing will be sent after it.`;
+}
+
 export function CancelMovementActions({ movement }: Props) {
   const mutation = useCallableMutation('cancelMovement');
   const isOnline = useIsOnline();
@@ -62,29 +66,33 @@ export function CancelMovementActions({ movement }: Props) {
     );
   }
 
-  // The live status settles a lost response, or a race with the job.
-  if (movement.status !== 'scheduled') {
-    return null;
-  }
+  // The live status settles a lost response, or a race with the job. A series
+  // continues after an occurrence that ran, so stopping it stays possible.
+  const isScheduled = movement.status === 'scheduled';
+  const canConfirm =
+    isScheduled ||
+    (selected?.scope === 'series' && movement.status !== 'cancelled');
   return (
     <>
-      <ScreenFooter>
-        {listCancellations(movement).map(cancellation => (
-          <ActionButton
-            key={cancellation.scope}
-            variant="secondary"
-            label={cancellation.label}
-            isDisabled={!isOnline}
-            onPress={() => setSelected(cancellation)}
-          />
-        ))}
-      </ScreenFooter>
-      {selected && (
+      {isScheduled && (
+        <ScreenFooter>
+          {listCancellations(movement).map(cancellation => (
+            <ActionButton
+              key={cancellation.scope}
+              variant="secondary"
+              label={cancellation.label}
+              isDisabled={!isOnline}
+              onPress={() => setSelected(cancellation)}
+            />
+          ))}
+        </ScreenFooter>
+      )}
+      {selected && canConfirm && (
         <ConfirmSheet
           icon={CalendarX}
           isDestructive
           title={`${selected.label}?`}
-          message={selected.message}
+          message={isScheduled ? selected.message : describeLateStop(movement)}
           error={mutation.error}
           confirm={{
             label: selected.label,
