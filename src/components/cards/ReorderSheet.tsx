@@ -37,7 +37,7 @@ export function ReorderSheet({ card, onClose }: Props) {
       confirm={{
         label: wasReordered ? 'Close this card' : 'Order a new card',
         isBusy: mutation.isPending,
-        isDisabled: !reason || !profile.data,
+        isDisabled: !reason || (!wasReordered && !profile.data),
         onPress: () =>
           reason &&
           mutation.mutate({ cardId: card.id, reason }, { onSuccess: onClose }),
