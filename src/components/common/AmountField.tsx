@@ -1,3 +1,4 @@
+import { type KeyboardTypeOptions, Platform } from 'react-native';
 import { createNumberMask, formatWithMask } from 'react-native-mask-input';
 import {
   formatDecimal,
@@ -12,11 +13,17 @@ interface Props extends ControlledTextFieldProps {
   currency?: string;
 }
 
-// Where the locale's decimal separator is a comma, that keypad has no period.
-const KEYBOARD_TYPE = (0.5).toLocaleString().includes('.')
-  ? 'decimal-pad'
-  : 'numbers-and-punctuation';
+/** The iOS decimal pad has no period where the locale's separator is a comma. */
+function getKeyboardType(): KeyboardTypeOptions {
+  return Platform.OS === 'ios' && !(0.5).toLocaleString().includes('.')
+    ? 'numbers-and-punctuation'
+    : 'decimal-pad';
+}
 
+/**
+ * Uses an input mask, as `PhoneField` does. `formatMoney` would add a currency
+ * symbol, which this field shows outside its text.
+ */
 function formatIfValid(text: string, currency: string): string {
   const parsed = parseAmount(text, currency);
   if (!parsed.ok) {
@@ -32,7 +39,7 @@ function formatIfValid(text: string, currency: string): string {
 export function AmountField({ currency = 'USD', onBlur, ...props }: Props) {
   return (
     <TextField
-      keyboardType={KEYBOARD_TYPE}
+      keyboardType={getKeyboardType()}
       enterKeyHint="done"
       placeholder="0.00"
       leading={

@@ -29,6 +29,14 @@ export function DateField({
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
 
+  // The iOS picker shows a date in range, but confirms its initial date as given.
+  function clampDate(date: CalendarDate): CalendarDate {
+    if (minimumDate && date < minimumDate) {
+      return minimumDate;
+    }
+    return maximumDate && date > maximumDate ? maximumDate : date;
+  }
+
   function handleConfirm(date: CalendarDate) {
     setIsOpen(false);
     onChange(date);
@@ -50,7 +58,7 @@ export function DateField({
       {isOpen && !isBehindLock && (
         <DatePicker
           title={frameProps.label}
-          initialDate={value ?? minimumDate ?? maximumDate ?? today}
+          initialDate={clampDate(value ?? minimumDate ?? maximumDate ?? today)}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onConfirm={handleConfirm}
