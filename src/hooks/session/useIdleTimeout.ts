@@ -7,10 +7,12 @@ import { selectIsForeground, selectIsLocked } from '../../store/slices/lock';
 import { selectSessionId } from '../../store/slices/session';
 import {
   enforceIdleTimeout,
-  extendSession,
+  saveLastActiveTime,
+  sendHeartbeatIfOnline,
 } from '../../store/thunks/inactivity';
 import { runInBackground } from '../../utils/errors';
 import { startStopwatch } from '../../utils/stopwatch';
+import { useIsOnline } from '../useIsOnline';
 
 const HEARTBEAT_INTERVAL_MS = MINUTE_MS;
 const IDLE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
@@ -25,28 +27,38 @@ export function useIdleTimeout(): () => void {
   const sessionId = useStoreSelector(selectSessionId);
   const isLocked = useStoreSelector(selectIsLocked);
   const isForeground = useStoreSelector(selectIsForeground);
+  const isOnline = useIsOnline();
 
   const idleTimer = useMemo(() => {
     if (!sessionId) {
       return null;
     }
     let stopwatch = startStopwatch(clock);
-    const sendHeartbeat = throttle(
-      () => dispatch(extendSession(sessionId)),
-      HEARTBEAT_INTERVAL_MS,
-    );
+    let wasHeartbeatSkipped = false;
+    const sendHeartbeat = () => {
+      wasHeartbeatSkipped = !dispatch(sendHeartbeatIfOnline(sessionId));
+    };
+    const extendSession = throttle(() => {
+      dispatch(saveLastActiveTime());
+      sendHeartbeat();
+    }, HEARTBEAT_INTERVAL_MS);
     return {
       reset() {
         stopwatch = startStopwatch(clock);
-        sendHeartbeat();
+        extendSession();
+      },
+      sendSkippedHeartbeat() {
+        if (wasHeartbeatSkipped) {
+          sendHeartbeat();
+        }
       },
       checkTimeout: () =>
         runInBackground(
           'enforceIdleTimeout',
           dispatch(enforceIdleTimeout(stopwatch.getElapsedTime())),
         ),
-      flushHeartbeat: sendHeartbeat.flush,
-      cancelHeartbeat: sendHeartbeat.cancel,
+      flushHeartbeat: extendSession.flush,
+      cancelHeartbeat: extendSession.cancel,
     };
   }, [clock, dispatch, sessionId]);
 
@@ -72,6 +84,12 @@ export function useIdleTimeout(): () => void {
       idleTimer?.reset();
     }
   }, [idleTimer, isLocked]);
+
+  useEffect(() => {
+    if (isOnline && isForeground && !isLocked) {
+      idleTimer?.sendSkippedHeartbeat();
+    }
+  }, [idleTimer, isOnline, isForeground, isLocked]);
 
   return useMemo(
     () => (idleTimer && !isLocked ? idleTimer.reset : () => {}),

@@ -50,15 +50,25 @@ export function enforceIdleTimeout({ elapsedMs }: ElapsedTime): Thunk {
   };
 }
 
-export function extendSession(sessionId: string): Thunk<void> {
-  return (dispatch, getState, { backend, clock }) => {
+export function saveLastActiveTime(): Thunk<void> {
+  return (dispatch, _getState, { clock }) => {
     runInBackground(
       'updateSecurity',
       dispatch(updateSecurity({ lastActiveAt: clock.getEpochMs() })),
     );
-    // The SDK would queue an offline heartbeat and count it as later activity.
-    if (selectIsOnline(getState())) {
+  };
+}
+
+/**
+ * Returns false offline, where the SDK would queue the heartbeat and send it
+ * even after the app has locked.
+ */
+export function sendHeartbeatIfOnline(sessionId: string): Thunk<boolean> {
+  return (_dispatch, getState, { backend }) => {
+    const isOnline = selectIsOnline(getState());
+    if (isOnline) {
       runInBackground('sendHeartbeat', backend.sendHeartbeat(sessionId));
     }
+    return isOnline;
   };
 }
