@@ -19,6 +19,8 @@ export const depositCallables = {
     result: z.object({
       dailyLimit: dailyLimitSchema,
       receivedOn: calendarDateSchema,
+      /** The time until the cut-off or midnight changes these terms. */
+      remainingMs: z.int(),
     }),
   },
   // It carries the images because the bank cannot verify what a phone stored.

@@ -29,7 +29,7 @@ export async function restartApp(services) {
   await openApp(services);
 }
 
-async function submitCredentials() {
+export async function submitCredentials() {
   await fillField('Username', 'jordan');
   await fillField('Password', 'unchecked by the fake');
   await pressButton('Sign in');
@@ -45,4 +45,8 @@ export async function signInAndSetUp(services) {
 export async function setVisibility(services, visibility) {
   const [onChange] = services.lifecycle.watchVisibility.mock.lastCall;
   await act(async () => onChange(visibility));
+}
+
+export async function advanceTimers(durationMs) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -1,7 +1,7 @@
 import { getBankDate } from '../clock';
 import type { CallableHandler } from '../context';
 import { getLimitForNewItem, readLimitDocuments } from '../limits/dailyLimits';
-import { getReceivedDate } from './receivedDate';
+import { getReceivedDate, getTermsExpiryTime } from './receivedDate';
 
 export const getDepositTerms: CallableHandler<'getDepositTerms'> = async (
   { firestore, clock },
@@ -14,5 +14,6 @@ export const getDepositTerms: CallableHandler<'getDepositTerms'> = async (
   return {
     dailyLimit: getLimitForNewItem('deposits', documents),
     receivedOn: getReceivedDate(now),
+    remainingMs: getTermsExpiryTime(now) - now,
   };
 };

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { depositSchema } from '../../../domain/deposits';
 import { useServices } from '../../services/ServicesContext';
+import { getRefetchIntervalMs } from './expiry';
 import { useLiveQuery } from './liveQuery';
 import { getTermsQueryOptions } from './terms';
 
@@ -18,5 +19,6 @@ export function useDepositTermsQuery() {
   return useQuery({
     ...getTermsQueryOptions('deposit'),
     queryFn: () => backend.call('getDepositTerms', {}),
+    refetchInterval: ({ state }) => getRefetchIntervalMs(state),
   });
 }
