@@ -15,13 +15,19 @@ import { ScreenLayout } from '../common/ScreenLayout';
 interface Props {
   title: string;
   needsTwoAccounts?: boolean;
+  needsPayees?: boolean;
   children(options: RequestOptions): ReactNode;
 }
 
 /** Shows the flow once the customer's accounts are loaded and sufficient. */
-export function MoneyFlowLayout({ title, needsTwoAccounts, children }: Props) {
+export function MoneyFlowLayout({
+  title,
+  needsTwoAccounts,
+  needsPayees = false,
+  children,
+}: Props) {
   const navigation = useNavigation();
-  const optionsQuery = useRequestOptions();
+  const optionsQuery = useRequestOptions(needsPayees);
   const callSupport = useOpenDialer();
   const options = optionsQuery.data;
 

@@ -13,22 +13,29 @@ export interface RequestOptions {
   today: CalendarDate;
   ownAccounts: Account[];
   fundingAccounts: Account[];
+  /** Empty unless `needsPayees` is true. */
   payees: Payee[];
 }
 
-export function useRequestOptions(): Loadable<RequestOptions> {
+export function useRequestOptions(
+  needsPayees: boolean,
+): Loadable<RequestOptions> {
   const bankDay = useBankDayQuery();
   const portfolio = usePortfolio();
-  const payees = usePayeesQuery();
+  const payeesQuery = usePayeesQuery({ isEnabled: needsPayees });
+  const payees = needsPayees ? payeesQuery.data : [];
   const options = bankDay.data &&
     portfolio.data &&
-    payees.data && {
+    payees && {
       today: bankDay.data,
       ownAccounts: portfolio.data.accounts.filter(
         account => account.source === 'own',
       ),
       fundingAccounts: portfolio.data.accounts.filter(isFundingAccount),
-      payees: payees.data,
+      payees,
     };
-  return deriveLoadable(options, [bankDay, portfolio, payees]);
+  return deriveLoadable(
+    options,
+    needsPayees ? [bankDay, portfolio, payeesQuery] : [bankDay, portfolio],
+  );
 }

@@ -4,7 +4,7 @@ import type { RouteProps } from '../../types/routes';
 
 export function PaymentScreen({ navigation, route }: RouteProps<'Payment'>) {
   return (
-    <MoneyFlowLayout title="Payment">
+    <MoneyFlowLayout title="Payment" needsPayees>
       {options => (
         <OrderFlow
           preset={{ type: 'payment', destinationId: route.params.payeeId }}

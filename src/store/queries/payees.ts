@@ -5,11 +5,12 @@ import { deriveLoadable } from '../../utils/loadable';
 import { useLiveQuery } from './liveQuery';
 
 /** In alphabetical order. */
-export function usePayeesQuery(): Loadable<Payee[]> {
+export function usePayeesQuery({ isEnabled = true } = {}): Loadable<Payee[]> {
   const query = useLiveQuery({
     name: 'payees',
     query: { collection: 'payees' },
     schema: payeeSchema,
+    isEnabled,
   });
   const payees = useMemo(
     () =>
