@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
+import { isRefusal } from '../../domain/refusals';
 import type { RecordStore } from '../services/storage/recordStore';
 import { runInBackground } from '../utils/errors';
 import { useRequiredContext } from '../utils/useRequiredContext';
@@ -7,6 +8,7 @@ import type { Thunk } from '.';
 import { createListenerPool, type ListenerPool } from './listenerPool';
 import { createQueryClient } from './queryClient';
 import { selectSessionId } from './slices/session';
+import { exitSession } from './thunks/exitSession';
 import { getSecurity } from './thunks/security';
 
 /** The data access of one session. Nothing in it outlives the session. */
@@ -29,15 +31,20 @@ export function createCustomerScope(): Thunk<CustomerScope> {
   return (dispatch, getState, { storage }) => {
     const { userId, sessionId } = dispatch(getSecurity());
     const cache = storage.getCache(userId);
+    const isSessionCurrent = () => selectSessionId(getState()) === sessionId;
     return {
       userId,
-      queryClient: createQueryClient(),
+      queryClient: createQueryClient(error => {
+        if (isRefusal(error, 'sessionEnded') && isSessionCurrent()) {
+          dispatch(exitSession('sessionEnded'));
+        }
+      }),
       listenerPool: createListenerPool(),
       outbox: storage.getOutbox(userId),
       readCache: cache.read,
       writeCache(name, value) {
         // A response that arrives after sign-out must not refill the cache.
-        if (selectSessionId(getState()) === sessionId) {
+        if (isSessionCurrent()) {
           runInBackground('writeCache', cache.write(name, value));
         }
       },

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { idSchema } from '../../../domain/ids';
 import { SECOND_MS } from '../../../domain/time';
 import { useServices } from '../../services/ServicesContext';
+import { retryUnlessSessionEnded } from '../queryClient';
 import { useOutboxList } from './outboxList';
 
 export const KEYED_REQUEST_MUTATION_KEY = ['keyedRequest'];
@@ -66,7 +67,7 @@ export function useRequestOutcomeQuery(requestKey: string | undefined) {
       ? () => backend.call('resolveRequestKey', { requestKey })
       : skipToken,
     select: result => result.receipt,
-    retry: true,
+    retry: retryUnlessSessionEnded,
     retryDelay: 3 * SECOND_MS,
     staleTime: Infinity,
   });
