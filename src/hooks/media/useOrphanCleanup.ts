@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useOrphanCandidates } from '../../store/queries/orphanedMedia';
+import { useUnresolvedRequest } from '../../store/queries/requestKeys';
 import { runInBackground } from '../../utils/errors';
 import { useIsOnline } from '../useIsOnline';
 
@@ -7,6 +8,8 @@ import { useIsOnline } from '../useIsOnline';
 export function useStartupOrphanCleanup(): void {
   const { candidates, collectOrphans } = useOrphanCandidates();
   const isOnline = useIsOnline();
+  // An unresolved deposit may yet create the records of its photos.
+  const { areAllRequestsResolved } = useUnresolvedRequest();
   const [initialCandidates, setInitialCandidates] = useState(candidates);
   if (candidates && !initialCandidates) {
     setInitialCandidates(candidates);
@@ -14,11 +17,11 @@ export function useStartupOrphanCleanup(): void {
 
   const collectInitialOrphans = useEffectEvent(collectOrphans);
   useEffect(() => {
-    if (isOnline && initialCandidates) {
+    if (isOnline && areAllRequestsResolved && initialCandidates) {
       runInBackground(
         'collectOrphans',
         collectInitialOrphans(initialCandidates),
       );
     }
-  }, [isOnline, initialCandidates]);
+  }, [isOnline, areAllRequestsResolved, initialCandidates]);
 }

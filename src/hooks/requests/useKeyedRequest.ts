@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { RequestReceipt } from '../../../domain/callables/requests';
 import { isRefusal, Refusal } from '../../../domain/refusals';
+import { useStoreSelector } from '../../store';
 import { useCustomerScope } from '../../store/customerScope';
 import {
   KEYED_REQUEST_MUTATION_KEY,
@@ -10,6 +11,7 @@ import {
   useUnresolvedRequest,
 } from '../../store/queries/requestKeys';
 import { TERMS_QUERY_KEY } from '../../store/queries/terms';
+import { selectIsContentVisible } from '../../store/slices/lock';
 import { getErrorMessage, runInBackground } from '../../utils/errors';
 import { generateId } from '../../utils/generateId';
 
@@ -23,6 +25,7 @@ export type KeyedRequest = ReturnType<typeof useKeyedRequest>;
 /** Sends a request that moves money at most once, and learns its outcome. */
 export function useKeyedRequest() {
   const { queryClient } = useCustomerScope();
+  const isContentVisible = useStoreSelector(selectIsContentVisible);
   const { hasUnresolvedRequest, saveRequest, removeRequest } =
     useUnresolvedRequest();
 
@@ -58,9 +61,11 @@ export function useKeyedRequest() {
   const receipt = mutation.data ?? outcome.data;
   const isResolved = receipt !== undefined || mutation.isError;
 
-  // Sign-in replaces this screen, so the next session must show the outcome.
+  // If the lock or Sign-in hides the outcome, the next session must show it.
   const isOutcomeShown =
-    isResolved && !isRefusal(mutation.error, 'sessionEnded');
+    isResolved &&
+    isContentVisible &&
+    !isRefusal(mutation.error, 'sessionEnded');
   const removeResolvedRequest = useEffectEvent(removeRequest);
   useEffect(() => {
     if (isOutcomeShown && requestKey) {

@@ -35,6 +35,9 @@ export function useUnresolvedRequest() {
   return {
     hasUnresolvedRequest: request !== undefined,
 
+    /** False until the list has been read from storage. */
+    areAllRequestsResolved: items?.length === 0,
+
     /** Set when no open screen will show the outcome, as after a restart. */
     abandonedRequest:
       request && !keysOfOpenScreens.includes(request.requestKey)
