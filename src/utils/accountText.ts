@@ -7,12 +7,6 @@ interface BalanceText {
   caption: string;
 }
 
-export function joinDetails(
-  parts: (string | null | undefined | false)[],
-): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function formatMask(mask: string | null): string | null {
   return mask ? `••\u00a0${mask}` : null;
 }
@@ -22,11 +16,6 @@ export function formatAccountName({
   mask,
 }: Pick<AccountSummary, 'name' | 'mask'>): string {
   return mask ? `${name} ${formatMask(mask)}` : name;
-}
-
-/** Replaces the symbols that a screen reader would name one by one. */
-export function toSpokenText(text: string): string {
-  return text.replaceAll('••\u00a0', 'ending in ').replaceAll(' · ', ', ');
 }
 
 export function describeBalance(account: AccountSummary): BalanceText {

@@ -8,7 +8,8 @@ import {
   type PayeeDetails,
 } from '../../domain/payees';
 import type { Tone } from '../constants/theme';
-import { formatMask, joinDetails } from './accountText';
+import { formatMask } from './accountText';
+import { joinDetails } from './detailText';
 
 export const FREQUENCY_LABELS = {
   never: 'Never',

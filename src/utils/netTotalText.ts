@@ -2,7 +2,7 @@ import { bankConfig } from '../../domain/bankConfig';
 import { formatMoney, toMinorUnits } from '../../domain/money';
 import type { Portfolio } from '../../domain/portfolio';
 import { formatCount } from '../../domain/text';
-import { joinDetails } from './accountText';
+import { joinDetails } from './detailText';
 
 const ZERO = toMinorUnits(0);
 const EMPTY_TOTAL = {

@@ -5,12 +5,8 @@ import { isBalanceStale } from '../../../domain/netTotal';
 import type { InstitutionGroup } from '../../../domain/portfolio';
 import { stripeColors } from '../../constants/theme';
 import { useInstantFormatter } from '../../hooks/useInstantFormatter';
-import {
-  describeBalance,
-  formatMask,
-  joinDetails,
-  toSpokenText,
-} from '../../utils/accountText';
+import { describeBalance, formatMask } from '../../utils/accountText';
+import { joinDetails, toSpokenText } from '../../utils/detailText';
 import { AppText } from '../common/AppText';
 import { Surface } from '../common/Surface';
 import { Touchable } from '../common/Touchable';

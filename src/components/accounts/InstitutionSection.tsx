@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../domain/money';
 import type { InstitutionGroup } from '../../../domain/portfolio';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
-import { joinDetails } from '../../utils/accountText';
+import { joinDetails } from '../../utils/detailText';
 import { Icon } from '../common/Icon';
 import { SectionCaption } from '../common/SectionCaption';
 import { Touchable } from '../common/Touchable';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { Portfolio } from '../../../domain/portfolio';
-import { joinDetails, toSpokenText } from '../../utils/accountText';
+import { joinDetails, toSpokenText } from '../../utils/detailText';
 import { describeNetTotal } from '../../utils/netTotalText';
 import { AppText } from '../common/AppText';
 import { HeaderTotal } from '../common/HeaderTotal';

@@ -7,7 +7,7 @@ import { type BalanceAlert, isBelowThreshold } from '../../../domain/alerts';
 import { formatMoney } from '../../../domain/money';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSaveAlertMutation } from '../../store/queries/alerts';
-import { joinDetails } from '../../utils/accountText';
+import { joinDetails } from '../../utils/detailText';
 import { showErrorToast } from '../../utils/toasts';
 import { RowContent } from '../common/RowContent';
 import { LabeledSwitch } from '../common/SwitchRow';

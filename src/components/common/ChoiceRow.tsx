@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
-import { joinDetails, toSpokenText } from '../../utils/accountText';
+import { joinDetails, toSpokenText } from '../../utils/detailText';
 import { Icon } from './Icon';
 import { RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';

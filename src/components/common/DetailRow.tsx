@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { toSpokenText } from '../../utils/accountText';
+import { toSpokenText } from '../../utils/detailText';
 import { AppText } from './AppText';
 
 interface Props {

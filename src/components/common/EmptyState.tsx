@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useWindowSize } from '../../utils/useWindowSize';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { type Action, ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { Keyboard, StyleSheet } from 'react-native';
-import { toSpokenText } from '../../utils/accountText';
+import { toSpokenText } from '../../utils/detailText';
 import { AppText } from './AppText';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon } from './Icon';

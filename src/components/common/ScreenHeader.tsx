@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
-import { toSpokenText } from '../../utils/accountText';
+import { toSpokenText } from '../../utils/detailText';
 import { AppText } from './AppText';
 import { HeaderBackdrop } from './HeaderBackdrop';
 import { IconButton } from './IconButton';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { formatMoney, type MinorUnits } from '../../../domain/money';
 import { cornerRadius } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
-import { useWindowSize } from '../../utils/useWindowSize';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { AppText } from './AppText';
 
 interface Props {

@@ -4,7 +4,7 @@ import { sumRowsByCurrency } from '../../../domain/history/rows';
 import { formatSignedMoney } from '../../../domain/money';
 import { formatCount } from '../../../domain/text';
 import type { TransactionResults } from '../../hooks/history/useTransactionSearch';
-import { joinDetails } from '../../utils/accountText';
+import { joinDetails } from '../../utils/detailText';
 import { AppText } from '../common/AppText';
 
 interface Props {

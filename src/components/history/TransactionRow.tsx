@@ -8,7 +8,7 @@ import type { AnnotationContent } from '../../../domain/history/annotations';
 import type { HistoryRow } from '../../../domain/history/digest';
 import { formatSignedMoney } from '../../../domain/money';
 import { formatCount } from '../../../domain/text';
-import { joinDetails } from '../../utils/accountText';
+import { joinDetails } from '../../utils/detailText';
 import {
   getAmountColor,
   getKindLabel,

@@ -5,8 +5,8 @@ import {
   describeBalance,
   formatAccountName,
   formatMask,
-  joinDetails,
 } from '../../utils/accountText';
+import { joinDetails } from '../../utils/detailText';
 import { ChoiceRow } from '../common/ChoiceRow';
 import { RowGroup } from '../common/RowGroup';
 

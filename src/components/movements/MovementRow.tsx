@@ -7,7 +7,7 @@ import { formatMoney } from '../../../domain/money';
 import type { Movement } from '../../../domain/movements/movement';
 import { useCurrentPayee } from '../../hooks/movements/useCurrentPayee';
 import { useToday } from '../../hooks/useToday';
-import { joinDetails } from '../../utils/accountText';
+import { joinDetails } from '../../utils/detailText';
 import {
   FREQUENCY_LABELS,
   getDestinationName,

@@ -5,7 +5,7 @@ import type { CalendarDate } from '../../../domain/calendar';
 import { formatDate } from '../../../domain/calendarText';
 import { formatMoney, formatSignedMoney } from '../../../domain/money';
 import type { ForecastLine } from '../../../domain/outlook/forecast';
-import { joinDetails } from '../../utils/accountText';
+import { joinDetails } from '../../utils/detailText';
 import { MoneyRow } from '../common/MoneyRow';
 
 interface Props {

@@ -14,7 +14,7 @@ import {
 } from '../../../domain/outlook/series';
 import { useRecurringGroups } from '../../hooks/outlook/useRecurringGroups';
 import { useToday } from '../../hooks/useToday';
-import { joinDetails } from '../../utils/accountText';
+import { joinDetails } from '../../utils/detailText';
 import { CADENCE_LABELS } from '../../utils/seriesText';
 import { Badge } from '../common/Badge';
 import { EmptyState } from '../common/EmptyState';

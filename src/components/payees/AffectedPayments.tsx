@@ -2,7 +2,7 @@ import { formatDate } from '../../../domain/calendarText';
 import { formatMoney } from '../../../domain/money';
 import type { Movement } from '../../../domain/movements/movement';
 import type { Loadable } from '../../types/loadable';
-import { joinDetails } from '../../utils/accountText';
+import { joinDetails } from '../../utils/detailText';
 import { FREQUENCY_LABELS } from '../../utils/movementText';
 import { DetailRow } from '../common/DetailRow';
 import { LoadableContent } from '../common/LoadableContent';

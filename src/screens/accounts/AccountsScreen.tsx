@@ -14,8 +14,8 @@ import { UpcomingShortfalls } from '../../components/outlook/ShortfallWarnings';
 import { usePortfolio } from '../../hooks/accounts/usePortfolio';
 import { useRefresh } from '../../hooks/accounts/useRefresh';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import type { RouteProps } from '../../types/routes';
-import { useWindowSize } from '../../utils/useWindowSize';
 
 export function AccountsScreen({ navigation }: RouteProps<'Accounts'>) {
   const portfolio = usePortfolio();

@@ -1,8 +1,8 @@
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { AppText } from '../../components/common/AppText';
-import { FreezeWhileBlurred } from '../../components/common/FreezeWhileBlurred';
 import { EmptyState } from '../../components/common/EmptyState';
+import { FreezeWhileBlurred } from '../../components/common/FreezeWhileBlurred';
 import { HeaderTotal } from '../../components/common/HeaderTotal';
 import { IconButton } from '../../components/common/IconButton';
 import { LoadableContent } from '../../components/common/LoadableContent';
@@ -14,15 +14,14 @@ import { SearchableHistory } from '../../components/history/SearchableHistory';
 import { usePortfolio } from '../../hooks/accounts/usePortfolio';
 import { useTransactionSearch } from '../../hooks/history/useTransactionSearch';
 import { useInstantFormatter } from '../../hooks/useInstantFormatter';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import type { RouteProps } from '../../types/routes';
 import {
   describeBalance,
   describeCurrentBalance,
   formatMask,
-  joinDetails,
-  toSpokenText,
 } from '../../utils/accountText';
-import { useWindowSize } from '../../utils/useWindowSize';
+import { joinDetails, toSpokenText } from '../../utils/detailText';
 
 export function AccountDetailScreen({
   navigation,

@@ -12,7 +12,7 @@ import { RecurringPane } from '../../components/outlook/RecurringPane';
 import { SpendingPane } from '../../components/outlook/SpendingPane';
 import { UpcomingPane } from '../../components/outlook/UpcomingPane';
 import { useOutlookHistory } from '../../hooks/outlook/useOutlookHistory';
-import { useWindowSize } from '../../utils/useWindowSize';
+import { useWindowSize } from '../../hooks/useWindowSize';
 
 const PANES = [
   { value: 'upcoming', label: 'Upcoming' },

@@ -14,7 +14,7 @@ import { usePortfolio } from '../../hooks/accounts/usePortfolio';
 import { useDismissal } from '../../hooks/outlook/useDismissal';
 import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../types/routes';
-import { joinDetails } from '../../utils/accountText';
+import { joinDetails } from '../../utils/detailText';
 import { CADENCE_LABELS } from '../../utils/seriesText';
 
 export function SeriesDetailScreen({

@@ -23,7 +23,7 @@ import { Touchable } from '../../components/common/Touchable';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePayeesQuery } from '../../store/queries/payees';
 import type { RouteProps } from '../../types/routes';
-import { joinDetails, toSpokenText } from '../../utils/accountText';
+import { joinDetails, toSpokenText } from '../../utils/detailText';
 import { describePayeeDestination } from '../../utils/movementText';
 
 const TABS = [
