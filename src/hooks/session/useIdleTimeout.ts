@@ -1,8 +1,12 @@
 import throttle from 'lodash/throttle';
-import { createContext, useEffect, useMemo } from 'react';
+import { createContext, useCallback, useEffect, useMemo } from 'react';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import { useServices } from '../../services/ServicesContext';
-import { useStoreDispatch, useStoreSelector } from '../../store';
+import {
+  useClientStore,
+  useStoreDispatch,
+  useStoreSelector,
+} from '../../store';
 import { selectIsForeground, selectIsLocked } from '../../store/slices/lock';
 import { selectSessionId } from '../../store/slices/session';
 import {
@@ -17,12 +21,13 @@ import { useIsOnline } from '../useIsOnline';
 const HEARTBEAT_INTERVAL_MS = MINUTE_MS;
 const IDLE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 
-/** Lets text fields report typing, which produces no touch event. */
+/** Lets controls report activity that produces no touch event, such as typing. */
 export const RecordActivityContext = createContext(() => {});
 
 /** Returns the function to call on each touch or keystroke. */
 export function useIdleTimeout(): () => void {
   const { clock } = useServices();
+  const store = useClientStore();
   const dispatch = useStoreDispatch();
   const sessionId = useStoreSelector(selectSessionId);
   const isLocked = useStoreSelector(selectIsLocked);
@@ -91,8 +96,10 @@ export function useIdleTimeout(): () => void {
     }
   }, [idleTimer, isOnline, isForeground, isLocked]);
 
-  return useMemo(
-    () => (idleTimer && !isLocked ? idleTimer.reset : () => {}),
-    [idleTimer, isLocked],
-  );
+  // Reads the store, so that unlocking does not re-render every control.
+  return useCallback(() => {
+    if (!selectIsLocked(store.getState())) {
+      idleTimer?.reset();
+    }
+  }, [idleTimer, store]);
 }
