@@ -1,11 +1,7 @@
 import { type KeyboardTypeOptions, Platform } from 'react-native';
-import { createNumberMask, formatWithMask } from 'react-native-mask-input';
-import {
-  formatDecimal,
-  getCurrencySymbol,
-  getDecimalCount,
-} from '../../../domain/money';
+import { getCurrencySymbol } from '../../../domain/money';
 import { parseAmount } from '../../../domain/parseAmount';
+import { formatAmountInput } from '../../utils/amountInput';
 import { AppText } from './AppText';
 import { type ControlledTextFieldProps, TextField } from './TextField';
 
@@ -20,19 +16,9 @@ function getKeyboardType(): KeyboardTypeOptions {
     : 'decimal-pad';
 }
 
-/**
- * Uses an input mask, as `PhoneField` does. `formatMoney` would add a currency
- * symbol, which this field shows outside its text.
- */
 function formatIfValid(text: string, currency: string): string {
   const parsed = parseAmount(text, currency);
-  if (!parsed.ok) {
-    return text;
-  }
-  const precision = getDecimalCount(currency);
-  const mask = createNumberMask({ delimiter: ',', separator: '.', precision });
-  return formatWithMask({ text: formatDecimal(parsed.amount, currency), mask })
-    .masked;
+  return parsed.ok ? formatAmountInput(parsed.amount, currency) : text;
 }
 
 /** The mask applies on blur: while typing, it would turn "25" into 0.25. */

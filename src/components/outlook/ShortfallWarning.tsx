@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import type { CalendarDate } from '../../../domain/calendar';
 import { formatDayPhrase } from '../../../domain/calendarText';
-import { formatDecimal, formatMoney, sumAmounts } from '../../../domain/money';
+import { formatMoney, sumAmounts } from '../../../domain/money';
 import type {
   Shortfall,
   SuggestedTransfer,
@@ -14,6 +14,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import type { CustomerRoutes } from '../../types/routes';
+import { formatAmountInput } from '../../utils/amountInput';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -57,7 +58,7 @@ export function ShortfallWarning({
     const preset: CustomerRoutes['Transfer'] = {
       fromAccountId: fromAccount.id,
       destinationId: account.id,
-      amount: formatDecimal(amount, account.currency),
+      amount: formatAmountInput(amount, account.currency),
     };
     // A push, because the screen below may itself be a transfer under review.
     navigation.dispatch(StackActions.push('Transfer', preset));

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { z } from 'zod';
 import type { Account } from '../../../domain/accounts';
 import { type BalanceAlert, channelSchema } from '../../../domain/alerts';
-import { formatDecimal } from '../../../domain/money';
 import { createAmountTextSchema } from '../../../domain/parseAmount';
 import { useCustomerScope } from '../../store/customerScope';
 import {
   useAlertsQuery,
   useSaveAlertMutation,
 } from '../../store/queries/alerts';
+import { formatAmountInput } from '../../utils/amountInput';
 import { generateId } from '../../utils/generateId';
 import { useSchemaForm } from '../useSchemaForm';
 
@@ -38,7 +38,9 @@ export function useAlertForm(
   const form = useSchemaForm({
     schema,
     initialValues: {
-      threshold: alert ? formatDecimal(alert.threshold, account.currency) : '',
+      threshold: alert
+        ? formatAmountInput(alert.threshold, account.currency)
+        : '',
       channel: alert?.channel ?? 'push',
     },
     onSubmit: settings =>
