@@ -1,23 +1,22 @@
-// Runs the suites that need the emulators. Each group gets new emulators: the
-// Firestore emulator keeps the listeners of every closed page and reruns them
-// on each commit, so it slows to a halt after about 60 Chromium tests.
+// Runs the suites that need the emulators. Each group has its own emulators, so
+// groups can run in parallel and share no clock or data.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
 import { TEST_PORT_BASE } from '../dev/emulators/addresses';
 
-const SHARD_COUNT = 4;
+const SHARD_COUNT = 2;
 const CORES_PER_GROUP = 2;
 const PORTS_PER_GROUP = 20;
 
 const GROUP_COMMANDS = [
-  'npm run test:functions && npm run test:rules',
   ...Array.from(
     { length: SHARD_COUNT },
     (_, index) =>
       `npm run test:e2e -- --project=app --shard=${index + 1}/${SHARD_COUNT}`,
   ),
+  'npm run test:functions && npm run test:rules',
   'npm run test:e2e -- --project=desk',
 ];
 

@@ -9,6 +9,7 @@ import { renderRoot } from './renderRoot';
 import { biometrics } from './standIns/biometrics';
 import { CheckCamera } from './standIns/CheckCamera';
 import { clock } from './standIns/clock';
+import { withClosableListeners } from './standIns/closableListeners';
 import { DatePicker } from './standIns/DatePicker';
 import { createDisconnectableBackend } from './standIns/disconnectableBackend';
 import { externalApps } from './standIns/externalApps';
@@ -28,6 +29,7 @@ import { secretStore } from './standIns/secretStore';
 const ports = getPorts(import.meta.env.PORT_BASE);
 
 const clients = createEmulatorClients(ports, browserLocalPersistence);
+const backend = withClosableListeners(createDisconnectableBackend(clients));
 
 // `phone.html?noMediaStore` previews a release whose bank has supplied none.
 const hasMediaStore = !new URLSearchParams(window.location.search).has(
@@ -35,7 +37,7 @@ const hasMediaStore = !new URLSearchParams(window.location.search).has(
 );
 
 const services: Services = {
-  backend: withReadFaults(createDisconnectableBackend(clients)),
+  backend: withReadFaults(backend),
   mediaStore: hasMediaStore ? mediaStore : null,
   secretStore,
   keyValueStore,
@@ -57,6 +59,7 @@ const services: Services = {
 };
 
 window.deviceControls = deviceControls;
+window.closeListeners = backend.closeListeners;
 window.mediaStore = mediaStore;
 document.body.classList.toggle('framed', window.parent !== window);
 renderRoot(<App services={services} />);

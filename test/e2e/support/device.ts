@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { DeviceControls } from '../../../dev/browser/deviceControls';
+import { closeListeners } from './closeListeners';
 
 const APP_PATH = '/phone.html';
 
 /** Drives `window.deviceControls`. Opens the app first if the page is blank. */
 export function createDevice(page: Page) {
   async function openApp() {
+    await closeListeners(page);
     await page.goto(APP_PATH);
   }
 

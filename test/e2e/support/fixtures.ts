@@ -4,9 +4,9 @@ import { PROVIDER_URL } from '../../../dev/emulators/environment';
 import { createFakeProviderControls } from '../../fakes/provider/client';
 import type { FakeProviderControls } from '../../fakes/provider/controls';
 import { bank } from '../../support/callers';
+import { closeListeners } from './closeListeners';
 import { createCustomerWithAccounts } from './customer';
 import { createDevice } from './device';
-import { trackListenChannels } from './listenChannels';
 
 interface Fixtures {
   bank: BankClient;
@@ -27,14 +27,15 @@ export const test = baseTest.extend<Fixtures>({
     await provide(createDevice(page));
   },
 
+  page: async ({ page }, provide) => {
+    await provide(page);
+    await closeListeners(page);
+  },
+
   context: async ({ context }, provide) => {
     const uncaughtErrors: Error[] = [];
     context.on('weberror', webError => uncaughtErrors.push(webError.error()));
-    const terminateChannels = trackListenChannels(context);
     await provide(context);
-    // Offline, the pages cannot open new channels.
-    await context.setOffline(true);
-    await terminateChannels();
     expect(uncaughtErrors, 'uncaught page errors').toEqual([]);
   },
 });
