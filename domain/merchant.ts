@@ -34,6 +34,7 @@ export function getMerchantName(description: string): string {
 function listWords(text: string): string[] {
   const words = foldForSearch(getMerchantName(text))
     .replace(/\b(\w{1,2})&(\w)\b/g, '$1$2')
+    .replace(/\bdebit card\b/, 'debit')
     .split(/[^a-z\d\u00c0-\u1fff\u3040-\ud7ff]+/)
     .filter(word => word !== '');
   const significantWords = words.filter(word => !NOISE_WORDS.has(word));
@@ -85,5 +86,18 @@ export function isSameMerchant(firstText: string, secondText: string): boolean {
     (firstWords.join('') === secondWords.join('') ||
       containsName(firstWords, secondWords) ||
       containsName(secondWords, firstWords))
+  );
+}
+
+/** Weaker than `isSameMerchant`: only the first two words must be equal. */
+export function hasSameNamePrefix(
+  firstText: string,
+  secondText: string,
+): boolean {
+  const prefix = listWords(firstText).slice(0, 2);
+  const secondWords = listWords(secondText);
+  return (
+    prefix.some(word => !GENERIC_WORDS.has(word)) &&
+    prefix.every((word, index) => word === secondWords[index])
   );
 }

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import { toEpochDay } from '../../../../domain/calendar';
-import { isSameMerchant } from '../../../../domain/merchant';
+import { hasSameNamePrefix, isSameMerchant } from '../../../../domain/merchant';
 import type { StoredRow } from '../../history/digestParts';
 import type { ReportedRow, RowContent } from './update';
 
@@ -85,7 +85,9 @@ function isSuccessor(pending: RowContent, posted: RowContent): boolean {
     delayDays <= MAX_POSTING_DELAY_DAYS &&
     amountChange * 100 <=
       Math.abs(pending.amount) * MAX_AMOUNT_CHANGE_PERCENT &&
-    isSameMerchant(pending.description, posted.description)
+    (isSameMerchant(pending.description, posted.description) ||
+      (amountChange === 0 &&
+        hasSameNamePrefix(pending.description, posted.description)))
   );
 }
 

@@ -92,6 +92,35 @@ describe('a pending row with no pointer', () => {
     },
   );
 
+  test('is matched although it names the debit card', () => {
+    expect(
+      listWrites(
+        [createPending('p1', { description: 'DEBIT CARD PURCHASE STARBUCKS' })],
+        [createReported('t1', { description: 'STARBUCKS STORE 1234 SEATTLE' })],
+      ),
+    ).toEqual(['p1 becomes t1']);
+  });
+
+  test.each([
+    { amount: -40_00, expectedWrites: ['p1 becomes t1'] },
+    { amount: -41_00, expectedWrites: ['add t1', 'remove p1'] },
+  ])(
+    'that shares only two leading words with a row of $amount gives $expectedWrites',
+    ({ amount, expectedWrites }) => {
+      expect(
+        listWrites(
+          [
+            createPending('p1', {
+              description: 'TST* BLUE BOTTLE CAFE',
+              amount: -40_00,
+            }),
+          ],
+          [createReported('t1', { description: 'BLUE BOTTLE COFFEE', amount })],
+        ),
+      ).toEqual(expectedWrites);
+    },
+  );
+
   test('is not matched with one of two plausible successors', () => {
     const rows = [
       createReported('t1', { amount: -48_00 }),
