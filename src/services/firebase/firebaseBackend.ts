@@ -6,7 +6,11 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
-import { type CallableResult, callables } from '../../../domain/callables';
+import {
+  type CallableName,
+  type CallableResult,
+  callables,
+} from '../../../domain/callables';
 import { MINUTE_MS } from '../../../domain/time';
 import type { Backend } from '../backend';
 import type { FirebaseClients } from './clients';
@@ -21,17 +25,20 @@ export function createFirebaseBackend({
   firestore,
   functions,
 }: FirebaseClients): Backend {
+  async function sendRequest(name: CallableName, request: unknown) {
+    if (callables[name].caller === 'customer') {
+      // If a token refresh fails, the SDK sends no token, which ends the session.
+      await auth.currentUser?.getIdToken();
+    }
+    const response = await httpsCallable(functions, name)(request);
+    return callables[name].result.parse(response.data);
+  }
+
   return {
     async call(name, request) {
       const result = await awaitResponse(
         name,
-        // An unreadable result leaves the outcome as unknown as no result does.
-        httpsCallable(
-          functions,
-          name,
-        )(request).then(response =>
-          callables[name].result.parse(response.data),
-        ),
+        sendRequest(name, request),
         CALLABLE_TIMEOUT_MS,
       );
       return result as CallableResult<typeof name>;
