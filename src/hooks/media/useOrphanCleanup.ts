@@ -1,3 +1,4 @@
+import intersection from 'lodash/intersection';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useOrphanCandidates } from '../../store/queries/orphanedMedia';
 import { useUnresolvedRequest } from '../../store/queries/requestKeys';
@@ -15,13 +16,12 @@ export function useStartupOrphanCleanup(): void {
     setInitialCandidates(candidates);
   }
 
-  const collectInitialOrphans = useEffectEvent(collectOrphans);
+  const collectInitialOrphans = useEffectEvent(() =>
+    collectOrphans(intersection(initialCandidates, candidates)),
+  );
   useEffect(() => {
     if (isOnline && areAllRequestsResolved && initialCandidates) {
-      runInBackground(
-        'collectOrphans',
-        collectInitialOrphans(initialCandidates),
-      );
+      runInBackground('collectOrphans', collectInitialOrphans());
     }
   }, [isOnline, areAllRequestsResolved, initialCandidates]);
 }

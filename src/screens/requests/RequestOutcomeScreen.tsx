@@ -21,7 +21,7 @@ export function RequestOutcomeScreen({
             icon={WifiOff}
             tone="warning"
             title={`Your ${description} wasn’t sent`}
-            message="It was interrupted before the bank accepted it. No money moved, so you can enter it again."
+            message="It was interrupted, or the bank didn’t accept it. No money moved."
             action={{ label: 'Done', onPress: navigation.goBack }}
           />
         </>
