@@ -39,7 +39,7 @@ export type StartLinkRequest = ProviderLinkTarget & {
 
 export interface ProviderConnection {
   accessToken: string;
-  /** Names the connection in webhook events, and survives a reconnect. Not secret. */
+  /** Names the connection in webhook events until it ends. Not secret. */
   connectionId: string;
   institution: InstitutionListing;
 }
@@ -69,7 +69,8 @@ export interface AggregationProvider {
   /**
    * Returns the same connection on every call with one `linkToken`. A new link
    * creates a separate connection, even for a login that is already linked; a
-   * reconnect keeps its connection but may rotate the token.
+   * reconnect keeps its connection, unless that has ended, but may rotate the
+   * token.
    */
   completeLink(request: {
     userId: string;
