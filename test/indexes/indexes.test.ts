@@ -15,6 +15,7 @@ const EQUALITY_ONLY_QUERIES = [
   'payments: payeeId, status, userId',
   'payments: repeat.seriesId, status',
   'payments: status, userId',
+  'photos: id, userId',
   'photos: storageKey, userId',
   'transactions: kind, status, userId',
   'transfers: id, userId',
