@@ -24,7 +24,7 @@ const IDLE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 /** Lets controls report activity that produces no touch event, such as typing. */
 export const RecordActivityContext = createContext(() => {});
 
-/** Returns the function to call on each touch or keystroke. */
+/** Returns the function to call on each touch, press or keystroke. */
 export function useIdleTimeout(): () => void {
   const { clock } = useServices();
   const store = useClientStore();
