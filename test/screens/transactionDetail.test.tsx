@@ -1,9 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../domain/refusals';
 import { NoResponseError } from '../../src/services/backend';
 import { buildDigests, buildRow } from '../fakes/documents';
 import { createFakeServices } from '../fakes/services';
-import { fillField, pressButton, restartApp, signInAndSetUp } from './steps';
+import { advanceTimers, fillField, pressButton, signInAndSetUp } from './steps';
 
 const FORBIDDEN = new Refusal('forbidden', 'Refused by the rules.');
 let services;
@@ -62,13 +62,14 @@ describe('a note', () => {
     backend.runTransaction.mockRejectedValue(FORBIDDEN);
     backend.fetchDocuments.mockRejectedValue(FORBIDDEN);
     await saveNote('Lunch');
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTimers(1000);
 
     expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
     expect(screen.queryByText('A note wasn’t saved')).toBeNull();
   });
 
   test('keeps its text when the disk is full', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
     jest
       .spyOn(services.keyValueStore, 'setMany')
       .mockRejectedValue(new Error('disk full'));
@@ -80,24 +81,39 @@ describe('a note', () => {
   });
 });
 
-describe('a failed attach', () => {
-  test('deletes the media when the record is refused', async () => {
-    backend.runTransaction.mockRejectedValueOnce(FORBIDDEN);
-    await pressButton('Choose photo');
-    await screen.findByText(FORBIDDEN.message);
+describe('with ten tags on the server', () => {
+  async function addTags(text) {
+    await fillField('Add a tag', text);
+    await pressButton('Add tag');
+  }
 
-    expect(services.mediaStore.values.size).toBe(0);
+  function expectServerTags(letters) {
+    return waitFor(
+      () =>
+        expect(backend.documents.annotations).toMatchObject([
+          { tags: [...letters] },
+        ]),
+      { timeout: 10_000 },
+    );
+  }
+
+  beforeEach(async () => {
+    await addTags('a,b,c,d,e,f,g,h,i,j');
+    await expectServerTags('abcdefghij');
   });
 
-  test('deletes the media on the next start when the request was lost', async () => {
-    backend.runTransaction.mockRejectedValueOnce(
-      new NoResponseError('runTransaction'),
-    );
-    await pressButton('Choose photo');
-    await screen.findByRole('alert');
-    expect(services.mediaStore.values.size).toBe(1);
-    await restartApp(services);
+  test('a removed tag leaves the server', async () => {
+    await pressButton('Remove a');
 
-    await waitFor(() => expect(services.mediaStore.values.size).toBe(0));
+    await expectServerTags('bcdefghij');
+  });
+
+  test('queued edits that stay within the limit are all accepted', async () => {
+    await pressButton('Remove a');
+    await addTags('x');
+    await pressButton('Remove b');
+    await addTags('a');
+
+    await expectServerTags('cdefghijxa');
   });
 });

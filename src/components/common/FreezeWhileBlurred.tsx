@@ -6,7 +6,10 @@ const Freezable = memo(
   (_previousProps, nextProps) => nextProps.isFrozen,
 );
 
-/** Ignores new `children` while another screen covers this one. */
+/**
+ * Ignores new `children` while another screen covers this one. The navigator's
+ * `freezeOnBlur` skips the screen directly below the focused one.
+ */
 export function FreezeWhileBlurred({ children }: PropsWithChildren) {
   return <Freezable isFrozen={!useIsFocused()}>{children}</Freezable>;
 }

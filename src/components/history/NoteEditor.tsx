@@ -13,7 +13,9 @@ interface Props {
 }
 
 export function NoteEditor({ noteInput, isQueued }: Props) {
-  const hasStatus = !noteInput.isDirty && (isQueued || noteInput.text !== '');
+  const isUnsent = isQueued || noteInput.isDirty;
+  const hasStatus =
+    !noteInput.needsSaving && (isUnsent || noteInput.text !== '');
   return (
     <View style={styles.section}>
       <SectionCaption
@@ -31,7 +33,7 @@ export function NoteEditor({ noteInput, isQueued }: Props) {
       />
       {hasStatus && (
         <AppText testID="note-status" variant="detail" color="textMuted">
-          {isQueued ? 'Saved on this phone' : 'Saved'}
+          {isUnsent ? 'Saved on this phone' : 'Saved'}
         </AppText>
       )}
     </View>
@@ -46,7 +48,7 @@ export function SaveNoteFooter({ noteInput }: Pick<Props, 'noteInput'>) {
   }
 
   return (
-    noteInput.isDirty && (
+    noteInput.needsSaving && (
       <ScreenFooter>
         <ActionButton
           label="Save note"

@@ -17,7 +17,8 @@ import { useAnnotations } from './useAnnotations';
 export function useTransactionDetail(openedRow: HistoryRow) {
   const recentDigests = useRecentDigestsQuery().data;
   const digests = useAllDigestsQuery().data ?? recentDigests;
-  const annotations = useAnnotations().data;
+  const annotationsQuery = useAnnotations();
+  const annotations = annotationsQuery.data;
   const { pendingEdits, enqueueEdit } = useEditQueue();
   const reference = {
     transactionId: openedRow.id,
@@ -31,6 +32,7 @@ export function useTransactionDetail(openedRow: HistoryRow) {
       [digests, openedRow],
     ),
     account: usePortfolio().data?.accountsById.get(openedRow.accountId),
+    annotationsQuery,
     annotation: annotations?.get(openedRow.id) ?? EMPTY_ANNOTATION,
     knownTags: useMemo(
       () => (annotations ? listTagsByUse(annotations) : []),

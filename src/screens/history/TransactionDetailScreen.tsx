@@ -2,6 +2,7 @@ import { formatSignedMoney } from '../../../domain/money';
 import { Banner } from '../../components/common/Banner';
 import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { HeaderTotal } from '../../components/common/HeaderTotal';
+import { LoadableContent } from '../../components/common/LoadableContent';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import {
@@ -32,6 +33,7 @@ export function TransactionDetailScreen({
     reference,
     row,
     account,
+    annotationsQuery,
     annotation,
     knownTags,
     queuedEdits,
@@ -43,7 +45,11 @@ export function TransactionDetailScreen({
     saveChange,
   });
   const receiptAttachment = useReceiptAttachment(reference);
-  const noteInput = useNoteInput(annotation.note, saveChange);
+  const noteInput = useNoteInput({
+    row,
+    savedNote: annotation.note,
+    saveChange,
+  });
 
   return (
     <ScreenLayout>
@@ -62,26 +68,39 @@ export function TransactionDetailScreen({
         )}
         <RefusedEdits transactionId={row.id} />
         <TransactionFields row={row} account={account} />
-        <TagEditor
-          tagInput={tagInput}
-          isQueued={queuedEdits.some(edit => edit.change.type !== 'setNote')}
-        />
-        <NoteEditor
-          noteInput={noteInput}
-          isQueued={queuedEdits.some(edit => edit.change.type === 'setNote')}
-        />
-        {mediaStore ? (
-          <ReceiptPhotos
-            reference={reference}
-            photoIds={annotation.photoIds}
-            receiptAttachment={receiptAttachment}
-          />
-        ) : (
-          <Banner
-            tone="neutral"
-            message="Receipt photos aren’t available in this version of the app."
-          />
-        )}
+        <LoadableContent
+          source={annotationsQuery}
+          subject="your tags, note and photos"
+        >
+          {() => (
+            <>
+              <TagEditor
+                tagInput={tagInput}
+                isQueued={queuedEdits.some(
+                  edit => edit.change.type !== 'setNote',
+                )}
+              />
+              <NoteEditor
+                noteInput={noteInput}
+                isQueued={queuedEdits.some(
+                  edit => edit.change.type === 'setNote',
+                )}
+              />
+              {mediaStore ? (
+                <ReceiptPhotos
+                  reference={reference}
+                  photoIds={annotation.photoIds}
+                  receiptAttachment={receiptAttachment}
+                />
+              ) : (
+                <Banner
+                  tone="neutral"
+                  message="Receipt photos aren’t available in this version of the app."
+                />
+              )}
+            </>
+          )}
+        </LoadableContent>
       </ScreenContent>
       <SaveNoteFooter noteInput={noteInput} />
       <DiscardGuard

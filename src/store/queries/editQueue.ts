@@ -21,12 +21,25 @@ const queuedEditSchema = z.object({
 });
 export type QueuedEdit = z.infer<typeof queuedEditSchema>;
 
+export type EditedRow = Pick<HistoryRow, 'id' | 'accountId' | 'description'>;
+
 const queueSchema = z.array(queuedEditSchema);
 
 function getEditTarget({ transactionId, change }: QueuedEdit): string {
   return change.type === 'setNote'
     ? `${transactionId}/note`
     : `${transactionId}/tags/${change.tag}`;
+}
+
+/**
+ * A retry of a refused edit would undo a later one. A pending tag edit stays,
+ * because an addition after it may need the room that it makes.
+ */
+function isSupersededBy(queued: QueuedEdit, edit: QueuedEdit): boolean {
+  return (
+    getEditTarget(queued) === getEditTarget(edit) &&
+    (queued.refusalMessage !== null || queued.change.type === 'setNote')
+  );
 }
 
 /** Every tag and note edit passes through this queue, online too. */
@@ -39,8 +52,7 @@ export function useEditQueue() {
     ),
     refusedEdits: items?.filter(edit => edit.refusalMessage !== null) ?? [],
 
-    /** Replaces a queued edit of the same target, which a retry could otherwise restore. */
-    enqueueEdit(row: HistoryRow, change: AnnotationChange) {
+    enqueueEdit(row: EditedRow, change: AnnotationChange) {
       const edit = {
         transactionId: row.id,
         accountId: row.accountId,
@@ -50,9 +62,7 @@ export function useEditQueue() {
         refusalMessage: null,
       };
       return updateItems(edits => [
-        ...edits.filter(
-          queued => getEditTarget(queued) !== getEditTarget(edit),
-        ),
+        ...edits.filter(queued => !isSupersededBy(queued, edit)),
         edit,
       ]);
     },
