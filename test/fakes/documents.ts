@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import { EMPTY_ANNOTATION } from '../../domain/history/annotations';
 import { encodeDigestRows } from '../../domain/history/digest';
 
 export const USER_ID = 'customer-1';
@@ -47,6 +48,18 @@ export function buildRow(overrides = {}) {
     amount: -48_00,
     status: 'posted',
     kind: 'other',
+    ...overrides,
+  };
+}
+
+export function buildAnnotation(overrides = {}) {
+  return {
+    ...EMPTY_ANNOTATION,
+    id: 'cafe',
+    userId: USER_ID,
+    accountId: 'checking',
+    editIds: [],
+    updatedAt: 0,
     ...overrides,
   };
 }

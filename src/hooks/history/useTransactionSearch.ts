@@ -15,6 +15,7 @@ import {
 } from '../../../domain/history/search';
 import { useStoreDispatch } from '../../store';
 import {
+  omitPartialMonth,
   useAllDigestsQuery,
   useRecentDigestsQuery,
 } from '../../store/queries/digests';
@@ -49,10 +50,18 @@ export function useTransactionSearch(accountId: string | undefined) {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [hasReachedEnd, setHasReachedEnd] = useState(false);
 
+  // Offline, a partial month is better than none; the list's footer explains it.
+  const recentDigests = useMemo(
+    () =>
+      fullHistory.isPaused
+        ? recentHistory.data
+        : recentHistory.data && omitPartialMonth(recentHistory.data),
+    [recentHistory.data, fullHistory.isPaused],
+  );
   const isFiltered = isFilterActive(filter);
   // An empty list never reports reaching its end.
   const hasNoRecentRows =
-    recentHistory.data?.some(
+    recentDigests?.some(
       digest => isInScope(digest, accountId) && hasCountedRows(digest),
     ) === false;
   // The oldest recent month may be partial, so only later months are complete.
@@ -63,7 +72,7 @@ export function useTransactionSearch(accountId: string | undefined) {
     getMonth(filter.from) > oldestRecentMonth;
   const needsFullHistory =
     !isRangeRecent && (isFiltered || hasReachedEnd || hasNoRecentRows);
-  const digests = (needsFullHistory && fullHistory.data) || recentHistory.data;
+  const digests = (needsFullHistory && fullHistory.data) || recentDigests;
   const accounts = portfolio.data?.accountsById;
 
   useEffect(() => {

@@ -25,6 +25,14 @@ export function useRecentDigestsQuery(): Loadable<Digest[]> {
   });
 }
 
+/** Omits the oldest month if the query's limit may have cut it short. */
+export function omitPartialMonth(recentDigests: Digest[]): Digest[] {
+  const partialMonth = recentDigests[RECENT_DIGEST_COUNT - 1]?.month;
+  return partialMonth
+    ? recentDigests.filter(digest => digest.month !== partialMonth)
+    : recentDigests;
+}
+
 /** Every digest, newest first. Loads after `requestFullHistory`, if needed. */
 export function useAllDigestsQuery(): Loadable<Digest[]> {
   const isRequested = useStoreSelector(selectIsFullHistoryRequested);
