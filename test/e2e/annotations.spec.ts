@@ -16,6 +16,7 @@ import {
   restartAndUnlock,
   saveNote,
   signInAndSetUp,
+  signOut,
   submitCredentials,
 } from './support/steps';
 
@@ -92,6 +93,21 @@ test.describe('an offline edit that outlives its session', () => {
     await expect(page.getByText('Written offline')).toHaveCount(0);
     expect(await listDocuments('annotations', customer)).toEqual([]);
     expect(await listDocuments('annotations', otherCustomer)).toEqual([]);
+  });
+
+  test('is still sent after another customer has used the phone', async ({
+    page,
+    customer,
+  }) => {
+    await submitCredentials(page, await createCustomerWithAccounts());
+    await createPasscode(page);
+    await signOut(page);
+    await submitCredentials(page, customer);
+    await createPasscode(page);
+
+    await expect
+      .poll(() => listDocuments('annotations', customer))
+      .toMatchObject([{ note: 'Written offline' }]);
   });
 });
 

@@ -16,6 +16,7 @@ async function createSignedInStore() {
   await store.dispatch(savePasscode('2580'));
   const scope = store.dispatch(createCustomerScope());
   scope.writeCache('balance', 500);
+  await scope.outbox.write('note', 'Unsent');
   return {
     services,
     store,
@@ -52,6 +53,15 @@ describe.each([
     );
   });
 
+  test('keeps the outbox', async () => {
+    const store = createClientStore(context.services);
+    await store.dispatch(startApp());
+    await store.dispatch(signIn({ username: 'jordan' }));
+    const { outbox } = store.dispatch(createCustomerScope());
+
+    expect(await outbox.read('note', z.string())).toBe('Unsent');
+  });
+
   test(`${keepsCache ? 'keeps' : 'clears'} the cache`, async () => {
     expect(await context.readBalance()).toBe(keepsCache ? 500 : null);
   });
@@ -65,17 +75,30 @@ test('a response that arrives after sign-out is not cached', async () => {
   expect(await readBalance()).toBeNull();
 });
 
-test('another customer’s sign-in clears the previous cache', async () => {
-  const { services, store, readBalance } = await createSignedInStore();
-  store.dispatch(exitSession('sessionEnded'));
-  const response = await services.backend.handlers.signIn({
-    username: 'riley',
-  });
-  services.backend.handlers.signIn.mockResolvedValue({
-    ...response,
-    userId: 'customer-2',
-  });
-  await store.dispatch(signIn({ username: 'riley' }));
+describe('another customer’s sign-in', () => {
+  let context;
 
-  expect(await readBalance()).toBeNull();
+  beforeEach(async () => {
+    context = await createSignedInStore();
+    const { services, store } = context;
+    store.dispatch(exitSession('sessionEnded'));
+    const response = await services.backend.handlers.signIn({
+      username: 'riley',
+    });
+    services.backend.handlers.signIn.mockResolvedValue({
+      ...response,
+      userId: 'customer-2',
+    });
+    await store.dispatch(signIn({ username: 'riley' }));
+  });
+
+  test('clears the previous cache', async () => {
+    expect(await context.readBalance()).toBeNull();
+  });
+
+  test('opens a separate outbox', async () => {
+    const { outbox } = context.store.dispatch(createCustomerScope());
+
+    expect(await outbox.read('note', z.string())).toBeNull();
+  });
 });
