@@ -89,6 +89,7 @@ export function createFakeServices() {
       deleteTemporaryFiles: jest.fn(async () => {}),
     },
     notifier: {
+      isAllowed: async () => true,
       watchTaps: () => () => {},
       clearNotifications: jest.fn(async () => {}),
     },

@@ -8,6 +8,11 @@ export async function pressButton(name) {
   await act(async () => fireEvent.press(button));
 }
 
+export async function selectTab(name) {
+  const tab = await screen.findByRole('tab', { name });
+  await act(async () => fireEvent.press(tab));
+}
+
 export async function fillField(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
