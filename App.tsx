@@ -13,12 +13,21 @@ import { SessionMonitor } from './src/components/session/SessionMonitor';
 import { ThemeNameContext } from './src/hooks/useTheme';
 import { SessionSwitch } from './src/navigation/SessionSwitch';
 import type { Services } from './src/services';
+import { addMediaStoreTimeout } from './src/services/mediaStoreTimeout';
 import { ServicesContext } from './src/services/ServicesContext';
 import { createClientStore } from './src/store';
 import { startApp } from './src/store/thunks/startApp';
 
 interface Props {
   services: Services;
+}
+
+/** The bank's MediaStore may never answer, and money flows wait for it. */
+function addTimeouts({ mediaStore, ...services }: Services): Services {
+  return {
+    ...services,
+    mediaStore: mediaStore && addMediaStoreTimeout(mediaStore),
+  };
 }
 
 /** Starts reading the phone's storage while the first frame renders. */
@@ -28,7 +37,8 @@ function createStartedStore(services: Services) {
   return store;
 }
 
-export function App({ services }: Props) {
+export function App({ services: suppliedServices }: Props) {
+  const [services] = useState(() => addTimeouts(suppliedServices));
   const [store] = useState(() => createStartedStore(services));
   const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (

@@ -3,7 +3,10 @@ import type { Photo } from '../../domain/photos';
 /** Photos are JPEG; statements are PDF. */
 export type MediaKind = Photo['kind'] | 'statement';
 
-/** The bank supplies this. test/contracts/mediaStore.ts checks an adapter. */
+/**
+ * The bank supplies this. test/contracts/mediaStore.ts checks an adapter. The
+ * app treats a call that outlasts `MEDIA_STORE_TIMEOUT_MS` as failed.
+ */
 export interface MediaStore {
   /** Resolves to a new storage key. A rejected call stores nothing. */
   put(bytes: Uint8Array, kind: MediaKind): Promise<string>;

@@ -27,7 +27,7 @@ export function useSendDeposit(): (draft: DepositDraft) => Promise<Deposit> {
       // A `Refusal` marks the outcome as known: nothing has been sent.
       throw new Refusal(
         'invalidImage',
-        'The photos couldn’t be saved, so nothing was deposited. Check this phone’s free space and try again.',
+        'The photos couldn’t be saved, so nothing was deposited. Check your connection and this phone’s free space, then try again.',
       );
     }
   }
