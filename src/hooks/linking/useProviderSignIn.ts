@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { CallableResult } from '../../../domain/callables';
 import type { LinkTarget } from '../../../domain/callables/linking';
 import { isRefusal } from '../../../domain/refusals';
+import { NoResponseError } from '../../services/backend';
 import type { ProviderWebViewProps } from '../../services/deviceServices';
 import { useServices } from '../../services/ServicesContext';
 import { useStoreSelector } from '../../store';
@@ -18,6 +19,13 @@ interface ProviderSignInOptions {
   target: LinkTarget;
   onLinked(result: CallableResult<'completeLink'>): void;
   onCancelled(): void;
+}
+
+/** After any other `error`, only a new link session can succeed. */
+function canRetryCompletion(error: Error | null): boolean {
+  return (
+    error instanceof NoResponseError || isRefusal(error, 'providerUnavailable')
+  );
 }
 
 export function useProviderSignIn({
@@ -90,8 +98,6 @@ export function useProviderSignIn({
     classifyLinkNavigation(linkSession.url, webViewUrlPrefixes) !== 'load';
   const pageErrorMessage =
     pageStatus === 'failed' || isUrlBlocked ? PAGE_ERROR_MESSAGE : null;
-  const canRetryCompletion =
-    completionError && !isRefusal(completionError, 'linkExpired');
 
   const webViewProps: ProviderWebViewProps | undefined = linkSession && {
     url: linkSession.url,
@@ -111,6 +117,8 @@ export function useProviderSignIn({
     isLoadingPage: pageStatus === 'loading',
     isCompleting: completion.isPending || completion.isSuccess,
     retryLink: () =>
-      canRetryCompletion ? completeLink(startLink) : startLink(),
+      canRetryCompletion(completionError)
+        ? completeLink(startLink)
+        : startLink(),
   };
 }
