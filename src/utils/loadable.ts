@@ -12,3 +12,14 @@ export function deriveLoadable<Data>(
     refetch: () => Promise.all(sources.map(source => source.refetch())),
   };
 }
+
+/** Withholds the data of `source` until `dependency` has loaded too. */
+export function addDependency<Data>(
+  source: Loadable<Data>,
+  dependency: Loadable<unknown>,
+): Loadable<Data> {
+  return deriveLoadable(
+    dependency.data === undefined ? undefined : source.data,
+    [source, dependency],
+  );
+}

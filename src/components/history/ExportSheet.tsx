@@ -3,6 +3,7 @@ import { formatCount } from '../../../domain/text';
 import { useCsvExport } from '../../hooks/history/useCsvExport';
 import type { TransactionSearch } from '../../hooks/history/useTransactionSearch';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { LoadableContent } from '../common/LoadableContent';
 import { OlderHistoryStatus } from './OlderHistoryStatus';
 
 interface Props {
@@ -28,7 +29,13 @@ export function ExportSheet({ search, onClose }: Props) {
       }}
       onClose={onClose}
     >
-      {!results && <OlderHistoryStatus fullHistory={search.fullHistory} />}
+      <LoadableContent source={search.results} subject="your transactions">
+        {() =>
+          !search.isComplete && (
+            <OlderHistoryStatus fullHistory={search.fullHistory} />
+          )
+        }
+      </LoadableContent>
     </ConfirmSheet>
   );
 }

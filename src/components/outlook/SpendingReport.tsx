@@ -23,9 +23,9 @@ interface Props {
 
 export function SpendingReport({ spending, selectedFlow, currency }: Props) {
   const navigation = useNavigation();
-  const annotations = useAnnotations().data;
-  const tagTotals = annotations
-    ? summarizeTags(selectedFlow.moneyOut.rows, annotations)
+  const annotations = useAnnotations();
+  const tagTotals = annotations.data
+    ? summarizeTags(selectedFlow.moneyOut.rows, annotations.data)
     : [];
   const largestFlow = Math.max(
     1,
@@ -81,6 +81,13 @@ export function SpendingReport({ spending, selectedFlow, currency }: Props) {
         <Banner
           tone="neutral"
           message={`No income or spending in ${formatMonth(selectedFlow.month)}.`}
+        />
+      )}
+      {!annotations.data && annotations.error && (
+        <Banner
+          tone="error"
+          message="We couldn’t load your tags."
+          action={{ label: 'Try again', onPress: annotations.refetch }}
         />
       )}
       {tagTotals.length > 0 && (

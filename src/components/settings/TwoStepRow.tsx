@@ -1,18 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { User } from '../../../domain/users';
 import { usePasswordGate } from '../../hooks/session/usePasswordGate';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../services/ServicesContext';
+import { useProfileQuery } from '../../store/queries/profile';
 import { showErrorToast } from '../../utils/toasts';
 import { SwitchRow } from '../common/SwitchRow';
 import { PasswordSheet } from '../session/PasswordSheet';
+import { UnloadedSettingRow } from './UnloadedSettingRow';
 
-interface Props {
-  setting: User['twoStepSignIn'];
-}
+const CONTENT_PROPS = { icon: ShieldCheck, title: 'Two-step sign-in' };
 
-export function TwoStepRow({ setting }: Props) {
+export function TwoStepRow() {
+  const profile = useProfileQuery();
   const { backend } = useServices();
   const { prompt, sendWithPassword } = usePasswordGate();
   const isOnline = useIsOnline();
@@ -21,11 +21,15 @@ export function TwoStepRow({ setting }: Props) {
       sendWithPassword(() => backend.call('setTwoStepSignIn', { isEnabled })),
     onError: showErrorToast,
   });
+
+  if (!profile.data) {
+    return <UnloadedSettingRow source={profile} {...CONTENT_PROPS} />;
+  }
+  const setting = profile.data.twoStepSignIn;
   return (
     <>
       <SwitchRow
-        icon={ShieldCheck}
-        title="Two-step sign-in"
+        {...CONTENT_PROPS}
         detail={
           setting === 'required'
             ? 'The bank requires this for you'

@@ -3,6 +3,7 @@ import type { LinkableAccount } from '../../../domain/callables/linking';
 import { useCallableMutation } from '../../store/queries/callableMutation';
 import { useLinkableAccountsQuery } from '../../store/queries/institutions';
 import { getErrorMessage } from '../../utils/errors';
+import { addDependency } from '../../utils/loadable';
 import { usePortfolio } from '../accounts/usePortfolio';
 
 export interface AccountChoice {
@@ -15,8 +16,13 @@ export function useAccountSelection(
   institutionId: string,
   onSaved: (accountCount: number) => void,
 ) {
-  const linkableAccounts = useLinkableAccountsQuery(institutionId);
-  const linkedAccounts = usePortfolio().data?.accounts ?? [];
+  const portfolio = usePortfolio();
+  // Without the linked accounts, an ambiguous account could only be added anew.
+  const linkableAccounts = addDependency(
+    useLinkableAccountsQuery(institutionId),
+    portfolio,
+  );
+  const linkedAccounts = portfolio.data?.accounts ?? [];
   const mutation = useCallableMutation('selectAccounts');
   const [choices, setChoices] = useState(new Map<string, AccountChoice>());
   const [validationMessage, setValidationMessage] = useState<string | null>(

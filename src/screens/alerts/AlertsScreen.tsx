@@ -16,10 +16,12 @@ import { usePortfolio } from '../../hooks/accounts/usePortfolio';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAlertsQuery } from '../../store/queries/alerts';
 import type { RouteProps } from '../../types/routes';
+import { addDependency } from '../../utils/loadable';
 
 export function AlertsScreen({ navigation, route }: RouteProps<'Alerts'>) {
-  const accounts = usePortfolio().data?.accounts ?? [];
-  const alertsQuery = useAlertsQuery();
+  const portfolio = usePortfolio();
+  const accounts = portfolio.data?.accounts ?? [];
+  const alertsQuery = addDependency(useAlertsQuery(), portfolio);
   const isDisabled = !useIsOnline();
   const addAction = {
     label: 'Add an alert',

@@ -16,12 +16,10 @@ import { SignOutRow } from '../../components/settings/SignOutRow';
 import { TwoStepRow } from '../../components/settings/TwoStepRow';
 import { useBiometryType } from '../../hooks/passcode/useBiometryType';
 import { usePreferencesQuery } from '../../store/queries/preferences';
-import { useProfileQuery } from '../../store/queries/profile';
 import type { RouteProps } from '../../types/routes';
 
 export function PreferencesScreen({ navigation }: RouteProps<'Preferences'>) {
   const biometryType = useBiometryType();
-  const profile = useProfileQuery().data;
   const preferencesQuery = usePreferencesQuery();
   return (
     <ScreenLayout>
@@ -35,7 +33,7 @@ export function PreferencesScreen({ navigation }: RouteProps<'Preferences'>) {
             onPress={() => navigation.navigate('ChangePasscode')}
           />
           {biometryType && <BiometricSwitchRow biometryType={biometryType} />}
-          {profile && <TwoStepRow setting={profile.twoStepSignIn} />}
+          <TwoStepRow />
         </RowGroup>
         <NotificationAccessBanner />
         <LoadableContent

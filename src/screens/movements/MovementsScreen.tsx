@@ -18,8 +18,11 @@ import type { RouteProps } from '../../types/routes';
 
 export function MovementsScreen({ navigation }: RouteProps<'Movements'>) {
   const accounts = usePortfolio().data?.accountsById;
-  const scheduled = useScheduledMovementsQuery().data ?? [];
+  const scheduled = useScheduledMovementsQuery();
   const past = usePastMovements();
+  // Until either list has loaded, one loading or error state stands for both.
+  const hasLoadedList =
+    Boolean(scheduled.data ?? past.query.data) || past.movements.length > 0;
 
   function renderGroup(title: string, movements: Movement[]) {
     return (
@@ -42,7 +45,11 @@ export function MovementsScreen({ navigation }: RouteProps<'Movements'>) {
       <ScreenHeader title="Payments and transfers" onBack={navigation.goBack} />
       <OfflineNotice />
       <ScreenContent>
-        {renderGroup('Coming up', scheduled)}
+        {hasLoadedList && (
+          <LoadableContent source={scheduled} subject="what’s coming up">
+            {movements => renderGroup('Coming up', movements)}
+          </LoadableContent>
+        )}
         {renderGroup('Past', past.movements)}
         <LoadableContent
           source={past.query}

@@ -18,12 +18,13 @@ import { usePortfolio } from '../../hooks/accounts/usePortfolio';
 import { useStatementsQuery } from '../../store/queries/statements';
 import type { RouteProps } from '../../types/routes';
 import { toAccountOption } from '../../utils/accountText';
+import { addDependency } from '../../utils/loadable';
 
 export function StatementsScreen({ navigation }: RouteProps<'Statements'>) {
+  const portfolio = usePortfolio();
   const accounts =
-    usePortfolio().data?.accounts.filter(account => account.source === 'own') ??
-    [];
-  const statementsQuery = useStatementsQuery();
+    portfolio.data?.accounts.filter(account => account.source === 'own') ?? [];
+  const statementsQuery = addDependency(useStatementsQuery(), portfolio);
   const [selectedId, setSelectedId] = useState<string>();
   const accountId = selectedId ?? accounts[0]?.id;
   const statements = orderBy(
