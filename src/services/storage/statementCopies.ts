@@ -15,6 +15,16 @@ export function createStatementCopies(
 ) {
   const listCopies = async () =>
     (await outbox.read(RECORD_NAME, copiesSchema)) ?? [];
+
+  async function deleteCopy(storageKey: string): Promise<void> {
+    await mediaStore.delete(storageKey);
+    await outbox.update(
+      RECORD_NAME,
+      copiesSchema,
+      copies => copies?.filter(copy => copy.storageKey !== storageKey) ?? [],
+    );
+  }
+
   return {
     async readCopy(statementId: string): Promise<Uint8Array | null> {
       const copy = (await listCopies()).find(
@@ -36,16 +46,10 @@ export function createStatementCopies(
       }
     },
 
+    /** Deletes concurrently, so that one failure skips no other copy. */
     async deleteCopies(): Promise<void> {
-      for (const { storageKey } of await listCopies()) {
-        await mediaStore.delete(storageKey);
-        await outbox.update(
-          RECORD_NAME,
-          copiesSchema,
-          copies =>
-            copies?.filter(copy => copy.storageKey !== storageKey) ?? [],
-        );
-      }
+      const copies = await listCopies();
+      await Promise.all(copies.map(copy => deleteCopy(copy.storageKey)));
     },
   };
 }

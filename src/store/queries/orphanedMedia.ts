@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { NoResponseError } from '../../services/backend';
 import { useServices } from '../../services/ServicesContext';
-import { runInBackground } from '../../utils/errors';
+import { logFailure, runInBackground } from '../../utils/errors';
 import { useCustomerScope } from '../customerScope';
 import { useOutboxList } from './outboxList';
 
@@ -20,6 +20,20 @@ export function useOrphanCandidates() {
     storageKeysSchema,
   );
 
+  async function collectOrphan(storageKey: string) {
+    const records = await backend.fetchDocuments({
+      collection: 'photos',
+      userId,
+      filters: [['storageKey', '==', storageKey]],
+    });
+    if (records.length === 0) {
+      await mediaStore?.delete(storageKey);
+    }
+    await updateItems(candidates =>
+      candidates.filter(candidate => candidate !== storageKey),
+    );
+  }
+
   return {
     candidates: items,
 
@@ -29,16 +43,9 @@ export function useOrphanCandidates() {
     /** Call only when no write to their photo records can still be in flight. */
     async collectOrphans(storageKeys: string[]) {
       for (const storageKey of storageKeys) {
-        const records = await backend.fetchDocuments({
-          collection: 'photos',
-          userId,
-          filters: [['storageKey', '==', storageKey]],
-        });
-        if (records.length === 0) {
-          await mediaStore?.delete(storageKey);
-        }
-        await updateItems(candidates =>
-          candidates.filter(candidate => candidate !== storageKey),
+        // A key that fails stays listed, and must not block the keys after it.
+        await collectOrphan(storageKey).catch(error =>
+          logFailure('collectOrphan', error),
         );
       }
     },

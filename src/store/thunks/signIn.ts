@@ -3,6 +3,7 @@ import {
   type DeviceSecurity,
   NO_PASSCODE,
 } from '../../services/storage/deviceSecurity';
+import { runInBackground } from '../../utils/errors';
 import type { Thunk } from '..';
 import { unlockApp } from '../slices/lock';
 import { selectSecurity, setPhase, setSecurity } from '../slices/session';
@@ -18,7 +19,11 @@ export function signIn(credentials: Credentials, code?: string): Thunk {
     const previous = selectSecurity(getState());
     const isSameCustomer = previous?.userId === identity.userId;
     if (previous && !isSameCustomer) {
-      await dispatch(clearLocalCopies(previous.userId));
+      // A copy that this fails to delete opens only for `previous.userId`.
+      runInBackground(
+        'clearLocalCopies',
+        dispatch(clearLocalCopies(previous.userId)),
+      );
     }
     await backend.signInWithToken(customToken);
 
