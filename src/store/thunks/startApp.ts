@@ -1,7 +1,7 @@
 import { MAX_PASSCODE_ATTEMPTS } from '../../../domain/passcode';
 import { SESSION_IDLE_TIMEOUT_MS } from '../../../domain/session';
 import type { DeviceSecurity } from '../../services/storage/deviceSecurity';
-import { logFailure } from '../../utils/errors';
+import { logFailure, runInBackground } from '../../utils/errors';
 import type { Thunk } from '..';
 import { setHasNetwork } from '../slices/connection';
 import { type ExitReason, setPhase, setSecurity } from '../slices/session';
@@ -34,7 +34,13 @@ function clearPreviousInstall(): Thunk {
 
 /** Chooses the first screen from local state alone, with no network request. */
 export function startApp(): Thunk {
-  return async (dispatch, _getState, { clock, network, storage }) => {
+  return async (
+    dispatch,
+    _getState,
+    { clock, fileSharer, network, storage },
+  ) => {
+    // Shared files are unencrypted, and a customer may never sign out.
+    runInBackground('deleteTemporaryFiles', fileSharer.deleteTemporaryFiles());
     try {
       await dispatch(clearPreviousInstall());
       const [security, hasNetwork] = await Promise.all([
