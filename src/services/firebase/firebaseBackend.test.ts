@@ -1,4 +1,5 @@
 import { httpsCallable } from 'firebase/functions';
+import { MINUTE_MS } from '../../../domain/time';
 import { NoResponseError } from '../backend';
 import { createFirebaseBackend } from './firebaseBackend';
 
@@ -33,4 +34,19 @@ test('a malformed result is an unknown outcome', async () => {
   );
 
   await expect(backend.call('getBankDay', {})).rejects.toThrow(NoResponseError);
+});
+
+test('a call with no response becomes an unknown outcome after one minute', async () => {
+  const backend = createBackend(
+    async () => 'token',
+    () => new Promise(() => {}),
+  );
+  const onRejected = jest.fn();
+  backend.call('getBankDay', {}).catch(onRejected);
+
+  await jest.advanceTimersByTimeAsync(MINUTE_MS - 1);
+  expect(onRejected).not.toHaveBeenCalled();
+
+  await jest.advanceTimersByTimeAsync(1);
+  expect(onRejected).toHaveBeenCalledWith(expect.any(NoResponseError));
 });
