@@ -1,7 +1,10 @@
-import { ACCOUNT_FLOWS } from './faults/accountFlows';
+import { ALERT_FLOWS } from './faults/alertFlows';
 import { ANNOTATION_FLOWS } from './faults/annotationFlows';
+import { CARD_FLOWS } from './faults/cardFlows';
 import { FAULTS } from './faults/faults';
+import { LINKING_FLOWS } from './faults/linkingFlows';
 import { MONEY_FLOWS } from './faults/moneyFlows';
+import { OUTLOOK_FLOWS } from './faults/outlookFlows';
 import { SETTING_FLOWS } from './faults/settingFlows';
 import { expect, test } from './support/fixtures';
 import { interceptRequest } from './support/network';
@@ -9,8 +12,11 @@ import { getButton, getNetTotal, signInAndSetUp } from './support/steps';
 
 const FLOWS = [
   ...MONEY_FLOWS,
-  ...ACCOUNT_FLOWS,
+  ...CARD_FLOWS,
+  ...LINKING_FLOWS,
   ...ANNOTATION_FLOWS,
+  ...ALERT_FLOWS,
+  ...OUTLOOK_FLOWS,
   ...SETTING_FLOWS,
 ];
 

@@ -10,6 +10,7 @@ import {
   listDocuments,
   openTransaction,
   pressButton,
+  pressSheetButton,
   saveNote,
 } from '../support/steps';
 import { countDocuments, FIRESTORE_COMMIT_URL, type Flow } from './flow';
@@ -38,6 +39,12 @@ async function countEdits(scenario) {
     await getTransactionId(scenario),
   );
   return annotation?.editIds.length ?? 0;
+}
+
+async function countPhotos(scenario) {
+  return countDocuments('photos', scenario.customer, {
+    transactionId: await getTransactionId(scenario),
+  });
 }
 
 export const ANNOTATION_FLOWS: Flow[] = [
@@ -76,9 +83,30 @@ export const ANNOTATION_FLOWS: Flow[] = [
       await pressButton(page, new RegExp(`^Purchase ${id}`));
       await expect(page.getByTestId('stored-photo')).toBeVisible();
     },
-    countWrites: async scenario =>
-      countDocuments('photos', scenario.customer, {
-        transactionId: await getTransactionId(scenario),
-      }),
+    countWrites: countPhotos,
+  },
+  {
+    ...sharedSteps,
+    name: 'deleting a photo',
+    recovery: 'manualRetry',
+    async seedServer(scenario) {
+      const { page } = scenario;
+      await sharedSteps.seedServer(scenario);
+      await sharedSteps.openScreen(scenario);
+      await attachPhoto(page);
+      await expect(page.getByTestId('stored-photo')).toBeVisible();
+      await expect(getButton(page, 'Choose photo')).toBeEnabled();
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Back');
+    },
+    async openScreen(scenario) {
+      await sharedSteps.openScreen(scenario);
+      await pressButton(scenario.page, 'Photo 1');
+      await pressButton(scenario.page, 'Delete photo');
+    },
+    submitWrite: ({ page }) => pressSheetButton(page, 'Delete'),
+    expectSuccess: ({ page }) =>
+      expect(getText(page, /^0 of 5$/)).toBeVisible(),
+    countWrites: async scenario => 1 - (await countPhotos(scenario)),
   },
 ];

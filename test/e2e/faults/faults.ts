@@ -12,7 +12,7 @@ import {
 } from '../support/steps';
 import { FIRESTORE_COMMIT_URL, type Flow, type Scenario } from './flow';
 
-const NO_RESPONSE_TEXT = 'Check your connection and try again';
+export const NO_RESPONSE_TEXT = 'Check your connection and try again';
 
 /** What each kind of flow says while offline with an unknown outcome. */
 const UNKNOWN_OUTCOME_TEXTS = {
@@ -20,6 +20,7 @@ const UNKNOWN_OUTCOME_TEXTS = {
   editQueue: 'Saved on this phone',
   liveQuery: NO_RESPONSE_TEXT,
   manualRetry: NO_RESPONSE_TEXT,
+  background: 'Offline',
 };
 
 async function expectWriteCount(
@@ -107,6 +108,10 @@ async function endSession(write: Route, flow: Flow, scenario: Scenario) {
 async function reloadApp(write: Route, flow: Flow, scenario: Scenario) {
   const { page, device } = scenario;
   await write.fetch();
+  if (isRetriedBySdk(flow)) {
+    // The SDK cannot close its listeners while a commit is in flight.
+    await write.abort();
+  }
 
   await restartAndUnlock(page, device);
   if (flow.recovery === 'editQueue') {

@@ -24,8 +24,9 @@ export interface Flow {
   /** Matches the request that carries the write. */
   writeUrl: string | RegExp;
   /** How the app resolves a write that got no response. */
-  recovery: 'requestKey' | 'editQueue' | 'liveQuery' | 'manualRetry';
-  /** Creates the scenario's data through the server. */
+  recovery:
+    'requestKey' | 'editQueue' | 'liveQuery' | 'manualRetry' | 'background';
+  /** Creates the scenario's data on the server. */
   seedServer?: Step;
   /** Goes from Home to the last step before the write. */
   openScreen: Step;

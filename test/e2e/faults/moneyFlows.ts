@@ -63,6 +63,41 @@ async function openPeople(page) {
   await openTab(page, 'People');
 }
 
+function createCancellationFlow(name, buttonName): Flow {
+  return {
+    name,
+    writeUrl: '**/cancelMovement',
+    recovery: 'liveQuery',
+    async seedServer({ customer, id }) {
+      const caller = await signInAs(customer);
+      await caller.call('submitOrder', {
+        requestKey: randomUUID(),
+        order: {
+          type: 'transfer',
+          fromAccountId: customer.checkingId,
+          toAccountId: customer.savingsId,
+          amount: getAmount(id),
+          sendOn: getDateInDays(3),
+          repeat: { frequency: 'weekly', endOn: null },
+        },
+      });
+    },
+    async openScreen({ page, id }) {
+      await openScheduled(page);
+      await pressButton(page, new RegExp(`\\$${id}\\.00.*Scheduled$`));
+      await pressButton(page, buttonName);
+    },
+    submitWrite: ({ page }) => pressSheetButton(page, buttonName),
+    expectSuccess: ({ page }) =>
+      expect(getDetail(page, 'Status')).toContainText('Cancelled'),
+    countWrites: ({ customer, id }) =>
+      countDocuments('transfers', customer, {
+        amount: getAmount(id),
+        status: 'cancelled',
+      }),
+  };
+}
+
 export const MONEY_FLOWS: Flow[] = [
   {
     name: 'a transfer',
@@ -145,36 +180,9 @@ export const MONEY_FLOWS: Flow[] = [
     },
     countWrites: async scenario => 1 - (await countPayees(scenario)),
   },
-  {
-    name: 'skipping a scheduled transfer',
-    writeUrl: '**/cancelMovement',
-    recovery: 'liveQuery',
-    async seedServer({ customer, id }) {
-      const caller = await signInAs(customer);
-      await caller.call('submitOrder', {
-        requestKey: randomUUID(),
-        order: {
-          type: 'transfer',
-          fromAccountId: customer.checkingId,
-          toAccountId: customer.savingsId,
-          amount: getAmount(id),
-          sendOn: getDateInDays(3),
-          repeat: { frequency: 'weekly', endOn: null },
-        },
-      });
-    },
-    async openScreen({ page, id }) {
-      await openScheduled(page);
-      await pressButton(page, new RegExp(`\\$${id}\\.00.*Scheduled$`));
-      await pressButton(page, 'Skip this transfer');
-    },
-    submitWrite: ({ page }) => pressSheetButton(page, 'Skip this transfer'),
-    expectSuccess: ({ page }) =>
-      expect(getDetail(page, 'Status')).toContainText('Cancelled'),
-    countWrites: ({ customer, id }) =>
-      countDocuments('transfers', customer, {
-        amount: getAmount(id),
-        status: 'cancelled',
-      }),
-  },
+  createCancellationFlow('skipping a scheduled transfer', 'Skip this transfer'),
+  createCancellationFlow(
+    'stopping a repeating transfer',
+    'Stop all these transfers',
+  ),
 ];

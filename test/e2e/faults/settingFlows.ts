@@ -1,12 +1,11 @@
 import { expect } from '@playwright/test';
-import { bank } from '../../support/callers';
-import { fillAlertForm } from '../support/alerts';
-import { getDateInDays } from '../support/money';
+import { collections } from '../../support/collections';
 import {
-  getButton,
+  listDocuments,
+  listSessionIds,
+  getField,
   openSettings,
-  openTab,
-  pressButton,
+  pressSheetButton,
 } from '../support/steps';
 import {
   clearDocuments,
@@ -15,39 +14,32 @@ import {
   type Flow,
 } from './flow';
 
-const MERCHANT = 'Little Oaks Daycare';
-const WEEK_COUNT = 12;
-
 function getEmailSwitch(page) {
   return page.getByRole('switch', { name: 'Email missed alerts' });
 }
 
-function postWeeklySeries(customer) {
-  return bank.call('postTransactions', {
-    accountId: customer.checkingId,
-    postings: Array.from({ length: WEEK_COUNT }, (_, index) => ({
-      date: getDateInDays(-4 - 7 * index),
-      description: MERCHANT,
-      amount: -100_00,
-    })),
-  });
+function getTwoStepSwitch(page) {
+  return page.getByRole('switch', { name: 'Two-step sign-in' });
 }
 
-export const SETTING_FLOWS: Flow[] = [
-  {
-    name: 'saving an alert',
-    writeUrl: FIRESTORE_COMMIT_URL,
-    recovery: 'manualRetry',
-    async openScreen({ page, device, id }) {
-      await device.setPermission('notifications', 'granted');
-      await fillAlertForm(page, String(id));
-    },
-    submitWrite: ({ page }) => pressButton(page, 'Save alert'),
-    expectSuccess: ({ page, id }) =>
-      expect(getButton(page, new RegExp(`below \\$${id}\\.00`))).toBeVisible(),
-    countWrites: ({ customer, id }) =>
-      countDocuments('alerts', customer, { threshold: id * 1_00 }),
+const twoStepSteps = {
+  async seedServer({ customer }) {
+    await clearDocuments('notices', customer);
+    await collections.users
+      .doc(customer.userId)
+      .update({ twoStepSignIn: 'off' });
   },
+  async openScreen({ page }) {
+    await openSettings(page);
+    await expect(getTwoStepSwitch(page)).not.toBeChecked();
+  },
+  async expectSuccess({ page }) {
+    await expect(getTwoStepSwitch(page)).toBeEnabled();
+    await expect(getTwoStepSwitch(page)).toBeChecked();
+  },
+};
+
+export const SETTING_FLOWS: Flow[] = [
   {
     name: 'changing a preference',
     writeUrl: FIRESTORE_COMMIT_URL,
@@ -66,22 +58,35 @@ export const SETTING_FLOWS: Flow[] = [
       countDocuments('preferences', customer, { emailsUnseenPush: false }),
   },
   {
-    name: 'dismissing a series',
-    writeUrl: FIRESTORE_COMMIT_URL,
+    ...twoStepSteps,
+    name: 'turning two-step sign-in on',
+    writeUrl: '**/setTwoStepSignIn',
     recovery: 'liveQuery',
-    // Later scenarios restore the first one's series.
-    seedServer: ({ customer, id }) =>
-      id === 1
-        ? postWeeklySeries(customer)
-        : clearDocuments('dismissals', customer),
-    async openScreen({ page }) {
-      await openTab(page, 'Outlook');
-      await openTab(page, 'Recurring');
-      await pressButton(page, new RegExp(`^${MERCHANT}, .*Weekly`));
+    submitWrite: ({ page }) => getTwoStepSwitch(page).click(),
+    countWrites: ({ customer }) =>
+      countDocuments('notices', customer, {
+        title: 'Two-step sign-in turned on',
+      }),
+  },
+  {
+    ...twoStepSteps,
+    name: 'confirming the password',
+    writeUrl: '**/confirmPassword',
+    recovery: 'manualRetry',
+    async openScreen({ page, customer }) {
+      await twoStepSteps.openScreen({ page });
+      for (const sessionId of await listSessionIds(customer)) {
+        await collections.sessions
+          .doc(sessionId)
+          .update({ passwordVerifiedAt: 0 });
+      }
+      await getTwoStepSwitch(page).click();
+      await getField(page, 'Password').fill(customer.password);
     },
-    submitWrite: ({ page }) => pressButton(page, 'Dismiss this series'),
-    expectSuccess: ({ page }) =>
-      expect(getButton(page, /^Restore/)).toBeEnabled(),
-    countWrites: ({ customer }) => countDocuments('dismissals', customer),
+    submitWrite: ({ page }) => pressSheetButton(page, 'Continue'),
+    async countWrites({ customer }) {
+      const sessions = await listDocuments('sessions', customer);
+      return sessions.filter(session => session.passwordVerifiedAt > 0).length;
+    },
   },
 ];

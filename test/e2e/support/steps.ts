@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { listCaughtMail } from '../../../dev/emulators/controls';
 import { PROVIDER_LOGIN } from '../../../dev/logins';
 import { collections } from '../../support/collections';
 
@@ -55,6 +56,16 @@ export async function submitCredentials(page, { username, password }) {
   await getField(page, 'Username').fill(username);
   await getField(page, 'Password').fill(password);
   await pressButton(page, 'Sign in');
+}
+
+/** Waits until the app asks for the emailed code, then returns it. */
+export async function readSignInCode(page, { email }) {
+  await expect(getHeading(page, 'Check your email')).toBeVisible();
+  const messages = await listCaughtMail(email);
+  return messages
+    .map(message => message.text)
+    .join()
+    .match(/\b\d{6}\b/)[0];
 }
 
 export async function createPasscode(page, passcode = PASSCODE) {
