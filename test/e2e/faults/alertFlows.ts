@@ -103,6 +103,7 @@ export const ALERT_FLOWS: Flow[] = [
         channel: 'push',
         isPushShown: true,
         isSeen: false,
+        mailDueAt: null,
       }),
     openScreen: ({ page }) =>
       expect(getButton(page, /^Inbox.*1/)).toBeVisible(),

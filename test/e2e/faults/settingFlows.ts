@@ -23,12 +23,8 @@ function getTwoStepSwitch(page) {
 }
 
 const twoStepSteps = {
-  async seedServer({ customer }) {
-    await clearDocuments('notices', customer);
-    await collections.users
-      .doc(customer.userId)
-      .update({ twoStepSignIn: 'off' });
-  },
+  seedServer: ({ customer }) =>
+    collections.users.doc(customer.userId).update({ twoStepSignIn: 'off' }),
   async openScreen({ page }) {
     await openSettings(page);
     await expect(getTwoStepSwitch(page)).not.toBeChecked();
@@ -63,10 +59,13 @@ export const SETTING_FLOWS: Flow[] = [
     writeUrl: '**/setTwoStepSignIn',
     recovery: 'liveQuery',
     submitWrite: ({ page }) => getTwoStepSwitch(page).click(),
-    countWrites: ({ customer }) =>
-      countDocuments('notices', customer, {
+    async countWrites({ customer, id }) {
+      const earlierNoticeCount = id - 1;
+      const noticeCount = await countDocuments('notices', customer, {
         title: 'Two-step sign-in turned on',
-      }),
+      });
+      return noticeCount - earlierNoticeCount;
+    },
   },
   {
     ...twoStepSteps,
