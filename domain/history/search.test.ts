@@ -110,16 +110,18 @@ test('lists a removed row only if it is annotated', () => {
   expect(searchIds({ text: 'hotel' })).toEqual(['kept']);
 });
 
-test('totals each currency apart and leaves out removed rows', () => {
+test('totals leave out removed rows', () => {
+  const accounts = new Map([['checking', buildAccount()]]);
+  const rows = [buildRow(), buildRow({ status: 'removed' })];
+  expect(sumRowsByCurrency(rows, accounts).get('USD')).toBe(-48_00);
+});
+
+test('totals each currency apart', () => {
   const accounts = new Map([
     ['checking', buildAccount()],
     ['yen', buildAccount({ currency: 'JPY' })],
   ]);
-  const rows = [
-    buildRow(),
-    buildRow({ status: 'removed' }),
-    buildRow({ accountId: 'yen', amount: 500 }),
-  ];
+  const rows = [buildRow(), buildRow({ accountId: 'yen', amount: 500 })];
   expect(Object.fromEntries(sumRowsByCurrency(rows, accounts))).toEqual({
     USD: -48_00,
     JPY: 500,
