@@ -49,6 +49,13 @@ test.each([
   ).toHaveLength(1);
 });
 
+test.each([null, undefined, 7, '', {}])('skips the removed id %j', id => {
+  const page = createPage([ROW], { removedIds: [id, 'b'] });
+  expect(mergePages(REQUEST, [page])).toEqual(
+    mergePages(REQUEST, [createPage([ROW], { removedIds: ['b'] })]),
+  );
+});
+
 test('keeps the last version of a repeated row', () => {
   const pages = [createPage([ROW]), createPage([{ ...ROW, amount: -1 }])];
   expect(mergePages(REQUEST, pages).rows).toMatchObject([{ amount: -1 }]);

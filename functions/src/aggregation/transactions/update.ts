@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import minBy from 'lodash/minBy';
 import { calendarDateSchema } from '../../../../domain/calendar';
 import type { HistoryRow } from '../../../../domain/history/digest';
+import { providerIdSchema } from '../../../../domain/ids';
 import { computeSha256 } from '../../sha256';
 import {
   providerTransactionSchema,
@@ -69,6 +70,16 @@ function parseRow(input: unknown): ReportedRow | null {
   };
 }
 
+function isValidRemovedId(input: unknown): boolean {
+  const { success } = providerIdSchema.safeParse(input);
+  if (!success) {
+    logger.warn('Skipped a malformed entry of removedIds', {
+      type: typeof input,
+    });
+  }
+  return success;
+}
+
 function getRequestedRange(
   { cursor, startDate, endDate }: TransactionPageRequest,
   page: TransactionPage | undefined,
@@ -121,7 +132,7 @@ export function mergePages(
   for (const page of pages) {
     page.transactions.forEach(addRow);
     const removedIds = page.type === 'cursor' ? page.removedIds : [];
-    for (const alias of removedIds.map(toAlias)) {
+    for (const alias of removedIds.filter(isValidRemovedId).map(toAlias)) {
       rowsByAlias.delete(alias);
       removedAliases.add(alias);
     }
