@@ -13,6 +13,7 @@ import type { Payee } from '../../domain/payees';
 import type { Photo } from '../../domain/photos';
 import type { Preferences } from '../../domain/preferences';
 import type { Transaction } from '../../domain/transactions';
+import type { LinkSession, ProviderLink } from './aggregation/records';
 import type { AlertRecord } from './alerts/records';
 import type { UserRecord } from './bank/customers';
 import type { AuditRecord, OperationRecord } from './bank/operation';
@@ -52,6 +53,8 @@ export function getCollections(firestore: Firestore) {
     users: getCollection<UserRecord>('users'),
     sessions: getCollection<Session>('sessions'),
     institutions: getCollection<Institution>('institutions'),
+    providerLinks: getCollection<ProviderLink>('providerLinks'),
+    linkSessions: getCollection<LinkSession>('linkSessions'),
     accounts: getCollection<Account>('accounts'),
     transactions: getCollection<Transaction>('transactions'),
     digests: getCollection<Digest>('digests'),

@@ -1,4 +1,5 @@
 import { Refusal } from '../../../domain/refusals';
+import { getCollections } from '../collections';
 import type { CallableHandler, ServerContext } from '../context';
 import {
   type ConnectionReport,
@@ -13,7 +14,7 @@ import {
   toRefusal,
   tryRevokeAccess,
 } from './providerClient';
-import { getLinkSessions, type LinkSession } from './records';
+import type { LinkSession } from './records';
 import { syncInstitution } from './sync';
 
 async function fetchConnectionReport(
@@ -26,8 +27,8 @@ async function fetchConnectionReport(
   );
   const { accessToken, connectionId } = connection;
   // Recorded first, so that the job revokes the token if it is never linked.
-  await getLinkSessions(context.firestore)
-    .doc(id)
+  await getCollections(context.firestore)
+    .linkSessions.doc(id)
     .update({ issuedConnection: { accessToken, connectionId } });
   const accounts = await fetchAccounts(provider, accessToken);
   return {
@@ -43,7 +44,7 @@ function saveConnection(
   sessionId: string,
   report: ConnectionReport,
 ) {
-  const sessionRef = getLinkSessions(firestore).doc(sessionId);
+  const sessionRef = getCollections(firestore).linkSessions.doc(sessionId);
   return firestore.runTransaction(async transaction => {
     const session = (await transaction.get(sessionRef)).data();
     if (!session) {
@@ -97,7 +98,7 @@ export const completeLink: CallableHandler<'completeLink'> = async (
   requireProvider(context);
   const { firestore } = context;
   const session = (
-    await getLinkSessions(firestore).doc(linkSessionId).get()
+    await getCollections(firestore).linkSessions.doc(linkSessionId).get()
   ).data();
   if (session?.userId !== userId) {
     throw new Refusal('notFound', 'We can’t find that sign-in. Start again.');

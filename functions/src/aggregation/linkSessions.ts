@@ -3,6 +3,7 @@ import {
   type LinkTarget,
 } from '../../../domain/callables/linking';
 import { DAY_MS } from '../../../domain/time';
+import { getCollections } from '../collections';
 import type { CallableHandler, ServerContext } from '../context';
 import { readOwnedState } from './linkStore';
 import type { ProviderLinkTarget } from './provider';
@@ -13,7 +14,7 @@ import {
   toProviderError,
   tryRevokeAccess,
 } from './providerClient';
-import { getLinkSessions, getProviderLinks, type LinkSession } from './records';
+import type { LinkSession } from './records';
 
 // Until its cleanup, a session answers a repeated completeLink.
 const CLEANUP_DELAY_MS = DAY_MS;
@@ -66,7 +67,7 @@ export const startLink: CallableHandler<'startLink'> = async (
     userId,
     target,
   ).catch(rethrowAsRefusal);
-  const sessionRef = getLinkSessions(context.firestore).doc();
+  const sessionRef = getCollections(context.firestore).linkSessions.doc();
   await sessionRef.create({
     id: sessionRef.id,
     userId,
@@ -91,8 +92,8 @@ async function findUnusedToken(
     return null;
   }
   // A reconnect can return either the link's own connection or a new one.
-  const links = await getProviderLinks(firestore)
-    .where('connectionId', '==', issuedConnection.connectionId)
+  const links = await getCollections(firestore)
+    .providerLinks.where('connectionId', '==', issuedConnection.connectionId)
     .get();
   return links.empty ? issuedConnection.accessToken : null;
 }
@@ -102,7 +103,9 @@ export async function cleanUpSession(
   context: ServerContext,
   session: LinkSession,
 ): Promise<void> {
-  const sessionRef = getLinkSessions(context.firestore).doc(session.id);
+  const sessionRef = getCollections(context.firestore).linkSessions.doc(
+    session.id,
+  );
   const accessToken = await findUnusedToken(context, session);
   const failure =
     accessToken === null

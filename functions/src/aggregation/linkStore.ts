@@ -3,15 +3,13 @@ import type { Institution } from '../../../domain/institutions';
 import { Refusal } from '../../../domain/refusals';
 import { getCollections } from '../collections';
 import type { LinkState } from './linkState';
-import { getProviderLinks } from './records';
 
 /** Reads and writes `LinkState` in a transaction. Removed links read as absent. */
 export function createLinkStore(
   firestore: Firestore,
   transaction: Transaction,
 ) {
-  const { institutions, accounts } = getCollections(firestore);
-  const providerLinks = getProviderLinks(firestore);
+  const { institutions, providerLinks, accounts } = getCollections(firestore);
 
   async function findState(institutionId: string): Promise<LinkState | null> {
     const institution = (

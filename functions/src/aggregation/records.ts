@@ -1,4 +1,3 @@
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import type { CalendarDate } from '../../../domain/calendar';
 import type { LinkTarget } from '../../../domain/callables/linking';
 import type { ProviderAccountIds } from './matchAccounts';
@@ -45,18 +44,4 @@ export interface LinkSession {
   issuedConnection: { accessToken: string; connectionId: string } | null;
   /** The unused token, if the session left two connections for one login. */
   redundantAccessToken: string | null;
-}
-
-export function getProviderLinks(firestore: Firestore) {
-  return firestore.collection('providerLinks') as CollectionReference<
-    ProviderLink,
-    ProviderLink
-  >;
-}
-
-export function getLinkSessions(firestore: Firestore) {
-  return firestore.collection('linkSessions') as CollectionReference<
-    LinkSession,
-    LinkSession
-  >;
 }

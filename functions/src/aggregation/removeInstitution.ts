@@ -4,7 +4,7 @@ import { getCollections } from '../collections';
 import type { CallableHandler, ServerContext } from '../context';
 import { deleteDocuments } from '../deleteDocuments';
 import { requireProvider, tryRevokeAccess } from './providerClient';
-import { getProviderLinks, type ProviderLink } from './records';
+import type { ProviderLink } from './records';
 import { INITIAL_BACKOFF_MS, scheduleRetry } from './syncSchedule';
 
 /** Deletes children before parents, so that a retry finds what remains. */
@@ -41,7 +41,7 @@ async function deleteInstitution(
   await firestore
     .batch()
     .delete(getCollections(firestore).institutions.doc(institutionId))
-    .delete(getProviderLinks(firestore).doc(institutionId))
+    .delete(getCollections(firestore).providerLinks.doc(institutionId))
     .commit();
 }
 
@@ -50,7 +50,7 @@ async function deferRevocation(
   institutionId: string,
   retryAfterMs: number | null,
 ): Promise<void> {
-  const linkRef = getProviderLinks(firestore).doc(institutionId);
+  const linkRef = getCollections(firestore).providerLinks.doc(institutionId);
   const now = await clock.getEpochMs();
   await firestore.runTransaction(async transaction => {
     const link = (await transaction.get(linkRef)).data();
@@ -88,7 +88,7 @@ async function markRemoved(
 ): Promise<ProviderLink | undefined> {
   const institutionRef =
     getCollections(firestore).institutions.doc(institutionId);
-  const linkRef = getProviderLinks(firestore).doc(institutionId);
+  const linkRef = getCollections(firestore).providerLinks.doc(institutionId);
   const now = await clock.getEpochMs();
   return firestore.runTransaction(async transaction => {
     const institution = (await transaction.get(institutionRef)).data();

@@ -1,3 +1,4 @@
+import { getCollections } from '../collections';
 import type { CallableHandler, ServerContext } from '../context';
 import { processDocuments } from '../processDocuments';
 import {
@@ -14,7 +15,6 @@ import {
   toProviderError,
 } from './providerClient';
 import { notifyIfReconnectNeeded } from './reconnectNotice';
-import { getProviderLinks } from './records';
 import { acquireLease, LeaseLostError, type SyncLease } from './syncLease';
 import { scheduleRetry } from './syncSchedule';
 import { type SyncTarget, syncAccount } from './transactions/syncAccount';
@@ -139,8 +139,8 @@ export async function syncInstitution(
 export const refreshInstitutions: CallableHandler<
   'refreshInstitutions'
 > = async (context, _request, { userId }) => {
-  const { docs } = await getProviderLinks(context.firestore)
-    .where('userId', '==', userId)
+  const { docs } = await getCollections(context.firestore)
+    .providerLinks.where('userId', '==', userId)
     .select()
     .get();
   if (docs.length > 0) {

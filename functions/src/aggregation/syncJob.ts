@@ -2,11 +2,7 @@ import { getCollections } from '../collections';
 import type { ServerContext } from '../context';
 import { processPages } from '../processDocuments';
 import { cleanUpSession } from './linkSessions';
-import {
-  getLinkSessions,
-  getProviderLinks,
-  type ProviderLink,
-} from './records';
+import type { ProviderLink } from './records';
 import { finishRemoval } from './removeInstitution';
 import { syncInstitution } from './sync';
 
@@ -35,15 +31,15 @@ export async function syncDueInstitutions(
     return;
   }
   const now = await context.clock.getEpochMs();
-  const dueLinks = getProviderLinks(context.firestore)
-    .where('nextSyncAt', '<=', now)
+  const dueLinks = getCollections(context.firestore)
+    .providerLinks.where('nextSyncAt', '<=', now)
     .orderBy('nextSyncAt');
   await processPages(dueLinks, MAX_LINK_PAGE_COUNT, link =>
     processDueLink(context, link),
   );
 
-  const oldSessions = getLinkSessions(context.firestore)
-    .where('cleanupAt', '<=', now)
+  const oldSessions = getCollections(context.firestore)
+    .linkSessions.where('cleanupAt', '<=', now)
     .orderBy('cleanupAt');
   await processPages(oldSessions, MAX_SESSION_PAGE_COUNT, session =>
     cleanUpSession(context, session),

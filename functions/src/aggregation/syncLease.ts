@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
+import { getCollections } from '../collections';
 import type { ServerContext } from '../context';
 import type { LinkState } from './linkState';
 import { createLinkStore } from './linkStore';
 import { PROVIDER_TIMEOUT_MS } from './providerClient';
-import { getProviderLinks, type ProviderLink } from './records';
+import type { ProviderLink } from './records';
 
 export const LEASE_DURATION_MS = 4 * PROVIDER_TIMEOUT_MS;
 
@@ -50,7 +51,7 @@ function createLease(
   acquiredAt: number,
 ): SyncLease {
   const id = randomUUID();
-  const linkRef = getProviderLinks(firestore).doc(state.link.id);
+  const linkRef = getCollections(firestore).providerLinks.doc(state.link.id);
   let renewedAt = acquiredAt;
 
   async function runTransaction(task: LeasedTask): Promise<void> {
@@ -89,6 +90,7 @@ export async function acquireLease(
   { isForced }: { isForced: boolean },
 ): Promise<SyncLease | null> {
   const { firestore, clock } = context;
+  const { providerLinks } = getCollections(firestore);
   const now = await clock.getEpochMs();
   return firestore.runTransaction(async transaction => {
     const state = await createLinkStore(firestore, transaction).findState(
@@ -98,7 +100,7 @@ export async function acquireLease(
       return null;
     }
     const lease = createLease(context, state, now);
-    transaction.update(getProviderLinks(firestore).doc(institutionId), {
+    transaction.update(providerLinks.doc(institutionId), {
       ...getLeaseFields(lease.id, now),
       isSyncRequested: false,
     });

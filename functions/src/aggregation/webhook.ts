@@ -1,9 +1,9 @@
 import { onRequest } from 'firebase-functions/https';
+import { getCollections } from '../collections';
 import type { ServerContext } from '../context';
 import { processDocuments } from '../processDocuments';
 import type { WebhookRequest } from './provider';
 import { callProvider } from './providerClient';
-import { getProviderLinks } from './records';
 import { syncInstitution } from './sync';
 import { scheduleImmediateSync } from './syncSchedule';
 
@@ -13,8 +13,8 @@ async function syncConnection(
   context: ServerContext,
   connectionId: string,
 ): Promise<void> {
-  const { docs } = await getProviderLinks(context.firestore)
-    .where('connectionId', '==', connectionId)
+  const { docs } = await getCollections(context.firestore)
+    .providerLinks.where('connectionId', '==', connectionId)
     .get();
   // Saved first, so that the job runs the sync if this invocation cannot.
   const schedule = scheduleImmediateSync(await context.clock.getEpochMs());
