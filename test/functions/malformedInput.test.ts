@@ -5,8 +5,15 @@ import { callables } from '../../domain/callables';
 import { refusalDetailsSchema } from '../../domain/refusals';
 import { createIsolatedBank, PERSON_PAYEE } from '../support/isolatedBank';
 import { createFixture } from './malformedInput/fixture';
-import { applyMutation, listMutations } from './malformedInput/mutations';
-import { listRequestFactories } from './malformedInput/validRequests';
+import {
+  applyMutation,
+  isOversized,
+  listMutations,
+} from './malformedInput/mutations';
+import {
+  hasRequestFields,
+  listRequestFactories,
+} from './malformedInput/validRequests';
 
 // Jest cannot load the renderer's ES modules, and no request field reaches it.
 jest.mock('../../functions/src/statements/pdf/renderStatement', () => ({
@@ -52,6 +59,30 @@ describe.each(Object.keys(callables))('%s', name => {
 
     expect(listFailures(outcomes)).toEqual([]);
   });
+
+  // Precedes the hostile fields, among which wrong passwords end the session.
+  if (hasRequestFields(name)) {
+    test.each(listRequestFactories(name))(
+      'refuses one oversized field in valid request %#',
+      async createRequest => {
+        const request = await createRequest(fixture);
+        const failures = [];
+        for (const mutation of listMutations(request).filter(isOversized)) {
+          const outcome = await fixture
+            .call(name, applyMutation(request, mutation))
+            .then(
+              () => 'accepted',
+              error => error.details?.code ?? error.name,
+            );
+          if (outcome !== 'invalidRequest') {
+            failures.push(`${mutation.path.join('.')}: ${outcome}`);
+          }
+        }
+
+        expect(failures).toEqual([]);
+      },
+    );
+  }
 
   test.each(listRequestFactories(name))(
     'accepts or refuses one hostile field in valid request %#',

@@ -2,6 +2,9 @@ import cloneDeep from 'lodash/cloneDeep';
 import set from 'lodash/set';
 import { calendarDateSchema } from '../../../domain/calendar';
 
+const OVERSIZED_STRING = 'a'.repeat(1_100_000);
+const OVERSIZED_ARRAY_LENGTH = 5000;
+
 const HOSTILE_STRINGS = [
   '',
   'missing-document',
@@ -12,7 +15,7 @@ const HOSTILE_STRINGS = [
   'lone \ud800 surrogate',
   'a'.repeat(128),
   '€'.repeat(512),
-  'a'.repeat(1_100_000),
+  OVERSIZED_STRING,
 ];
 const HOSTILE_DATES = [
   '0000-01-01',
@@ -35,7 +38,9 @@ const HOSTILE_NUMBERS = [
 
 function listHostileValues(validValue) {
   if (Array.isArray(validValue)) {
-    return [0, 2, 5000].map(length => Array(length).fill(validValue[0]));
+    return [0, 2, OVERSIZED_ARRAY_LENGTH].map(length =>
+      Array(length).fill(validValue[0]),
+    );
   }
   if (calendarDateSchema.safeParse(validValue).success) {
     return HOSTILE_DATES;
@@ -64,6 +69,12 @@ export function listMutations(validRequest) {
       value,
     })),
   );
+}
+
+export function isOversized({ value }) {
+  return Array.isArray(value)
+    ? value.length === OVERSIZED_ARRAY_LENGTH
+    : value === OVERSIZED_STRING;
 }
 
 export function applyMutation(request, { path, value }) {

@@ -240,6 +240,10 @@ const REQUEST_FACTORIES = {
   }),
 };
 
+export function hasRequestFields(name) {
+  return name in REQUEST_FACTORIES;
+}
+
 /** A callable with no entry gets an empty request, which fails if it needs fields. */
 export function listRequestFactories(name) {
   const factories = [REQUEST_FACTORIES[name] ?? (() => ({}))].flat();
