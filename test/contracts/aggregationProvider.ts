@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import minBy from 'lodash/minBy';
 import times from 'lodash/times';
-import { addDays } from '../../domain/calendar';
+import { addDays, calendarDateSchema } from '../../domain/calendar';
 import { LINK_REDIRECT_URL } from '../../domain/callables/linking';
 import {
   providerAccountSchema,
@@ -12,6 +13,8 @@ import { getBankDate } from '../../functions/src/clock';
 import type { ProviderSandbox } from './aggregationProviderSandbox';
 
 const TODAY = getBankDate(Date.now());
+// Further back than providers keep.
+const LONG_HISTORY_DAYS = 10 * 365;
 const PURCHASE = {
   date: TODAY,
   description: 'Contract purchase',
@@ -24,19 +27,24 @@ async function expectProviderError(promise, code) {
   await expect(promise).rejects.toMatchObject({ code });
 }
 
-/** Returns a function that applies the next update and returns all rows. */
-async function createRowReader(provider, accessToken) {
+/** Returns a first request for the first account's transactions. */
+async function createPageRequest(provider, accessToken, dayCount) {
   const { accounts } = await provider.listAccounts({
     accessToken,
     cursor: null,
   });
-  const request = {
+  return {
     accessToken,
     providerAccountId: accounts[0].providerAccountId,
     cursor: null,
-    startDate: addDays(TODAY, -30),
+    startDate: addDays(TODAY, -dayCount),
     endDate: TODAY,
   };
+}
+
+/** Returns a function that applies the next update and returns all rows. */
+async function createRowReader(provider, accessToken) {
+  const request = await createPageRequest(provider, accessToken, 30);
   const rowsById = new Map();
   return async () => {
     const pages = await fetchPages(provider, request, async () => {});
@@ -168,6 +176,65 @@ export function describeAggregationProvider(
         expect(await readPurchases()).toMatchObject([{ isPending: true }]);
         await sandbox.postTransaction(PURCHASE.description);
         expect(await readPurchases()).toMatchObject([{ isPending: false }]);
+      });
+
+      test('names the pending row in replacesId, if the provider does', async () => {
+        await sandbox.addTransaction({ ...PURCHASE, isPending: true });
+        const [pendingRow] = await readPurchases();
+        await sandbox.postTransaction(PURCHASE.description);
+        const [postedRow] = await readPurchases();
+        expect(postedRow.replacesId ?? null).toBe(
+          sandbox.hasReplacesId ? pendingRow.providerTransactionId : null,
+        );
+      });
+
+      test('gives no replacesId to a row that was never pending', async () => {
+        await sandbox.addTransaction(PURCHASE);
+        const [row] = await readPurchases();
+        expect(row.replacesId ?? null).toBeNull();
+      });
+
+      async function fetchLongHistory() {
+        const request = await createPageRequest(
+          provider,
+          connection.accessToken,
+          LONG_HISTORY_DAYS,
+        );
+        const pages = await fetchPages(provider, request, async () => {});
+        return {
+          rows: pages.flatMap(({ transactions }) => transactions),
+          historyStartDate: pages.at(-1).historyStartDate,
+        };
+      }
+
+      test('reports historyStartDate as a calendar date or null', async () => {
+        const { historyStartDate } = await fetchLongHistory();
+        expect(
+          calendarDateSchema.nullable().safeParse(historyStartDate).error,
+        ).toBeUndefined();
+      });
+
+      // The sync withdraws every stored row that is absent from that date on.
+      test('omits no row dated on or after historyStartDate', async () => {
+        const purchases = [0, 45, 120, 400, 800, LONG_HISTORY_DAYS].map(
+          dayCount => ({
+            ...PURCHASE,
+            date: addDays(TODAY, -dayCount),
+            description: `${PURCHASE.description} ${dayCount}`,
+          }),
+        );
+        for (const purchase of purchases) {
+          await sandbox.addTransaction(purchase);
+        }
+        const { rows, historyStartDate } = await fetchLongHistory();
+        const startDate = historyStartDate ?? minBy(rows, 'date').date;
+        const expectedRows = purchases.filter(({ date }) => date >= startDate);
+        expect(expectedRows).not.toEqual([]);
+        expect(rows).toEqual(
+          expect.arrayContaining(
+            expectedRows.map(row => expect.objectContaining(row)),
+          ),
+        );
       });
 
       test('stops listing a removed row', async () => {

@@ -20,8 +20,11 @@ export interface ProviderSandbox {
   provider: AggregationProvider;
   /** The name of an institution that `signIn` can sign in to. */
   institutionName: string;
+  /** True if the provider points a posted row at its pending row. */
+  hasReplacesId: boolean;
   /** Completes the hosted page at `url`. */
   signIn(url: string): Promise<void>;
+  /** Must also resolve for a date before the provider's history. */
   addTransaction(transaction: SandboxTransaction): Promise<void>;
   postTransaction(description: string): Promise<void>;
   removeTransaction(description: string): Promise<void>;

@@ -24,6 +24,8 @@ async function createSandbox(userId, form) {
     deliverWebhook,
   });
   const { controls } = provider;
+  // The two forms also cover providers with and without pointers.
+  const hasReplacesId = form === 'cursor';
 
   async function getTransactionScope(description) {
     const transactions = await controls.getTransactions(scope);
@@ -34,12 +36,16 @@ async function createSandbox(userId, form) {
   return {
     provider,
     institutionName: name,
+    hasReplacesId,
     signIn: async url =>
       provider.submitLogin(provider.findLinkPage(url.split('/').at(-1)), LOGIN),
     addTransaction: transaction =>
       controls.addTransaction({ ...scope, transaction }),
     postTransaction: async description =>
-      controls.postTransaction(await getTransactionScope(description)),
+      controls.postTransaction({
+        ...(await getTransactionScope(description)),
+        hasPointer: hasReplacesId,
+      }),
     removeTransaction: async description =>
       controls.removeTransaction(await getTransactionScope(description)),
     expireLogin: () =>
