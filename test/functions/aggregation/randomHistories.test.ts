@@ -1,9 +1,11 @@
 import fc from 'fast-check';
+import countBy from 'lodash/countBy';
 import sortBy from 'lodash/sortBy';
 import { addDays } from '../../../domain/calendar';
 import { LEASE_DURATION_MS } from '../../../functions/src/aggregation/syncLease';
 import { expectDigestsToEqualTransactions } from '../../support/digestAssertions';
 import { createHistoryFixture, TRANSACTION_FORMS } from './historyFixture';
+import { createLineageTracker, formatContent } from './lineageTracker';
 
 jest.mock('firebase-functions/logger');
 
@@ -34,21 +36,24 @@ const roundArbitrary = fc.record({
   failureIndex: fc.nat(1),
 });
 
-/** Returns the provider row that `change` affected, if it affected one. */
+/** Returns the affected provider row as it was `before` and is `after`. */
 async function applyChange({ callControl }, { type, targetIndex, row }) {
+  const findRow = async id =>
+    (await callControl('getTransactions')).find(other => other.id === id) ??
+    null;
   const isPosting = type === 'post' || type === 'postWithoutPointer';
   const targets = (await callControl('getTransactions')).filter(
     ({ isPending }) => isPending || !isPosting,
   );
   const target = targets[targetIndex % targets.length];
   if (type === 'add' || !target) {
-    await callControl('addTransaction', { transaction: row });
-    return null;
+    const id = await callControl('addTransaction', { transaction: row });
+    return { before: null, after: await findRow(id) };
   }
-  const { id } = target;
+  let { id } = target;
   if (isPosting) {
     const changes = { amount: row.amount, date: addDays(target.date, 1) };
-    await callControl('postTransaction', {
+    id = await callControl('postTransaction', {
       id,
       changes,
       hasPointer: type === 'post',
@@ -58,7 +63,7 @@ async function applyChange({ callControl }, { type, targetIndex, row }) {
   } else {
     await callControl('removeTransaction', { id });
   }
-  return target;
+  return { before: target, after: await findRow(id) };
 }
 
 async function runSync(fixture, { syncType, failureIndex }) {
@@ -77,61 +82,95 @@ async function runSync(fixture, { syncType, failureIndex }) {
   }
 }
 
-function formatContent({ date, description, amount }) {
-  return `${date} ${description} ${amount}`;
+function formatProviderRow(row) {
+  return `${formatContent(row)} ${row.isPending ? 'pending' : 'posted'}`;
 }
 
-async function expectRowsToEqualProvider(fixture) {
-  const expectedRows = (await fixture.callControl('getTransactions')).map(
-    row => `${formatContent(row)} ${row.isPending ? 'pending' : 'posted'}`,
+function formatStoredRow(row) {
+  return `${formatContent(row)} ${row.status}`;
+}
+
+function expectRowsToEqualProvider(rows, providerRows) {
+  const liveRows = rows.filter(row => row.status !== 'removed');
+  expect(sortBy(liveRows.map(formatStoredRow))).toEqual(
+    sortBy(providerRows.map(formatProviderRow)),
   );
-  const actualRows = (await fixture.readRows())
-    .filter(row => row.status !== 'removed')
-    .map(row => `${formatContent(row)} ${row.status}`);
-  expect(sortBy(actualRows)).toEqual(sortBy(expectedRows));
 }
 
 /** Each note holds the initial content of its row. */
-async function expectNotesToSurvive(fixture, notes, changedContents) {
-  const rows = (await fixture.readAnnotatedRows()).filter(row => row.note);
-  expect(sortBy(rows.map(row => row.note))).toEqual(sortBy(notes));
-  for (const row of rows.filter(({ note }) => !changedContents.has(note))) {
+function expectNotesToSurvive(annotatedRows, notes, changedContents) {
+  expect(sortBy(annotatedRows.map(row => row.note))).toEqual(sortBy(notes));
+  for (const row of annotatedRows.filter(
+    ({ note }) => !changedContents.has(note),
+  )) {
     expect(row.status).not.toBe('removed');
     expect(formatContent(row)).toBe(row.note);
   }
 }
 
+function expectNotesOnSuccessors(annotatedRows, trackedRows) {
+  const rowCounts = countBy(
+    annotatedRows,
+    row => `${row.note} on ${formatStoredRow(row)}`,
+  );
+  const expectedRowCounts = countBy(
+    trackedRows,
+    row => `${row.note} on ${formatProviderRow(row)}`,
+  );
+  const missingNotes = Object.keys(expectedRowCounts).filter(
+    key => (rowCounts[key] ?? 0) < expectedRowCounts[key],
+  );
+  expect(missingNotes).toEqual([]);
+}
+
+/** Returns the types of change through which it followed a note. */
 async function checkHistory(fixture, rounds) {
+  const readProviderRows = () => fixture.callControl('getTransactions');
   const initialRows = await fixture.readRows();
   await Promise.all(
     initialRows.map(row =>
       fixture.annotateRow(row, { note: formatContent(row) }),
     ),
   );
+  const tracker = createLineageTracker(await readProviderRows());
   const changedContents = new Set();
   for (const round of rounds) {
     for (const change of round.changes) {
-      const target = await applyChange(fixture, change);
-      if (target) {
-        changedContents.add(formatContent(target));
+      const { before, after } = await applyChange(fixture, change);
+      tracker.recordChange(change.type, { before, after });
+      if (before) {
+        changedContents.add(formatContent(before));
       }
     }
     await runSync(fixture, round);
+    if (round.syncType === 'reconnect') {
+      tracker.recordNewIds(await readProviderRows());
+    }
+    if (['refresh', 'reconnect'].includes(round.syncType)) {
+      tracker.recordCompleteSync();
+    }
   }
   await fixture.refreshLinks();
 
-  await expectRowsToEqualProvider(fixture);
-  await expectNotesToSurvive(
-    fixture,
+  const providerRows = await readProviderRows();
+  const trackedRows = tracker.listTrackedRows(providerRows);
+  const rows = await fixture.readAnnotatedRows();
+  const annotatedRows = rows.filter(row => row.note);
+  expectRowsToEqualProvider(rows, providerRows);
+  expectNotesToSurvive(
+    annotatedRows,
     initialRows.map(formatContent),
     changedContents,
   );
+  expectNotesOnSuccessors(annotatedRows, trackedRows);
   await expectDigestsToEqualTransactions(fixture.userId);
+  return trackedRows.flatMap(row => row.changeTypes);
 }
 
 test.each(TRANSACTION_FORMS)(
   "random histories in %s form converge on the provider's rows",
   async form => {
+    const followedChangeTypes = [];
     await fc.assert(
       fc.asyncProperty(
         fc.array(rowArbitrary, { minLength: 5, maxLength: 12 }),
@@ -142,12 +181,15 @@ test.each(TRANSACTION_FORMS)(
             id: `row-${index}`,
           }));
           const fixture = await createHistoryFixture(form, transactions, 2);
-          await checkHistory(fixture, rounds).finally(
+          const changeTypes = await checkHistory(fixture, rounds).finally(
             fixture.deleteJobDocuments,
           );
+          followedChangeTypes.push(...changeTypes);
         },
       ),
       { seed: 20_191_231, numRuns: 15 },
     );
+    // Fails if the seed stops producing a note that has to move.
+    expect(new Set(followedChangeTypes)).toEqual(new Set(['edit', 'post']));
   },
 );
