@@ -9,14 +9,25 @@ import {
 
 export const MAX_PART_ROW_COUNT = 500;
 const ALIAS_SEPARATOR = ',';
+/** Replaces an alias of an earlier connection. No hash is equal to it. */
+export const RETIRED_ALIAS = 'retired';
 
 export type AccountMonth = Pick<Digest, 'userId' | 'accountId' | 'month'>;
+
+/** A plausible posted form of a pending row, added while both were listed. */
+interface EarlySuccessor {
+  alias: string;
+  /** True if it fitted another pending row too. */
+  isShared: boolean;
+}
 
 export interface StoredRow extends HistoryRow {
   /** A hash of the provider's id for the row; null at this bank. */
   alias: string | null;
-  /** For a tombstone: true if the row was pending when it was withdrawn. */
-  wasPending?: boolean;
+  /** For a tombstone: it was pending, and no plausible successor has arrived. */
+  isAwaitingSuccessor?: boolean;
+  /** Stored only while the row is pending. */
+  earlySuccessors?: EarlySuccessor[];
 }
 
 /** The server-only index of one linked digest, under the same id. */
@@ -25,8 +36,10 @@ export interface DigestAliases extends AccountMonth {
   /** The alias of each row of the digest, in the same order. */
   aliases: string;
   hasTombstones: boolean;
-  /** The ids of the tombstones with `wasPending`. */
+  /** The ids of the tombstones with `isAwaitingSuccessor`. */
   pendingTombstoneIds: string[];
+  /** Absent unless a pending row has `earlySuccessors`. */
+  earlySuccessorsById?: Record<string, EarlySuccessor[]>;
 }
 
 export interface DigestPart {
@@ -34,6 +47,7 @@ export interface DigestPart {
   /** As in `DigestAliases`; null at this bank. */
   aliases: string | null;
   pendingTombstoneIds: string[];
+  earlySuccessorsById?: Record<string, EarlySuccessor[]>;
 }
 
 interface EncodedPart extends DigestPart {
@@ -58,10 +72,22 @@ export function decodePart(part: DigestPart): StoredRow[] {
     .map((row, index) =>
       Object.assign(row, {
         alias: aliases[index] ?? null,
-        wasPending: part.pendingTombstoneIds.includes(row.id),
+        isAwaitingSuccessor: part.pendingTombstoneIds.includes(row.id),
+        earlySuccessors: part.earlySuccessorsById?.[row.id],
       }),
     )
     .reverse();
+}
+
+function encodeEarlySuccessors(rows: readonly StoredRow[]) {
+  const entries = rows.flatMap(({ id, status, earlySuccessors }) =>
+    status === 'pending' && earlySuccessors
+      ? [[id, earlySuccessors] as const]
+      : [],
+  );
+  return entries.length > 0
+    ? { earlySuccessorsById: Object.fromEntries(entries) }
+    : {};
 }
 
 /**
@@ -87,8 +113,9 @@ export function encodeParts(
       aliases: aliases.some(Boolean) ? aliases.join(ALIAS_SEPARATOR) : null,
       hasTombstones: tombstones.length > 0,
       pendingTombstoneIds: tombstones
-        .filter(row => row.wasPending)
+        .filter(row => row.isAwaitingSuccessor)
         .map(row => row.id),
+      ...encodeEarlySuccessors(partRows),
     };
   });
 }

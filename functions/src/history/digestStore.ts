@@ -1,4 +1,5 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import isEqual from 'lodash/isEqual';
 import { getCollections } from '../collections';
 import {
   type AccountMonth,
@@ -34,9 +35,14 @@ export function createDigestStore(
     ]);
     return digestSnapshots.map((snapshot, index) => {
       const digest = snapshot.data();
-      const { aliases = null, pendingTombstoneIds = [] } =
-        aliasSnapshots[index]?.data() ?? {};
-      return digest ? { digest, aliases, pendingTombstoneIds } : null;
+      const {
+        aliases = null,
+        pendingTombstoneIds = [],
+        earlySuccessorsById,
+      } = aliasSnapshots[index]?.data() ?? {};
+      return digest
+        ? { digest, aliases, pendingTombstoneIds, earlySuccessorsById }
+        : null;
     });
   }
 
@@ -74,20 +80,29 @@ export function createDigestStore(
   function saveMonth(stored: StoredMonth, rows: readonly StoredRow[]): void {
     const { accountMonth } = stored;
     const parts = encodeParts(accountMonth, rows);
-    for (const { digest, aliases, ...tombstoneFields } of parts) {
+    for (const { digest, aliases, ...indexFields } of parts) {
       const { id, partIndex } = digest;
       const storedPart = stored.parts[partIndex];
       const hasChangedRows = digest.rows !== storedPart?.digest.rows;
-      const hasChangedAliases = aliases !== storedPart?.aliases;
+      const hasChangedIndex =
+        aliases !== storedPart?.aliases ||
+        !isEqual(
+          indexFields.pendingTombstoneIds,
+          storedPart.pendingTombstoneIds,
+        ) ||
+        !isEqual(
+          indexFields.earlySuccessorsById,
+          storedPart.earlySuccessorsById,
+        );
       if (hasChangedRows) {
         transaction.set(digests.doc(id), digest);
       }
-      if (aliases !== null && (hasChangedRows || hasChangedAliases)) {
+      if (aliases !== null && (hasChangedRows || hasChangedIndex)) {
         transaction.set(digestAliases.doc(id), {
           ...accountMonth,
           id,
           aliases,
-          ...tombstoneFields,
+          ...indexFields,
         });
       }
     }

@@ -56,5 +56,6 @@ export function createFakeProviderControls(
     editTransaction: createRemoteMethod(baseUrl, 'editTransaction'),
     removeTransaction: createRemoteMethod(baseUrl, 'removeTransaction'),
     replaceTransactions: createRemoteMethod(baseUrl, 'replaceTransactions'),
+    restartHistory: createRemoteMethod(baseUrl, 'restartHistory'),
   };
 }

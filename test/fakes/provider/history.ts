@@ -4,8 +4,7 @@ import type {
 } from '../../../functions/src/aggregation/providerTransactions';
 import { ProviderError } from '../../../functions/src/aggregation/provider';
 
-// The fake institutions keep every row.
-const HISTORY_START_DATE = '1970-01-01';
+const DEFAULT_START_DATE = '1970-01-01';
 
 export interface FakeTransaction {
   id: string;
@@ -28,6 +27,8 @@ export interface FakeHistory {
   entries: HistoryEntry[];
   /** The index of each transaction's latest entry. */
   entryIndexesById: Record<string, number>;
+  /** Absent if the institution keeps every row. */
+  startDate?: string;
 }
 
 interface PageOptions {
@@ -119,7 +120,7 @@ export function getCursorPage(
         ? history.entryIndexesById[nextEntry.transaction.id]
         : history.entries.length,
     ),
-    historyStartDate: HISTORY_START_DATE,
+    historyStartDate: history.startDate ?? DEFAULT_START_DATE,
   };
 }
 
@@ -146,6 +147,6 @@ export function getWindowPage(
       .map(transaction => toProviderTransaction(transaction, idPrefix)),
     hasMore,
     nextCursor: hasMore ? `${revision}:${nextOffset}` : null,
-    historyStartDate: HISTORY_START_DATE,
+    historyStartDate: history.startDate ?? DEFAULT_START_DATE,
   };
 }

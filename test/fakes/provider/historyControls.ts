@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  createHistory,
   type FakeHistory,
   type FakeTransaction,
   findTransaction,
@@ -35,6 +36,13 @@ export interface HistoryControls {
   /** Replaces the whole history. A cursor reports even unchanged rows again. */
   replaceTransactions(
     request: AccountScope & { transactions: FakeTransaction[] },
+  ): Promise<void>;
+  /** Starts the history again at `startDate`. It invalidates every cursor. */
+  restartHistory(
+    request: AccountScope & {
+      startDate: string;
+      transactions: FakeTransaction[];
+    },
   ): Promise<void>;
 }
 
@@ -85,6 +93,11 @@ export function createHistoryControls(
         saveEntry(history, transaction, { isRemoved: true });
       }
       transactions.forEach(transaction => saveEntry(history, transaction));
+    },
+    async restartHistory({ startDate, transactions, ...scope }) {
+      Object.assign(getHistory(scope), createHistory(transactions), {
+        startDate,
+      });
     },
   };
 }

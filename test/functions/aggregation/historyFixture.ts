@@ -1,3 +1,4 @@
+import { EMPTY_ANNOTATION } from '../../../domain/history/annotations';
 import { FAKE_INSTITUTIONS } from '../../fakes/provider/institutions';
 import { collections } from '../../support/collections';
 import { readDigestRows } from '../../support/digests';
@@ -70,9 +71,9 @@ export async function createHistoryFixture(
       await fixture.reconnect(institutionId);
     },
     async annotateRow({ id, accountId }, content) {
-      await collections.annotations
-        .doc(id)
-        .set({ id, userId, accountId, ...content }, { merge: true });
+      const reference = collections.annotations.doc(id);
+      const stored = (await reference.get()).data() ?? EMPTY_ANNOTATION;
+      await reference.set({ ...stored, id, userId, accountId, ...content });
     },
     /** Joins each row with its annotation, as the app does. */
     async readAnnotatedRows() {

@@ -55,6 +55,11 @@ function addTransaction(transaction, scope = {}) {
   return fixture.callControl('addTransaction', { transaction, ...scope });
 }
 
+async function refreshWithTransactions(transactions) {
+  await fixture.callControl('replaceTransactions', { transactions });
+  await fixture.refreshLinks();
+}
+
 async function addLakeshoreTransactions() {
   const scope = fixture.getScope(LAKESHORE);
   await addTransaction(METRO, { ...scope, accountName: 'Share Savings' });
@@ -180,11 +185,91 @@ describe.each(TRANSACTION_FORMS)('in %s form', form => {
     await annotateNewestRow({ note: 'Lunch' });
     await fixture.callControl('removeTransaction', { id: CAFE.id });
     await fixture.refreshLinks();
-    await addTransaction({ ...CAFE, date: '2020-01-01' });
+    await addTransaction({ ...CAFE, date: '2020-01-01', amount: -48_00 });
     await fixture.refreshLinks();
     expect(await fixture.readAnnotatedRows()).toMatchObject([
       { status: 'posted', note: 'Lunch' },
     ]);
+  });
+
+  describe('a row that posts one sync before it disappears', () => {
+    let postedRow;
+
+    beforeEach(async () => {
+      await linkHistory([PENDING_CAFE]);
+      await annotateNewestRow({ note: 'Lunch' });
+      await addTransaction({ ...CAFE, date: '2020-01-01' });
+      await fixture.refreshLinks();
+      [postedRow] = await fixture.readRows();
+      await fixture.callControl('removeTransaction', { id: CAFE.id });
+    });
+
+    test('keeps its note', async () => {
+      await fixture.refreshLinks();
+      expect(await fixture.readAnnotatedRows()).toMatchObject([
+        { date: '2020-01-01', status: 'posted', note: 'Lunch' },
+        { status: 'removed' },
+      ]);
+    });
+
+    test('loses no note to a late edit of the posted row', async () => {
+      await fixture.refreshLinks();
+      await fixture.annotateRow(postedRow, { note: 'Late' });
+      await fixture.refreshLinks();
+      expect(await fixture.readAnnotatedRows()).toMatchObject([
+        { date: '2020-01-01', status: 'posted', note: 'Lunch' },
+        { date: '2020-01-01', status: 'removed', note: 'Late' },
+      ]);
+    });
+
+    test('leaves an annotated posted row as it is', async () => {
+      await fixture.annotateRow(postedRow, { tags: ['work'] });
+      await fixture.refreshLinks();
+      expect(await fixture.readAnnotatedRows()).toMatchObject([
+        { status: 'posted', tags: ['work'] },
+        { status: 'removed', note: 'Lunch' },
+      ]);
+    });
+  });
+
+  describe('a reconnect that reuses ids for a shorter history', () => {
+    const OLD_BOOKS = { ...BOOKS, id: '1', date: '2018-09-01' };
+
+    async function reconnectWithCafeId(id) {
+      await linkHistory([OLD_BOOKS, { ...CAFE, id: '2' }]);
+      const storedRows = await fixture.readRows();
+      await fixture.callControl('restartHistory', {
+        startDate: '2019-12-01',
+        transactions: [{ ...CAFE, id }],
+      });
+      await fixture.reconnect(fixture.institutionId);
+      return storedRows;
+    }
+
+    test('changes no row', async () => {
+      const storedRows = await reconnectWithCafeId(OLD_BOOKS.id);
+      expect(await fixture.readRows()).toEqual(storedRows);
+    });
+
+    test('lets a later row take the id of a row before that history', async () => {
+      const [cafeRow, booksRow] = await reconnectWithCafeId('0');
+      await refreshWithTransactions([
+        { ...CAFE, id: '0' },
+        { ...METRO, id: OLD_BOOKS.id },
+      ]);
+      expect(await fixture.readRows()).toMatchObject([
+        cafeRow,
+        { description: 'METRO' },
+        booksRow,
+      ]);
+    });
+
+    test('does not duplicate an older row that the provider imports later', async () => {
+      const storedRows = await reconnectWithCafeId('0');
+      await addTransaction(OLD_BOOKS);
+      await fixture.refreshLinks();
+      expect(await fixture.readRows()).toEqual(storedRows);
+    });
   });
 
   test('a withdrawn posted row is not restored by a later purchase', async () => {
@@ -360,11 +445,6 @@ describe('a window with no historyStartDate', () => {
         historyStartDate: null,
       }));
   });
-
-  async function refreshWithTransactions(transactions) {
-    await fixture.callControl('replaceTransactions', { transactions });
-    await fixture.refreshLinks();
-  }
 
   test('replaces a pending row dated before its earliest row', async () => {
     await refreshWithTransactions([

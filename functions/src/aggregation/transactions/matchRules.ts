@@ -1,16 +1,19 @@
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import { toEpochDay } from '../../../../domain/calendar';
-import { hasSameNamePrefix, isSameMerchant } from '../../../../domain/merchant';
+import { getMerchantKey, isSameMerchant } from '../../../../domain/merchant';
 import type { StoredRow } from '../../history/digestParts';
+import {
+  canHaveSuccessor,
+  isSuccessor,
+  isSuccessorWithSameAmount,
+  MAX_POSTING_DELAY_DAYS,
+} from './successors';
 import type { ReportedRow, RowContent } from './update';
 
-export const MAX_POSTING_DELAY_DAYS = 10;
-// Time zones can date a posted row one day before its authorization.
-const MIN_POSTING_DELAY_DAYS = -1;
-// Allows for a tip or a currency conversion.
-const MAX_AMOUNT_CHANGE_PERCENT = 35;
-
-type Match = [StoredRow, ReportedRow];
+export type Match = [StoredRow, ReportedRow];
 
 /** Returns matches in which no row occurs twice. */
 export type MatchRule = (
@@ -20,15 +23,15 @@ export type MatchRule = (
 
 /** Rows with equal keys are interchangeable, so they are paired in order. */
 function createKeyRule(
-  getStoredKey: (row: StoredRow) => string | null,
-  getReportedKey: (row: ReportedRow) => string | null,
+  getKey: (row: StoredRow | ReportedRow) => string | null,
+  getReportedKey: (row: ReportedRow) => string | null = getKey,
 ): MatchRule {
   return (storedRows, reportedRows) => {
     const reportedRowsByKey = new Map(
       Object.entries(groupBy(reportedRows, getReportedKey)),
     );
     return storedRows.flatMap((stored): Match[] => {
-      const key = getStoredKey(stored);
+      const key = getKey(stored);
       const reported =
         key === null ? null : reportedRowsByKey.get(key)?.shift();
       return reported ? [[stored, reported]] : [];
@@ -56,16 +59,8 @@ function createUniqueRule(
   };
 }
 
-function isPending(row: StoredRow): boolean {
-  return row.status === 'pending';
-}
-
 function isPosted(row: StoredRow): boolean {
   return row.status === 'posted';
-}
-
-function isPendingTombstone(row: StoredRow): boolean {
-  return row.status === 'removed' && row.wasPending === true;
 }
 
 function getContentKey(row: RowContent): string {
@@ -76,56 +71,127 @@ function getContentAndStatusKey(row: RowContent): string {
   return `${row.status} ${getContentKey(row)}`;
 }
 
-function isSuccessor(pending: RowContent, posted: RowContent): boolean {
-  const delayDays = toEpochDay(posted.date) - toEpochDay(pending.date);
-  const amountChange = Math.abs(posted.amount - pending.amount);
-  return (
-    posted.status === 'posted' &&
-    delayDays >= MIN_POSTING_DELAY_DAYS &&
-    delayDays <= MAX_POSTING_DELAY_DAYS &&
-    amountChange * 100 <=
-      Math.abs(pending.amount) * MAX_AMOUNT_CHANGE_PERCENT &&
-    (isSameMerchant(pending.description, posted.description) ||
-      (amountChange === 0 &&
-        hasSameNamePrefix(pending.description, posted.description)))
-  );
-}
-
-function isSuccessorWithSameAmount(
-  pending: RowContent,
-  posted: RowContent,
-): boolean {
-  return pending.amount === posted.amount && isSuccessor(pending, posted);
+function getWholeRowKey(row: StoredRow | ReportedRow): string {
+  return `${row.alias} ${getContentAndStatusKey(row)}`;
 }
 
 function hasSameDateAndAmount(first: RowContent, second: RowContent): boolean {
   return first.amount === second.amount && first.date === second.date;
 }
 
-/** The provider's own evidence, which applies to any stored row. */
-export const ID_RULES: MatchRule[] = [
-  createKeyRule(
-    row => row.alias,
-    row => row.alias,
-  ),
+function hasSimilarContent([stored, reported]: Match): boolean {
+  const dayCount = Math.abs(
+    toEpochDay(reported.date) - toEpochDay(stored.date),
+  );
+  return (
+    dayCount <= MAX_POSTING_DELAY_DAYS &&
+    (stored.amount === reported.amount ||
+      isSameMerchant(stored.description, reported.description))
+  );
+}
+
+function requireSimilarContent(findMatches: MatchRule): MatchRule {
+  return (storedRows, reportedRows) =>
+    findMatches(storedRows, reportedRows).filter(hasSimilarContent);
+}
+
+/** Returns no match unless every row gets a plausible partner. */
+function pairInDateOrder(
+  pendingRows: StoredRow[],
+  postedRows: ReportedRow[],
+): Match[] {
+  const sortKeys = ['date', 'description'];
+  const sortedPostedRows = sortBy(postedRows, sortKeys);
+  const matches = sortBy(pendingRows, sortKeys).flatMap(
+    (pending, index): Match[] => {
+      const posted = sortedPostedRows[index];
+      return posted && isSuccessor(pending, posted) ? [[pending, posted]] : [];
+    },
+  );
+  const isComplete =
+    matches.length === pendingRows.length &&
+    matches.length === postedRows.length;
+  return isComplete ? matches : [];
+}
+
+/** Purchases of one amount at one merchant, such as fares, post in order. */
+const matchRepeatedPurchases: MatchRule = (storedRows, reportedRows) => {
+  const listSuccessors = (pending: StoredRow) =>
+    reportedRows.filter(row => isSuccessorWithSameAmount(pending, row));
+  const pendingRows = storedRows.filter(
+    row => canHaveSuccessor(row) && listSuccessors(row).length > 0,
+  );
+  const groups = groupBy(
+    pendingRows,
+    row => `${row.amount} ${getMerchantKey(row.description)}`,
+  );
+  return Object.values(groups).flatMap(group => {
+    const successors = uniq(group.flatMap(listSuccessors));
+    const hasOtherCandidate = difference(pendingRows, group).some(pending =>
+      successors.some(row => isSuccessorWithSameAmount(pending, row)),
+    );
+    return hasOtherCandidate ? [] : pairInDateOrder(group, successors);
+  });
+};
+
+/**
+ * Skips a reported row that also fits an unmatched pending row: Monday's fare,
+ * posted on Tuesday, has the content of Tuesday's pending fare.
+ */
+const matchEqualContent: MatchRule = (storedRows, reportedRows) => {
+  const matches = createKeyRule(getContentKey)(storedRows, reportedRows);
+  const unmatchedPendingRows = difference(
+    storedRows.filter(canHaveSuccessor),
+    matches.map(([stored]) => stored),
+  );
+  return matches.filter(
+    ([, reported]) =>
+      !unmatchedPendingRows.some(row =>
+        isSuccessorWithSameAmount(row, reported),
+      ),
+  );
+};
+
+/** The provider's own evidence. */
+const ID_RULES: MatchRule[] = [
+  createKeyRule(row => row.alias),
   createKeyRule(
     row => row.alias,
     row => row.replacedAlias,
   ),
 ];
 
-/** For rows that the provider no longer lists, strongest evidence first. */
-export const CONTENT_RULES: MatchRule[] = [
-  createKeyRule(getContentAndStatusKey, getContentAndStatusKey),
-  createUniqueRule(isPending, isSuccessorWithSameAmount),
-  createKeyRule(getContentKey, getContentKey),
-  createUniqueRule(isPending, isSuccessor),
-  // A pending row can disappear one update before its successor arrives.
-  createUniqueRule(isPendingTombstone, isSuccessorWithSameAmount),
+const POSTING_RULES: MatchRule[] = [
+  createUniqueRule(canHaveSuccessor, isSuccessorWithSameAmount),
+  matchRepeatedPurchases,
+  matchEqualContent,
+  createUniqueRule(canHaveSuccessor, isSuccessor),
 ];
 
-/** A new connection can change both the id and the description of a row. */
-export const NEW_CONNECTION_RULES: MatchRule[] = [
-  ...CONTENT_RULES,
-  createUniqueRule(isPosted, hasSameDateAndAmount),
-];
+/** Each list has the strongest evidence first. */
+export interface RuleSet {
+  forAllRows: MatchRule[];
+  /** For the stored rows that the provider no longer lists under their alias. */
+  forUnlistedRows: MatchRule[];
+}
+
+export const SAME_CONNECTION_RULES: RuleSet = {
+  forAllRows: ID_RULES,
+  forUnlistedRows: [createKeyRule(getContentAndStatusKey), ...POSTING_RULES],
+};
+
+/**
+ * A new connection can keep an id, change it or give it to another row, so an
+ * id counts only if the content supports it. It can also reword a description.
+ */
+export const NEW_CONNECTION_RULES: RuleSet = {
+  forAllRows: [
+    createKeyRule(getWholeRowKey),
+    createKeyRule(getContentAndStatusKey),
+    ...ID_RULES.map(requireSimilarContent),
+  ],
+  forUnlistedRows: [
+    ...POSTING_RULES,
+    createUniqueRule(isPosted, hasSameDateAndAmount),
+  ],
+};

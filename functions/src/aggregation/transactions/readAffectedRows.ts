@@ -8,21 +8,28 @@ import {
   type DigestAliases,
   type StoredRow,
 } from '../../history/digestParts';
-import { MAX_POSTING_DELAY_DAYS } from './matchRules';
+import { MAX_POSTING_DELAY_DAYS, MIN_POSTING_DELAY_DAYS } from './successors';
 import type { Update } from './update';
 
 function filterAffectedParts(
   parts: DigestAliases[],
   { rows, removedAliases, requestedRange }: Update,
 ): DigestAliases[] {
+  const earlySuccessors = parts.flatMap(part =>
+    Object.values(part.earlySuccessorsById ?? {}).flat(),
+  );
   const namedAliases = new Set([
     ...removedAliases,
     ...rows.flatMap(row => [row.alias, row.replacedAlias]),
+    ...earlySuccessors.map(({ alias }) => alias),
   ]);
-  // These months can hold a tombstone that a reported row restores.
+  // These months can hold a row that a reported row equals or succeeds.
   const nearbyMonths = new Set(
     rows
-      .flatMap(({ date }) => [date, addDays(date, -MAX_POSTING_DELAY_DAYS)])
+      .flatMap(({ date }) => [
+        addDays(date, -MIN_POSTING_DELAY_DAYS),
+        addDays(date, -MAX_POSTING_DELAY_DAYS),
+      ])
       .map(getMonth),
   );
   const isInRequestedRange = (month: string) =>
@@ -31,8 +38,8 @@ function filterAffectedParts(
     month <= getMonth(requestedRange.endDate);
 
   return parts.filter(
-    ({ month, aliases, hasTombstones }) =>
-      (hasTombstones && nearbyMonths.has(month)) ||
+    ({ month, aliases }) =>
+      nearbyMonths.has(month) ||
       isInRequestedRange(month) ||
       decodeAliases(aliases).some(alias => namedAliases.has(alias)),
   );
@@ -46,6 +53,7 @@ export async function readAffectedRows(
   firestore: Firestore,
   account: Account,
   update: Update,
+  { isNewConnection }: { isNewConnection: boolean },
 ): Promise<StoredRow[]> {
   const { rows, removedAliases, requestedRange } = update;
   if (rows.length === 0 && removedAliases.size === 0 && !requestedRange) {
@@ -55,10 +63,11 @@ export async function readAffectedRows(
   const { docs } = await digestAliases
     .where('accountId', '==', account.id)
     .get();
-  const parts = filterAffectedParts(
-    docs.map(document => document.data()),
-    update,
-  );
+  const allParts = docs.map(document => document.data());
+  // A new connection confirms or retires every alias.
+  const parts = isNewConnection
+    ? allParts
+    : filterAffectedParts(allParts, update);
   if (parts.length === 0) {
     return [];
   }
@@ -67,8 +76,8 @@ export async function readAffectedRows(
       transaction.getAll(...parts.map(({ id }) => digests.doc(id))),
     { readOnly: true },
   );
-  return parts.flatMap(({ aliases, pendingTombstoneIds }, index) => {
+  return parts.flatMap((part, index) => {
     const digest = snapshots[index]?.data();
-    return digest ? decodePart({ digest, aliases, pendingTombstoneIds }) : [];
+    return digest ? decodePart({ ...part, digest }) : [];
   });
 }

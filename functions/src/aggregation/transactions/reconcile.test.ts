@@ -39,9 +39,12 @@ function listWrites(
   };
   const { changed, added, removed } = reconcileRows(storedRows, update, {
     isNewConnection,
+    annotatedIds: new Set(),
   });
   return [
-    ...changed.map(({ row }) => `${row.id} becomes ${row.alias}`),
+    ...changed
+      .filter(({ previous, row }) => row.alias !== previous.alias)
+      .map(({ row }) => `${row.id} becomes ${row.alias}`),
     ...added.map(row => `add ${row.alias}`),
     ...removed.map(({ row }) => `remove ${row.id}`),
   ];
@@ -204,7 +207,10 @@ describe('absence', () => {
 });
 
 test('a successor in a later update restores a withdrawn pending row', () => {
-  const tombstone = createStored('p1', { status: 'removed', wasPending: true });
+  const tombstone = createStored('p1', {
+    status: 'removed',
+    isAwaitingSuccessor: true,
+  });
   expect(
     listWrites([tombstone], [createReported('t1', { date: '2027-03-12' })]),
   ).toEqual(['p1 becomes t1']);

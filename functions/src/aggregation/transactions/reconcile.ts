@@ -1,11 +1,14 @@
 import isEqual from 'lodash/isEqual';
-import type { StoredRow } from '../../history/digestParts';
+import partition from 'lodash/partition';
+import { RETIRED_ALIAS, type StoredRow } from '../../history/digestParts';
 import {
-  CONTENT_RULES,
-  ID_RULES,
-  type MatchRule,
-  NEW_CONNECTION_RULES,
-} from './matchRules';
+  mergeEarlySuccessors,
+  recordSuccessors,
+  renameSuccessors,
+} from './earlySuccessors';
+import { applyMatch, matchRows } from './matchRows';
+import { NEW_CONNECTION_RULES, SAME_CONNECTION_RULES } from './matchRules';
+import { canHaveSuccessor } from './successors';
 import type { ReportedRow, Update } from './update';
 
 interface RowChange {
@@ -14,28 +17,41 @@ interface RowChange {
 }
 
 export interface Reconciliation {
-  /** Matched rows whose content or alias differs. They keep their ids. */
+  /** Stored rows that differ, except those in `removed`. They keep their ids. */
   changed: RowChange[];
   added: ReportedRow[];
   /** Rows that become tombstones. */
   removed: RowChange[];
 }
 
-/** True if the provider no longer has a row under this row's alias. */
-function isMissing(
-  { alias, date, status }: StoredRow,
-  { removedAliases, malformedAliases, requestedRange, completeRange }: Update,
-): boolean {
-  if (alias === null || status === 'removed' || removedAliases.has(alias)) {
+interface ReconcileOptions {
+  /** True in the first update after linking or reconnecting. */
+  isNewConnection: boolean;
+  /** Must cover the early successors and their pending rows. */
+  annotatedIds: ReadonlySet<string>;
+}
+
+/** True if `update` lists all of the provider's rows of this date and status. */
+function isCovered(row: StoredRow, update: Update): boolean {
+  const range = canHaveSuccessor(row)
+    ? update.requestedRange
+    : update.completeRange;
+  return (
+    range !== null && row.date >= range.startDate && row.date <= range.endDate
+  );
+}
+
+/** For a row that `update` does not list: true if the provider withdrew it. */
+function isMissing(row: StoredRow, update: Update): boolean {
+  const { alias, status } = row;
+  if (
+    alias === null ||
+    status === 'removed' ||
+    update.removedAliases.has(alias)
+  ) {
     return true;
   }
-  const range = status === 'pending' ? requestedRange : completeRange;
-  return (
-    range !== null &&
-    date >= range.startDate &&
-    date <= range.endDate &&
-    !malformedAliases.has(alias)
-  );
+  return isCovered(row, update) && !update.malformedAliases.has(alias);
 }
 
 /** A replaced row counts as removed, even while the provider still lists it. */
@@ -50,53 +66,64 @@ function removeReplacedRows(update: Update): Update {
   };
 }
 
+function toTombstone(row: StoredRow): StoredRow {
+  const isAwaitingSuccessor = row.status === 'pending' && !row.earlySuccessors;
+  return row.status === 'removed'
+    ? row
+    : { ...row, status: 'removed', isAwaitingSuccessor };
+}
+
+function listChanges(
+  previousRows: readonly StoredRow[],
+  rows: readonly StoredRow[],
+): RowChange[] {
+  const previousRowsById = new Map(previousRows.map(row => [row.id, row]));
+  return rows.flatMap(row => {
+    const previous = previousRowsById.get(row.id);
+    return previous && !isEqual(row, previous) ? [{ previous, row }] : [];
+  });
+}
+
 /**
  * Returns the writes that bring `storedRows` up to date. `storedRows` must hold
- * every row that `providerUpdate` names, and every row in its requested range.
+ * the rows that `readAffectedRows` selects for `providerUpdate`.
  */
 export function reconcileRows(
   storedRows: readonly StoredRow[],
   providerUpdate: Update,
-  { isNewConnection }: { isNewConnection: boolean },
+  { isNewConnection, annotatedIds }: ReconcileOptions,
 ): Reconciliation {
   const update = removeReplacedRows(providerUpdate);
-  const unmatchedReported = new Set(update.rows);
-  const changed: RowChange[] = [];
+  // A new connection may reuse the id of any row that it does not list.
+  const retireOldAlias = (row: StoredRow): StoredRow =>
+    isNewConnection ? { ...row, alias: RETIRED_ALIAS } : row;
 
-  /** Returns the `candidates` that no rule matched. */
-  function applyRules(
-    rules: MatchRule[],
-    candidates: readonly StoredRow[],
-  ): StoredRow[] {
-    const unmatchedStored = new Set(candidates);
-    for (const findMatches of rules) {
-      const matches = findMatches([...unmatchedStored], [...unmatchedReported]);
-      for (const [previous, reported] of matches) {
-        unmatchedStored.delete(previous);
-        unmatchedReported.delete(reported);
-        const { alias, date, description, amount, status } = reported;
-        const row = { ...previous, alias, date, description, amount, status };
-        if (!isEqual(row, previous)) {
-          changed.push({ previous, row });
-        }
-      }
-    }
-    return [...unmatchedStored];
-  }
-
-  const missingRows = applyRules(ID_RULES, storedRows).filter(row =>
-    isMissing(row, update),
+  const candidates = storedRows.map(row =>
+    isCovered(row, update) ? row : retireOldAlias(row),
   );
-  const contentRules = isNewConnection ? NEW_CONNECTION_RULES : CONTENT_RULES;
-  const removed = applyRules(contentRules, missingRows)
-    .filter(row => row.status !== 'removed')
-    .map((previous): RowChange => ({
-      previous,
-      row: {
-        ...previous,
-        status: 'removed',
-        wasPending: previous.status === 'pending',
-      },
-    }));
-  return { changed, added: [...unmatchedReported], removed };
+  const {
+    matches,
+    unmatchedStored,
+    unmatchedReported: added,
+  } = matchRows(candidates, update.rows, {
+    rules: isNewConnection ? NEW_CONNECTION_RULES : SAME_CONNECTION_RULES,
+    isUnlisted: row => row.alias === RETIRED_ALIAS || isMissing(row, update),
+  });
+  const missingIds = new Set(
+    unmatchedStored.filter(row => isMissing(row, update)).map(({ id }) => id),
+  );
+
+  const updatedRows = renameSuccessors(
+    [...matches.map(applyMatch), ...unmatchedStored],
+    matches,
+  );
+  const rows = recordSuccessors(updatedRows, added).map(row =>
+    missingIds.has(row.id) ? toTombstone(retireOldAlias(row)) : row,
+  );
+  const [removed, changed] = partition(
+    listChanges(storedRows, mergeEarlySuccessors(rows, annotatedIds)),
+    ({ previous, row }) =>
+      row.status === 'removed' && previous.status !== 'removed',
+  );
+  return { changed, added, removed };
 }

@@ -14,6 +14,7 @@ import type { SyncCheckpoint } from '../records';
 import type { SyncLease } from '../syncLease';
 import { fetchPages } from './fetchPages';
 import { readAffectedRows } from './readAffectedRows';
+import { readAnnotatedIds } from './readAnnotatedIds';
 import { type Reconciliation, reconcileRows } from './reconcile';
 import { mergePages } from './update';
 
@@ -139,11 +140,14 @@ export async function syncAccount(
   }
 
   const update = mergePages(request, pages);
-  const storedRows = await readAffectedRows(firestore, account, update);
+  const storedRows = await readAffectedRows(firestore, account, update, {
+    isNewConnection,
+  });
+  const annotatedIds = await readAnnotatedIds(firestore, storedRows);
   const batches = createBatches(
     firestore,
     account,
-    reconcileRows(storedRows, update, { isNewConnection }),
+    reconcileRows(storedRows, update, { isNewConnection, annotatedIds }),
   );
   // The old cursor does not describe a partly applied update, so it is cleared:
   // the retry after a crash then compares the whole history.
