@@ -7,6 +7,8 @@ import { portBase, ports } from './dev/ports';
 import { bankConfig } from './domain/bankConfig';
 import { MINUTE_MS, SECOND_MS } from './domain/time';
 
+const FAULT_TESTS = 'faults*.spec.ts';
+const A11Y_TESTS = 'a11y*.spec.ts';
 const DESK_TESTS = 'bankDesk*.spec.ts';
 const baseURL = `http://${LOOPBACK_HOST}:${ports.testPreview}`;
 
@@ -16,11 +18,13 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  workers: 2,
+  // Tests share the emulators' clock, which the desk tests move.
+  workers: 1,
   projects: [
-    { name: 'app', testIgnore: DESK_TESTS, fullyParallel: true },
-    // These move the clock that all tests share, so they run alone.
-    { name: 'desk', testMatch: DESK_TESTS, workers: 1 },
+    { name: 'features', testIgnore: [FAULT_TESTS, A11Y_TESTS, DESK_TESTS] },
+    { name: 'faults', testMatch: FAULT_TESTS },
+    { name: 'a11y', testMatch: A11Y_TESTS },
+    { name: 'desk', testMatch: DESK_TESTS },
   ],
   timeout: 2 * MINUTE_MS,
   expect: { timeout: 15 * SECOND_MS },

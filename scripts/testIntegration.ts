@@ -6,18 +6,14 @@ import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
 import { TEST_PORT_BASE } from '../dev/emulators/addresses';
 
-const SHARD_COUNT = 2;
-const CORES_PER_GROUP = 2;
 const PORTS_PER_GROUP = 20;
 
+// Each group keeps about one core busy. The longest start first.
 const GROUP_COMMANDS = [
-  ...Array.from(
-    { length: SHARD_COUNT },
-    (_, index) =>
-      `npm run test:e2e -- --project=app --shard=${index + 1}/${SHARD_COUNT}`,
-  ),
+  'npm run test:e2e -- --project=features',
+  'npm run test:e2e -- --project=faults',
+  'npm run test:e2e -- --project=a11y --project=desk',
   'npm run test:functions && npm run test:rules',
-  'npm run test:e2e -- --project=desk',
 ];
 
 const firstPortBase = Number(process.env.TRIBUTARY_PORT_BASE ?? TEST_PORT_BASE);
@@ -38,9 +34,7 @@ async function runGroup(command: string, groupIndex: number): Promise<boolean> {
 }
 
 async function runAllGroups(): Promise<void> {
-  const limit = pLimit(
-    Math.max(1, Math.floor(availableParallelism() / CORES_PER_GROUP)),
-  );
+  const limit = pLimit(availableParallelism());
   const results = await Promise.all(
     GROUP_COMMANDS.map((command, index) => limit(runGroup, command, index)),
   );
