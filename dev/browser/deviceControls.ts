@@ -42,8 +42,11 @@ export const deviceControls = {
     updateDeviceState({ isDiskFull });
   },
 
-  setReadFault(readFault: ReadFault | null): void {
-    updateDeviceState({ readFault });
+  setReadFault(
+    readFault: ReadFault | null,
+    faultyReadNames: string[] | null = null,
+  ): void {
+    updateDeviceState({ readFault, faultyReadNames });
   },
 
   setBiometryType(biometryType: BiometryType | null): void {

@@ -10,8 +10,10 @@ export type ReadFault = 'pending' | 'rejected';
 interface DeviceState {
   isOffline: boolean;
   isDiskFull: boolean;
-  /** The outcome of every read from the server, while the device is online. */
+  /** The outcome of reads from the server, while the device is online. */
   readFault: ReadFault | null;
+  /** The collections and callables that `readFault` affects; null for all. */
+  faultyReadNames: string[] | null;
   biometryType: BiometryType | null;
   /** True when a face or finger was enrolled after `Biometrics.enable`. */
   isEnrollmentChanged: boolean;
@@ -29,6 +31,7 @@ const DEFAULT_STATE: DeviceState = {
   isOffline: false,
   isDiskFull: false,
   readFault: null,
+  faultyReadNames: null,
   // Tests run the production build and enroll biometrics when they need them.
   biometryType: import.meta.env.DEV ? 'faceId' : null,
   isEnrollmentChanged: false,

@@ -6,13 +6,10 @@ import {
   createPasscode,
   getButton,
   getHeading,
+  getSpinner,
   restartAndUnlock,
   submitCredentials,
 } from './support/steps';
-
-function getSpinner(page) {
-  return page.getByRole('progressbar', { name: 'Loading' });
-}
 
 async function signInWithoutAccounts(page, device, readFault) {
   await device.setPermission('location', 'granted');

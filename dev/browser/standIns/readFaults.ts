@@ -1,13 +1,19 @@
 import { type Backend, NoResponseError } from '../../../src/services/backend';
-import { getDeviceState } from '../deviceState';
+import { getDeviceState, type ReadFault } from '../deviceState';
 
 const READ_CALLABLE_PATTERN = /^(find|get|list|search)/;
+
+function getReadFault(operationName: string): ReadFault | null {
+  const { readFault, faultyReadNames } = getDeviceState();
+  const isAffected = faultyReadNames?.includes(operationName) ?? true;
+  return isAffected ? readFault : null;
+}
 
 function readUnlessFaulty<Result>(
   operationName: string,
   sendRequest: () => Promise<Result>,
 ): Promise<Result> {
-  switch (getDeviceState().readFault) {
+  switch (getReadFault(operationName)) {
     case 'pending':
       return new Promise(() => {});
     case 'rejected':
@@ -30,7 +36,7 @@ export function withReadFaults(backend: Backend): Backend {
     watchDocuments: (query, onDocuments, onError) =>
       backend.watchDocuments(
         query,
-        documents => getDeviceState().readFault ?? onDocuments(documents),
+        documents => getReadFault(query.collection) ?? onDocuments(documents),
         onError,
       ),
   };

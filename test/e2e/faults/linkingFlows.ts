@@ -1,9 +1,11 @@
 import { expect } from '@playwright/test';
-import { PROVIDER_URL } from '../../../dev/emulators/environment';
-import { PROVIDER_LOGIN } from '../../../dev/logins';
-import { createFakeProviderControls } from '../../fakes/provider/client';
 import { signInAs } from '../../support/callers';
-import { getDateInDays } from '../support/money';
+import {
+  connectInstitution,
+  expireProviderLogin,
+  linkAccount,
+  setOnlyPurchase,
+} from '../support/linking';
 import {
   getButton,
   getField,
@@ -16,29 +18,8 @@ import {
 } from '../support/steps';
 import { clearDocuments, countDocuments, type Flow } from './flow';
 
-const provider = createFakeProviderControls(PROVIDER_URL);
-const providerInstitutionId = 'summit-card';
-
 function getInstitution(page) {
   return page.getByRole('region', { name: 'Summit Card' });
-}
-
-/** Importing the default history in every scenario would be slow. */
-function setProviderHistory({ customer, id }) {
-  return provider.replaceTransactions({
-    userId: customer.userId,
-    providerInstitutionId,
-    accountName: 'Rewards Card',
-    transactions: [
-      {
-        id: `purchase-${id}`,
-        date: getDateInDays(-1),
-        description: `Purchase ${id}`,
-        amount: -id * 1_00,
-        isPending: false,
-      },
-    ],
-  });
 }
 
 async function removeInstitutions({ page, customer }) {
@@ -51,38 +32,10 @@ async function removeInstitutions({ page, customer }) {
   await expect(getButton(page, 'Link an account')).toBeVisible();
 }
 
-/** Links Summit Card as far as the choice of accounts, and returns its id. */
-async function connectInstitution(scenario) {
-  const caller = await signInAs(scenario.customer);
-  await setProviderHistory(scenario);
-  const { linkSessionId, url } = await caller.call('startLink', {
-    mode: 'new',
-    providerInstitutionId,
-  });
-  await fetch(url, {
-    method: 'POST',
-    body: new URLSearchParams(PROVIDER_LOGIN),
-  });
-  return (await caller.call('completeLink', { linkSessionId })).institutionId;
-}
-
-async function linkAccount(scenario) {
-  const institutionId = await connectInstitution(scenario);
-  const caller = await signInAs(scenario.customer);
-  const { accounts } = await caller.call('listLinkableAccounts', {
-    institutionId,
-  });
-  const [{ providerAccountId }] = accounts;
-  await caller.call('selectAccounts', {
-    institutionId,
-    selections: [{ providerAccountId, matchedAccountId: null }],
-  });
-}
-
 /** Later scenarios reuse the first one's link. */
-async function linkAccountOnce(scenario) {
-  if (scenario.id === 1) {
-    await linkAccount(scenario);
+async function linkAccountOnce({ customer, id }) {
+  if (id === 1) {
+    await linkAccount(customer);
   }
 }
 
@@ -136,7 +89,7 @@ export const LINKING_FLOWS: Flow[] = [
     recovery: 'manualRetry',
     async seedServer(scenario) {
       await removeInstitutions(scenario);
-      await connectInstitution(scenario);
+      await connectInstitution(scenario.customer);
     },
     openScreen: ({ page }) => pressButton(page, 'Choose accounts'),
     submitWrite: ({ page }) => pressButton(page, 'Done'),
@@ -150,30 +103,22 @@ export const LINKING_FLOWS: Flow[] = [
     recovery: 'liveQuery',
     async seedServer({ customer, id }) {
       await linkAccountOnce({ customer, id });
-      await setProviderHistory({ customer, id: id + 1 });
+      await setOnlyPurchase(customer, -id * 1_00);
     },
     openScreen: ({ page }) => expect(getInstitution(page)).toBeVisible(),
     submitWrite: ({ page }) => pressButton(page, 'Refresh'),
     expectSuccess: ({ page }) =>
       expect(getButton(page, 'Refresh')).toBeEnabled(),
     countWrites: ({ customer, id }) =>
-      countDocuments('transactions', customer, {
-        description: `Purchase ${id + 1}`,
-      }),
+      countDocuments('transactions', customer, { amount: -id * 1_00 }),
   },
   {
     ...completionSteps,
     name: 'reconnecting an institution',
     recovery: 'manualRetry',
     async seedServer(scenario) {
-      const caller = await signInAs(scenario.customer);
       await linkAccountOnce(scenario);
-      await provider.setFailure({
-        userId: caller.userId,
-        providerInstitutionId,
-        failure: 'loginRequired',
-      });
-      await caller.call('refreshInstitutions', {});
+      await expireProviderLogin(scenario.customer);
     },
     openScreen: ({ page }) => pressButton(page, 'Reconnect'),
     expectSuccess: ({ page }) =>
@@ -183,7 +128,7 @@ export const LINKING_FLOWS: Flow[] = [
     name: 'removing an institution',
     writeUrl: '**/removeInstitution',
     recovery: 'manualRetry',
-    seedServer: linkAccount,
+    seedServer: ({ customer }) => linkAccount(customer),
     async openScreen({ page }) {
       await pressButton(page, /^Summit Card/);
       await pressButton(page, 'Remove institution');

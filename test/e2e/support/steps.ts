@@ -22,6 +22,10 @@ export function getText(page, text) {
   return page.getByText(text).filter({ visible: true });
 }
 
+export function getSpinner(page) {
+  return page.getByRole('progressbar', { name: 'Loading' });
+}
+
 export function getNetTotal(page) {
   return page.getByRole('group', { name: /^Net total/ });
 }
