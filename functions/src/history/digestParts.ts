@@ -35,7 +35,6 @@ export interface DigestAliases extends AccountMonth {
   id: string;
   /** The alias of each row of the digest, in the same order. */
   aliases: string;
-  hasTombstones: boolean;
   /** The ids of the tombstones with `isAwaitingSuccessor`. */
   pendingTombstoneIds: string[];
   /** Absent unless a pending row has `earlySuccessors`. */
@@ -48,10 +47,6 @@ export interface DigestPart {
   aliases: string | null;
   pendingTombstoneIds: string[];
   earlySuccessorsById?: Record<string, EarlySuccessor[]>;
-}
-
-interface EncodedPart extends DigestPart {
-  hasTombstones: boolean;
 }
 
 export function getDigestId(
@@ -97,7 +92,7 @@ function encodeEarlySuccessors(rows: readonly StoredRow[]) {
 export function encodeParts(
   accountMonth: AccountMonth,
   rows: readonly StoredRow[],
-): EncodedPart[] {
+): DigestPart[] {
   const chunks = chunk(sortBy(rows, 'date'), MAX_PART_ROW_COUNT);
   return chunks.map((partRows, partIndex) => {
     const newestFirst = partRows.toReversed();
@@ -111,7 +106,6 @@ export function encodeParts(
         rows: encodeDigestRows(newestFirst),
       },
       aliases: aliases.some(Boolean) ? aliases.join(ALIAS_SEPARATOR) : null,
-      hasTombstones: tombstones.length > 0,
       pendingTombstoneIds: tombstones
         .filter(row => row.isAwaitingSuccessor)
         .map(row => row.id),
