@@ -1,4 +1,5 @@
 import * as logger from 'firebase-functions/logger';
+import filter from 'lodash/filter';
 import times from 'lodash/times';
 import { MINUTE_MS } from '../../../domain/time';
 import { ProviderError } from '../../../functions/src/aggregation/provider';
@@ -444,6 +445,16 @@ describe('a window with no historyStartDate', () => {
         ...(await listTransactions(request)),
         historyStartDate: null,
       }));
+  });
+
+  test('keeps its ids through a reconnect that first lists nothing', async () => {
+    await refreshWithTransactions([CAFE]);
+    await fixture.callControl('replaceTransactions', { transactions: [] });
+    await fixture.reconnect(fixture.institutionId);
+    await refreshWithTransactions([{ ...CAFE, amount: -48_00 }]);
+    expect(
+      filter(await fixture.readRows(), { description: CAFE.description }),
+    ).toMatchObject([{ amount: -48_00 }]);
   });
 
   test('replaces a pending row dated before its earliest row', async () => {

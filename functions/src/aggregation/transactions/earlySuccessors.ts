@@ -3,6 +3,16 @@ import type { Match } from './matchRules';
 import { canHaveSuccessor, isSuccessor } from './successors';
 import type { ReportedRow } from './update';
 
+/** An equal amount outranks a changed one. */
+function listPredecessors(
+  added: ReportedRow,
+  pendingRows: readonly StoredRow[],
+): StoredRow[] {
+  const plausibleRows = pendingRows.filter(row => isSuccessor(row, added));
+  const equalRows = plausibleRows.filter(row => row.amount === added.amount);
+  return equalRows.length > 0 ? equalRows : plausibleRows;
+}
+
 /**
  * Records on each pending row the `addedRows` that may be its successor, so that
  * a later update does not take another row for its only one.
@@ -12,14 +22,18 @@ export function recordSuccessors(
   addedRows: readonly ReportedRow[],
 ): StoredRow[] {
   const pendingRows = rows.filter(canHaveSuccessor);
+  const candidates = addedRows
+    .map(added => ({
+      alias: added.alias,
+      predecessors: listPredecessors(added, pendingRows),
+    }))
+    .filter(({ predecessors }) => predecessors.length > 0);
   return rows.map(row => {
-    const successors = (canHaveSuccessor(row) ? addedRows : [])
-      .filter(added => isSuccessor(row, added))
-      .map(added => ({
-        alias: added.alias,
-        isShared: pendingRows.some(
-          other => other !== row && isSuccessor(other, added),
-        ),
+    const successors = candidates
+      .filter(({ predecessors }) => predecessors.includes(row))
+      .map(({ alias, predecessors }) => ({
+        alias,
+        isShared: predecessors.length > 1,
       }));
     if (successors.length === 0) {
       return row;

@@ -42,6 +42,9 @@ function applyRules(
   };
   for (const findMatches of rules) {
     const { unmatchedStored, unmatchedReported } = matching;
+    if (unmatchedStored.length === 0 || unmatchedReported.length === 0) {
+      break;
+    }
     matching = addMatches(
       matching,
       findMatches(unmatchedStored, unmatchedReported),
@@ -55,16 +58,20 @@ function isAmbiguous(
   [stored, reported]: Match,
   listedRows: readonly StoredRow[],
 ): boolean {
+  // An equal amount outranks a changed one, as it does in the rules.
+  const isAmountChanged = reported.amount !== stored.amount;
   if (stored.status === 'removed') {
-    return listedRows.some(
-      row => row.status === 'pending' && isSuccessor(row, reported),
+    return (
+      isAmountChanged &&
+      listedRows.some(
+        row => row.status === 'pending' && isSuccessor(row, reported),
+      )
     );
   }
-  // An equal amount outranks a changed one, as it does in the rules.
   return listEarlySuccessors(stored, listedRows).some(
     ({ amount }) =>
       reported.status === 'posted' &&
-      (amount === stored.amount || reported.amount !== stored.amount),
+      (amount === stored.amount || isAmountChanged),
   );
 }
 

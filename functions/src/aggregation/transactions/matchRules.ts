@@ -71,6 +71,10 @@ function getContentAndStatusKey(row: RowContent): string {
   return `${row.status} ${getContentKey(row)}`;
 }
 
+function getPurchaseKey(row: RowContent): string {
+  return `${row.status} ${row.date} ${row.amount} ${getMerchantKey(row.description)}`;
+}
+
 function getWholeRowKey(row: StoredRow | ReportedRow): string {
   return `${row.alias} ${getContentAndStatusKey(row)}`;
 }
@@ -84,8 +88,8 @@ function hasSimilarContent([stored, reported]: Match): boolean {
     toEpochDay(reported.date) - toEpochDay(stored.date),
   );
   return (
-    dayCount <= MAX_POSTING_DELAY_DAYS &&
-    (stored.amount === reported.amount ||
+    hasSameDateAndAmount(stored, reported) ||
+    (dayCount <= MAX_POSTING_DELAY_DAYS &&
       isSameMerchant(stored.description, reported.description))
   );
 }
@@ -188,6 +192,7 @@ export const NEW_CONNECTION_RULES: RuleSet = {
   forAllRows: [
     createKeyRule(getWholeRowKey),
     createKeyRule(getContentAndStatusKey),
+    createKeyRule(getPurchaseKey),
     ...ID_RULES.map(requireSimilarContent),
   ],
   forUnlistedRows: [

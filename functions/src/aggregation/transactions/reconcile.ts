@@ -97,24 +97,28 @@ export function reconcileRows(
   // A new connection may reuse the id of any row that it does not list.
   const retireOldAlias = (row: StoredRow): StoredRow =>
     isNewConnection ? { ...row, alias: RETIRED_ALIAS } : row;
+  const isUnlisted = (row: StoredRow) =>
+    isNewConnection
+      ? isCovered(row, update) && isMissing(row, update)
+      : row.alias === RETIRED_ALIAS || isMissing(row, update);
 
-  const candidates = storedRows.map(row =>
-    isCovered(row, update) ? row : retireOldAlias(row),
-  );
   const {
     matches,
     unmatchedStored,
     unmatchedReported: added,
-  } = matchRows(candidates, update.rows, {
+  } = matchRows(storedRows, update.rows, {
     rules: isNewConnection ? NEW_CONNECTION_RULES : SAME_CONNECTION_RULES,
-    isUnlisted: row => row.alias === RETIRED_ALIAS || isMissing(row, update),
+    isUnlisted,
   });
+  const unmatchedRows = unmatchedStored.map(row =>
+    isCovered(row, update) ? row : retireOldAlias(row),
+  );
   const missingIds = new Set(
-    unmatchedStored.filter(row => isMissing(row, update)).map(({ id }) => id),
+    unmatchedRows.filter(row => isMissing(row, update)).map(({ id }) => id),
   );
 
   const updatedRows = renameSuccessors(
-    [...matches.map(applyMatch), ...unmatchedStored],
+    [...matches.map(applyMatch), ...unmatchedRows],
     matches,
   );
   const rows = recordSuccessors(updatedRows, added).map(row =>

@@ -131,6 +131,25 @@ describe('a pending row that is withdrawn before it posts', () => {
     });
   });
 
+  test('is restored by its own amount while a similar row is pending', () => {
+    const [p2, t2] = [P2, T2].map(row => ({ ...row, amount: -45_00 }));
+    const [p3, t3] = [createPending('p3', 12), T3].map(row => ({
+      ...row,
+      amount: -50_00,
+    }));
+    expect(
+      getLiveAliases([
+        [P1],
+        [p2],
+        [T1, p2],
+        [T1, p3],
+        [T1, t2, p3],
+        [T1, t2],
+        [T1, t2, t3],
+      ]),
+    ).toEqual({ p1: 't1', p2: 't2', p3: 't3' });
+  });
+
   test('does not lose its successor to the next purchase', () => {
     expect(getLiveAliases([[P1, P2], [P2], [T1]])).toEqual({ t1: 't1' });
   });
@@ -165,6 +184,17 @@ describe('a pending row that is withdrawn after it posts', () => {
         [T1, T3],
       ]),
     ).toEqual({ p1: 't1', p2: 't3' });
+  });
+
+  test('replaces a successor with its amount while a similar row is pending', () => {
+    const p2 = { ...P2, amount: -45_00 };
+    expect(
+      getLiveAliases([
+        [P1, p2],
+        [P1, p2, T1],
+        [p2, T1],
+      ]),
+    ).toEqual({ p1: 't1', p2: 'p2' });
   });
 
   test('replaces a successor whose id changed in a reconnect', () => {
@@ -255,6 +285,51 @@ describe('a new connection', () => {
       1: RETIRED_ALIAS,
       2: '3',
     });
+  });
+
+  describe('whose history starts after a stored row', () => {
+    const reconnectWith = row =>
+      getLiveAliases([
+        [T1],
+        createReconnect([row], {
+          completeRange: { ...MARCH, startDate: T2.date },
+        }),
+      ]);
+
+    test('follows that row to a later date', () => {
+      expect(reconnectWith({ ...T1, date: T2.date })).toEqual({ t1: 't1' });
+    });
+
+    test('does not take a hold with its date and amount for that row', () => {
+      expect(
+        reconnectWith(createPending('hold', 11, { description: 'HOTEL' })),
+      ).toEqual({
+        t1: RETIRED_ALIAS,
+        hold: 'hold',
+      });
+    });
+  });
+
+  test('does not trust a reused id for an equal amount alone', () => {
+    const withdrawal = createPosted('p1', 15, { description: 'ATM' });
+    expect(getLiveAliases([[P1], createReconnect([T1, withdrawal])])).toEqual({
+      p1: 't1',
+      'p1@1': 'p1',
+    });
+  });
+
+  test('matches reworded rows of one merchant before their swapped ids', () => {
+    const second = { ...T2, amount: -90_00 };
+    const description = 'CAFE #12';
+    expect(
+      getLiveAliases([
+        [T1, second],
+        createReconnect([
+          { ...T1, description, alias: 't2' },
+          { ...second, description, alias: 't1' },
+        ]),
+      ]),
+    ).toEqual({ t1: 't2', t2: 't1' });
   });
 
   test('does not match unlike rows by id', () => {

@@ -17,16 +17,24 @@ export function canHaveSuccessor(row: StoredRow): boolean {
   );
 }
 
+function isWithinPostingDelay(
+  pending: RowContent,
+  posted: RowContent,
+): boolean {
+  const delayDays = toEpochDay(posted.date) - toEpochDay(pending.date);
+  return (
+    delayDays >= MIN_POSTING_DELAY_DAYS && delayDays <= MAX_POSTING_DELAY_DAYS
+  );
+}
+
 /** True if `posted` is plausibly the posted form of `pending`. */
 export function isSuccessor(pending: RowContent, posted: RowContent): boolean {
-  const delayDays = toEpochDay(posted.date) - toEpochDay(pending.date);
   const amountChange = Math.abs(posted.amount - pending.amount);
   return (
     posted.status === 'posted' &&
-    delayDays >= MIN_POSTING_DELAY_DAYS &&
-    delayDays <= MAX_POSTING_DELAY_DAYS &&
     amountChange * 100 <=
       Math.abs(pending.amount) * MAX_AMOUNT_CHANGE_PERCENT &&
+    isWithinPostingDelay(pending, posted) &&
     (isSameMerchant(pending.description, posted.description) ||
       (amountChange === 0 &&
         hasSameNamePrefix(pending.description, posted.description)))

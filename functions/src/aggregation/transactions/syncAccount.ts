@@ -140,6 +140,10 @@ export async function syncAccount(
   }
 
   const update = mergePages(request, pages);
+  // An empty first update confirms no stored row, so the connection stays new.
+  if (isNewConnection && !update.completeRange) {
+    return { isComplete: true };
+  }
   const storedRows = await readAffectedRows(firestore, account, update, {
     isNewConnection,
   });
