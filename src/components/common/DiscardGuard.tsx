@@ -9,10 +9,11 @@ import { ConfirmSheet } from './ConfirmSheet';
 
 interface Props {
   hasUnsavedInput: boolean;
+  onDiscard?(): void;
 }
 
 /** Asks before any way of going back discards what the customer typed. */
-export function DiscardGuard({ hasUnsavedInput }: Props) {
+export function DiscardGuard({ hasUnsavedInput, onDiscard }: Props) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -23,6 +24,7 @@ export function DiscardGuard({ hasUnsavedInput }: Props) {
 
   function handleDiscard(action: NavigationAction) {
     setBlockedAction(null);
+    onDiscard?.();
     navigation.dispatch(action);
   }
 

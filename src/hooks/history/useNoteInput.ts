@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import {
   type AnnotationChange,
   MAX_NOTE_LENGTH,
@@ -28,28 +28,40 @@ export function useNoteInput({ row, savedNote, saveChange }: NoteInputOptions) {
   const characterCount = countCharacters(note);
   const excessCount = characterCount - MAX_NOTE_LENGTH;
 
-  // Drops the typed text in the same render that shows it as saved.
+  // Keeps the typed text only if it is an edit that has not been saved.
   if (savedNote !== previousNote) {
     setPreviousNote(savedNote);
-    setTypedText(note === savedNote ? null : typedText);
+    setTypedText([savedNote, previousNote].includes(note) ? null : typedText);
   }
 
   const isDirty = note !== savedNote;
   const isTooLong = excessCount > 0;
-  const canSave = isDirty && !isTooLong;
-  const draft = useNoteDraft(row, canSave ? note : null);
+  const { setDraft, isDraftDurable } = useNoteDraft(row);
+  const updateDraft = useEffectEvent(setDraft);
 
-  function saveNote() {
+  useEffect(() => {
+    if (!isTooLong) {
+      updateDraft(isDirty ? note : null);
+    }
+  }, [note, isDirty, isTooLong]);
+
+  async function saveNote() {
     setSaveError(null);
     // A stored draft is sent even after a crash, so it counts as saved at once.
-    setIsDraftSaved(draft.isStored(note));
-    saveChange({ type: 'setNote', note }).catch(error => {
+    setIsDraftSaved(isDraftDurable(note));
+    try {
+      await saveChange({ type: 'setNote', note });
+      // The effect above no longer runs if the editor has closed.
+      if (isDraftDurable(note)) {
+        setDraft(null);
+      }
+    } catch (error) {
       setIsDraftSaved(false);
       setSaveError(getErrorMessage(error));
-    });
+    }
   }
 
-  useInterruption(() => canSave && saveNote());
+  useInterruption(() => isDirty && !isTooLong && saveNote());
 
   return {
     text,
@@ -65,5 +77,6 @@ export function useNoteInput({ row, savedNote, saveChange }: NoteInputOptions) {
       setIsDraftSaved(false);
     },
     saveNote,
+    discardDraft: () => setDraft(null),
   };
 }

@@ -105,10 +105,11 @@ export function TransactionDetailScreen({
       <SaveNoteFooter noteInput={noteInput} />
       <DiscardGuard
         hasUnsavedInput={
-          noteInput.isDirty ||
+          noteInput.needsSaving ||
           tagInput.isDirty ||
           receiptAttachment.hasUnsavedPhoto
         }
+        onDiscard={noteInput.discardDraft}
       />
     </ScreenLayout>
   );

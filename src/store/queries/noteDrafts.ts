@@ -17,6 +17,11 @@ const draftsSchema = z.array(
   }),
 );
 
+interface DraftWrite {
+  note: string | null;
+  isDurable: boolean;
+}
+
 /** Replaces the row's draft, or deletes it if `note` is null. */
 function writeDraft(
   outbox: RecordStore,
@@ -31,33 +36,33 @@ function writeDraft(
   });
 }
 
-/** Keeps `unsavedNote` in the outbox until it is null or the editor closes. */
-export function useNoteDraft(row: EditedRow, unsavedNote: string | null) {
+/** Stores the unsaved text of a note, which then survives a crash. */
+export function useNoteDraft(row: EditedRow) {
   const { outbox } = useCustomerScope();
-  const storedNote = useRef<string | null>(null);
-  const hasDraft = unsavedNote !== null;
+  const latestWrite = useRef<DraftWrite>({ note: null, isDurable: true });
 
-  const storeDraft = useEffectEvent(async (note: string | null) => {
-    await writeDraft(outbox, row, note);
-    storedNote.current = note;
-  });
+  return {
+    /** Deletes the draft if `note` is null. */
+    setDraft(note: string | null) {
+      if (note === latestWrite.current.note) {
+        return;
+      }
+      const write = { note, isDurable: false };
+      latestWrite.current = write;
+      runInBackground(
+        'writeNoteDraft',
+        writeDraft(outbox, row, note).then(() => {
+          write.isDurable = true;
+        }),
+      );
+    },
 
-  useEffect(() => {
-    if (unsavedNote !== null) {
-      runInBackground('storeNoteDraft', storeDraft(unsavedNote));
-    }
-  }, [unsavedNote]);
-
-  useEffect(() => {
-    if (hasDraft) {
-      return () => runInBackground('deleteNoteDraft', storeDraft(null));
-    }
-  }, [hasDraft]);
-
-  return { isStored: (note: string) => storedNote.current === note };
+    isDraftDurable: (note: string) =>
+      latestWrite.current.note === note && latestWrite.current.isDurable,
+  };
 }
 
-/** Queues the drafts that were left when the app's process ended. */
+/** Queues the drafts that were neither saved nor discarded, as after a crash. */
 export function useNoteDraftRecovery(): void {
   const { outbox } = useCustomerScope();
   const { enqueueEdit } = useEditQueue();
