@@ -90,6 +90,7 @@ async function tourAllScreens(page, visitScreen) {
 
   await openTab(page, 'Cards');
   await pressButton(page, /^Reorder card/);
+  await page.getByRole('radio', { name: 'Damaged' }).click();
   await visitScreen('reorder sheet', page.getByRole('dialog'));
   await pressSheetButton(page, 'Close');
 

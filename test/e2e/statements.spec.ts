@@ -64,6 +64,24 @@ test.describe('an opened statement', () => {
   });
 });
 
+test('a statement opened offline loads on reconnecting', async ({
+  page,
+  device,
+}) => {
+  await signInAndSetUp(page, await createCustomerWithStatements());
+  await openStatements(page);
+  await getButton(page, /Closing balance/)
+    .first()
+    .waitFor();
+  await device.setOffline(true);
+  await openLatestStatement(page);
+  await expect(getHeading(page, 'You’re offline')).toBeVisible();
+
+  await device.setOffline(false);
+
+  await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible();
+});
+
 test('a new account has no statements yet', async ({ page, customer }) => {
   await signInAndSetUp(page, customer);
   await openStatements(page);

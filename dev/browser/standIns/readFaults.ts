@@ -4,9 +4,9 @@ import { getDeviceState, type ReadFault } from '../deviceState';
 const READ_CALLABLE_PATTERN = /^(find|get|list|search)/;
 
 function getReadFault(operationName: string): ReadFault | null {
-  const { readFault, faultyReadNames } = getDeviceState();
+  const { isOffline, readFault, faultyReadNames } = getDeviceState();
   const isAffected = faultyReadNames?.includes(operationName) ?? true;
-  return isAffected ? readFault : null;
+  return isAffected && !isOffline ? readFault : null;
 }
 
 function readUnlessFaulty<Result>(

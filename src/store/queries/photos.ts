@@ -41,6 +41,7 @@ export function usePhotoUriQuery(storageKey: string | undefined) {
         }
       : skipToken,
     networkMode: 'always',
+    refetchOnReconnect: true,
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -2,9 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { statementSchema } from '../../../domain/statements';
 import { useServices } from '../../services/ServicesContext';
 import { createStatementCopies } from '../../services/storage/statementCopies';
+import type { Loadable } from '../../types/loadable';
 import { decodeBase64 } from '../../utils/base64';
 import { logFailure, runInBackground } from '../../utils/errors';
+import { useStoreSelector } from '..';
 import { useCustomerScope } from '../customerScope';
+import { selectIsOnline } from '../slices/connection';
 import { useLiveQuery } from './liveQuery';
 
 export function useStatementsQuery() {
@@ -16,11 +19,14 @@ export function useStatementsQuery() {
 }
 
 /** Uses the stored copy if there is one, and otherwise downloads and stores it. */
-export function useStatementPdfQuery(statementId: string) {
+export function useStatementPdfQuery(
+  statementId: string,
+): Loadable<Uint8Array> {
   const { backend, mediaStore } = useServices();
   const { outbox } = useCustomerScope();
   const copies = mediaStore && createStatementCopies(mediaStore, outbox);
-  return useQuery({
+  const isOnline = useStoreSelector(selectIsOnline);
+  const query = useQuery({
     queryKey: ['statementPdf', statementId],
     async queryFn({ signal }) {
       const copy = await copies
@@ -39,7 +45,9 @@ export function useStatementPdfQuery(statementId: string) {
       return pdf;
     },
     networkMode: 'always',
+    refetchOnReconnect: true,
     staleTime: Infinity,
     gcTime: 0,
   });
+  return { ...query, isPaused: query.isError && !isOnline };
 }
