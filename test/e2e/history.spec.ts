@@ -38,6 +38,21 @@ test('search finds the oldest row of an account', async ({ page }) => {
   );
 });
 
+test('search keeps its focus while it scrolls the list to the top', async ({
+  page,
+}) => {
+  const searchField = getField(page, 'Search transactions');
+  await pressButton(page, /^Everyday Checking/);
+  await getButton(page, /^Opening deposit/).hover();
+  await page.mouse.wheel(0, 600);
+  await expect(getButton(page, /^Opening deposit/)).not.toBeInViewport();
+
+  await searchField.click();
+  await page.keyboard.type('maple', { delay: 100 });
+
+  await expect(searchField).toHaveValue('maple');
+});
+
 test('search from Home covers every account', async ({ page }) => {
   await pressButton(page, 'Search transactions');
   await getField(page, 'Search transactions').fill('opening');

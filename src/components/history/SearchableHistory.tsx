@@ -55,7 +55,7 @@ export function SearchableHistory({ search, isAcrossAccounts = false }: Props) {
   const list = useRef<FlashListRef<HistoryRow>>(null);
 
   function handleFilterChange(changes: Partial<HistoryFilter>) {
-    list.current?.scrollToTop();
+    list.current?.scrollToTop({ animated: false });
     search.updateFilter(changes);
   }
 

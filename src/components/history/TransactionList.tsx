@@ -4,7 +4,7 @@ import {
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { formatDayHeading } from '../../../domain/calendarText';
 import { EMPTY_ANNOTATION } from '../../../domain/history/annotations';
 import type { HistoryRow } from '../../../domain/history/digest';
@@ -110,7 +110,7 @@ export function TransactionList({
       // New rows must appear at the top instead of scrolling out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
     />
   );
 }
