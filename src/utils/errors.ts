@@ -1,5 +1,6 @@
 import { Refusal } from '../../domain/refusals';
 import { NoResponseError } from '../services/backend';
+import { StorageWriteError } from '../services/storage/storageWriteError';
 
 /** Returns text for the customer. Technical messages are never shown. */
 export function getErrorMessage(error: unknown): string {
@@ -8,6 +9,9 @@ export function getErrorMessage(error: unknown): string {
   }
   if (error instanceof NoResponseError) {
     return 'We didn’t hear back from the bank. Check your connection and try again.';
+  }
+  if (error instanceof StorageWriteError) {
+    return 'This phone couldn’t save that. Check its free space and try again.';
   }
   return 'Something went wrong on this phone. Try again.';
 }

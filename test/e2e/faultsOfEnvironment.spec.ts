@@ -48,7 +48,7 @@ test('a corrupt cache is ignored offline and refilled online @faults', async ({
 });
 
 test.describe('with a full disk @faults', () => {
-  const ERROR_TEXT = 'Something went wrong on this phone';
+  const ERROR_TEXT = 'free space';
 
   function setDiskFull(page, isDiskFull) {
     return page.evaluate(

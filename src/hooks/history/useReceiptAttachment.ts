@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { TransactionReference } from '../../../domain/history/annotations';
+import { Refusal } from '../../../domain/refusals';
 import type { PhotoSource } from '../../services/deviceServices';
 import { useServices } from '../../services/ServicesContext';
 import { useAttachReceiptMutation } from '../../store/queries/photos';
@@ -17,7 +18,13 @@ export function useReceiptAttachment(reference: TransactionReference) {
     onSuccess: result =>
       result.status === 'picked' &&
       attachment.mutate({ id: generateId(), jpeg: result.jpeg }),
-    onError: showErrorToast,
+    onError: () =>
+      showErrorToast(
+        new Refusal(
+          'invalidImage',
+          'That photo couldn’t be opened. Try another one.',
+        ),
+      ),
   });
 
   return {

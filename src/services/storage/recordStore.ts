@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { logFailure } from '../../utils/errors';
 import type { KeyValueStore } from '../deviceServices';
 import type { RecordCipher } from './recordCipher';
+import { StorageWriteError } from './storageWriteError';
 
 /** Android cannot read a row larger than its SQLite cursor window. */
 const MAX_CHUNK_LENGTH = 96_000;
@@ -88,7 +89,9 @@ export function createRecordStore(
       const start = index * MAX_CHUNK_LENGTH;
       entries[key] = ciphertext.slice(start, start + MAX_CHUNK_LENGTH);
     });
-    await keyValueStore.setMany(entries);
+    await keyValueStore.setMany(entries).catch(error => {
+      throw new StorageWriteError(error);
+    });
     ciphertexts.set(recordKey, ciphertext);
     if (previousChunkCount > chunkCount) {
       await keyValueStore.removeMany(

@@ -77,10 +77,14 @@ export function useAttachReceiptMutation(reference: TransactionReference) {
 
   return useMutation({
     async mutationFn({ id, jpeg }: NewPhoto) {
-      const storageKey = await requireMediaStore(mediaStore).put(
-        jpeg,
-        'receipt',
-      );
+      const storageKey = await requireMediaStore(mediaStore)
+        .put(jpeg, 'receipt')
+        .catch(() => {
+          throw new Refusal(
+            'invalidImage',
+            'The photo couldn’t be saved. Check your connection and this phone’s free space.',
+          );
+        });
       const photo: Photo = {
         ...reference,
         id,
