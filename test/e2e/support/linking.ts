@@ -27,7 +27,7 @@ export function setOnlyPurchase({ userId }, amount) {
 }
 
 /** Stops before the choice of accounts. Returns the institution's id. */
-async function connectInstitution(customer) {
+export async function connectInstitution(customer) {
   const caller = await signInAs(customer);
   // Importing the default history would be slow.
   await setOnlyPurchase(customer, -12_00);
