@@ -23,6 +23,23 @@ test('tags that differ in case or spacing are one tag', () => {
   expect(edits.reduce(applyEdit, EMPTY).tags).toEqual(['groceries']);
 });
 
+describe('an edit of the note "old"', () => {
+  const edit = {
+    id: 'edit',
+    change: { type: 'setNote', note: 'new', previousNote: 'old' },
+  };
+
+  test.each(['old', 'new', ''])('applies if the stored note is "%s"', note => {
+    expect(applyEdit({ ...EMPTY, note }, edit).note).toBe('new');
+  });
+
+  test('is refused if another phone has saved a different note', () => {
+    expect(() => applyEdit({ ...EMPTY, note: 'other' }, edit)).toThrow(
+      'has changed',
+    );
+  });
+});
+
 test('a resent edit does not undo a later one', () => {
   const edits = ['first', 'second', 'first'].map(buildNoteEdit);
   expect(edits.reduce(applyEdit, EMPTY).note).toBe('second');

@@ -42,7 +42,12 @@ export const EMPTY_ANNOTATION: AnnotationContent = {
 export const annotationChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('addTag'), tag: z.string() }),
   z.object({ type: z.literal('removeTag'), tag: z.string() }),
-  z.object({ type: z.literal('setNote'), note: z.string() }),
+  z.object({
+    type: z.literal('setNote'),
+    note: z.string(),
+    /** The note that the customer edited. If absent, any note is replaced. */
+    previousNote: z.string().optional(),
+  }),
 ]);
 export type AnnotationChange = z.infer<typeof annotationChangeSchema>;
 
@@ -101,13 +106,30 @@ export function listTagsByUse(annotations: AnnotationIndex): string[] {
     .map(([tag]) => tag);
 }
 
-/** Applies an edit at most once. Refuses tags past the limit after a merge. */
+function replacesUnseenNote(
+  { note }: Annotation,
+  change: AnnotationChange,
+): boolean {
+  return (
+    change.type === 'setNote' &&
+    change.previousNote !== undefined &&
+    !['', change.previousNote, change.note].includes(note)
+  );
+}
+
+/** Applies an edit at most once. Refuses one that cannot merge with another phone's. */
 export function applyEdit(
   annotation: Annotation,
   edit: { id: string; change: AnnotationChange },
 ): Annotation {
   if (annotation.editIds.includes(edit.id)) {
     return annotation;
+  }
+  if (replacesUnseenNote(annotation, edit.change)) {
+    throw new Refusal(
+      'conflict',
+      'The saved note has changed since you began this one. Retry replaces it.',
+    );
   }
   const changed = applyAnnotationChange(annotation, edit.change);
   const errorMessage = validateTags(changed.tags);

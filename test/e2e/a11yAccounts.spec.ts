@@ -1,3 +1,4 @@
+import { collections } from '../support/collections';
 import { CHECKING_NAME } from './a11y/customer';
 import { describeEachDisplay, test } from './a11y/fixtures';
 import { getDetail } from './support/money';
@@ -26,6 +27,7 @@ describeEachDisplay(() => {
   test('accounts and history are accessible', async ({
     page,
     device,
+    customer,
     auditScreen,
   }) => {
     const sheet = page.getByRole('dialog');
@@ -59,6 +61,15 @@ describeEachDisplay(() => {
     await auditScreen('photo deletion sheet', sheet);
     await pressSheetButton(page, 'Cancel');
     await pressButton(page, 'Back');
+    await getField(page, 'Note').fill('Closing costs were paid separately');
+    const [annotation] = await listDocuments('annotations', customer);
+    await collections.annotations
+      .doc(annotation.id)
+      .update({ note: 'From another phone' });
+    await pressButton(page, 'Save note');
+    await getButton(page, 'Retry').scrollIntoViewIfNeeded();
+    await auditScreen('refused note', getButton(page, 'Retry'));
+    await pressButton(page, 'Discard');
     await getField(page, 'Note').fill('Unsaved');
     await pressButton(page, 'Back');
     await auditScreen('discard sheet', sheet);

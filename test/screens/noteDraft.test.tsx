@@ -3,6 +3,7 @@ import { buildAnnotation, buildDigests, buildRow } from '../fakes/documents';
 import { createFakeServices } from '../fakes/services';
 import {
   advanceTimers,
+  enterPasscode,
   fillField,
   pressButton,
   restartApp,
@@ -12,115 +13,181 @@ import {
 let services;
 let setMany;
 
+async function openTransaction() {
+  await pressButton(/^Everyday Checking/);
+  await pressButton(/^CAFÉ LUNA/);
+  await advanceTimers(1000);
+}
+
 beforeEach(async () => {
   services = createFakeServices();
   services.backend.documents.digests = buildDigests([buildRow()]);
+  services.backend.documents.annotations = [buildAnnotation({ note: 'Old' })];
   setMany = jest.spyOn(services.keyValueStore, 'setMany');
   await signInAndSetUp(services);
-  await pressButton(/^Everyday Checking/);
-  await pressButton(/^CAFÉ LUNA/);
+  await openTransaction();
 });
 
 function blockStorageWrites() {
   setMany.mockReturnValue(new Promise(() => {}));
 }
 
-/** Restarts with no move to the background, and drops the blocked writes. */
-async function crashApp() {
+/** Loses the blocked writes, as a crash would. */
+async function restartAndReopen() {
   setMany.mockRestore();
   await restartApp(services);
+  await enterPasscode();
+  await openTransaction();
 }
 
-function expectServerNote(note) {
-  return waitFor(() =>
-    expect(services.backend.documents.annotations).toMatchObject([
-      { note, editIds: [expect.any(String)] },
-    ]),
-  );
-}
-
-test('a typed note is not sent while its editor is open', async () => {
-  await fillField('Note', 'Lunch');
-  await advanceTimers(1000);
-
-  expect(services.backend.runTransaction).not.toHaveBeenCalled();
-});
-
-test('a typed note is sent after a crash', async () => {
-  await fillField('Note', 'Lunch');
-  await crashApp();
-
-  await expectServerNote('Lunch');
-});
-
-test('the last text within the limit is sent after a crash', async () => {
-  await fillField('Note', 'a'.repeat(500));
-  await fillField('Note', 'a'.repeat(501));
-  await crashApp();
-
-  await expectServerNote('a'.repeat(500));
-});
-
-test('a reverted edit gives way to another phone’s note', async () => {
-  await fillField('Note', 'x');
-  await fillField('Note', '');
-  const [, onDocuments] = services.backend.watchDocuments.mock.calls.find(
+async function saveOnAnotherPhone(note) {
+  const { documents, watchDocuments } = services.backend;
+  const [, onDocuments] = watchDocuments.mock.calls.find(
     ([query]) => query.collection === 'annotations',
   );
-
-  await act(async () => onDocuments([buildAnnotation({ note: 'Dinner' })]));
+  documents.annotations = [buildAnnotation({ note })];
+  await act(async () => onDocuments(documents.annotations));
   await advanceTimers(0);
+}
 
-  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Dinner');
-});
+function expectEditor(text, statusText) {
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue(text);
+  expect(screen.getByTestId('note-status')).toHaveTextContent(statusText);
+}
 
-test('a discarded note is not sent after a crash', async () => {
-  await fillField('Note', 'Lunch');
-  await pressButton('Back');
-  await pressButton('Discard');
-  await crashApp();
-  await advanceTimers(1000);
+function getServerNote() {
+  return services.backend.documents.annotations[0].note;
+}
 
-  expect(services.backend.runTransaction).not.toHaveBeenCalled();
-});
+describe('after a restart', () => {
+  test.each([
+    ['typed', 'Lunch'],
+    ['cleared', ''],
+    ['overlong', 'a'.repeat(523)],
+  ])('a %s note comes back unsaved', async (_name, text) => {
+    await fillField('Note', text);
+    await restartAndReopen();
 
-test('a sent note is not sent again after a crash', async () => {
-  await fillField('Note', 'Lunch');
-  await pressButton('Save note');
-  await screen.findByText('Saved');
-  await crashApp();
-  await advanceTimers(1000);
+    expectEditor(text, 'Not saved yet');
+  });
 
-  expect(services.backend.runTransaction).toHaveBeenCalledTimes(1);
+  test('an unsaved note has not been sent', async () => {
+    await fillField('Note', 'Lunch');
+    await restartAndReopen();
+
+    expect(getServerNote()).toBe('Old');
+  });
+
+  test('a discarded note does not come back', async () => {
+    await fillField('Note', 'Lunch');
+    await pressButton('Back');
+    await pressButton('Discard');
+    await restartAndReopen();
+
+    expectEditor('Old', 'Saved');
+  });
+
+  test('a saved note does not hide a later one', async () => {
+    await fillField('Note', 'Lunch');
+    await pressButton('Save note');
+    await screen.findByText('Saved');
+    await saveOnAnotherPhone('Dinner');
+    await restartAndReopen();
+
+    expectEditor('Dinner', 'Saved');
+  });
 });
 
 describe('saving a stored draft while the queue’s write is pending', () => {
   beforeEach(async () => {
     await fillField('Note', 'Lunch');
+    await advanceTimers(0);
     blockStorageWrites();
     await pressButton('Save note');
   });
 
   test('is confirmed at once', () => {
-    expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
+    expectEditor('Lunch', 'Saved on this phone');
   });
 
-  test('survives a crash', async () => {
-    await crashApp();
+  test('loses no text in a crash', async () => {
+    await restartAndReopen();
 
-    await expectServerNote('Lunch');
+    expectEditor('Lunch', 'Not saved yet');
   });
 });
 
-test.each(['Lunch', 'Lunch with Sam'])(
-  'saving "%s" is not confirmed while a draft write is pending',
-  async note => {
-    await fillField('Note', 'Lunch');
-    blockStorageWrites();
-    await fillField('Note', 'Lunch with');
-    await fillField('Note', note);
-    await pressButton('Save note');
+test('saving is not confirmed while the text is stored nowhere', async () => {
+  blockStorageWrites();
+  await fillField('Note', 'Lunch');
+  await pressButton('Save note');
 
-    expect(screen.queryByTestId('note-status')).toBeNull();
-  },
-);
+  expectEditor('Lunch', 'Not saved yet');
+});
+
+test('two notes saved in a row do not conflict', async () => {
+  await fillField('Note', 'Lunch');
+  await pressButton('Save note');
+  await fillField('Note', 'Lunch with Sam');
+  await pressButton('Save note');
+
+  await waitFor(() => expect(getServerNote()).toBe('Lunch with Sam'));
+});
+
+test('a note that is sent before the first read returns stays on screen', async () => {
+  services.backend.fetchDocuments.mockReturnValue(new Promise(() => {}));
+  await restartAndReopen();
+  await fillField('Note', 'Lunch');
+  await pressButton('Save note');
+  await screen.findByText('Saved');
+
+  expectEditor('Lunch', 'Saved');
+});
+
+test('of two refused versions of a note, only the later is offered', async () => {
+  services.backend.documents.annotations = [
+    buildAnnotation({ note: 'Dinner' }),
+  ];
+  await fillField('Note', 'Lunch');
+  await pressButton('Save note');
+  await fillField('Note', 'Lunch with Sam');
+  await pressButton('Save note');
+  await screen.findByText('Lunch with Sam');
+
+  expect(screen.getAllByText('A note wasn’t saved')).toHaveLength(1);
+});
+
+test('a reverted edit shows another phone’s note', async () => {
+  await fillField('Note', 'Older');
+  await fillField('Note', 'Old ');
+  await saveOnAnotherPhone('Dinner');
+
+  expectEditor('Dinner', 'Saved');
+});
+
+describe('a note that another phone saves during an edit', () => {
+  beforeEach(async () => {
+    await fillField('Note', 'Lunch');
+    await saveOnAnotherPhone('Dinner');
+    await pressButton('Save note');
+    await screen.findByText('A note wasn’t saved');
+  });
+
+  test('stays on the server', () => {
+    expect(getServerNote()).toBe('Dinner');
+  });
+
+  test('can be edited without losing the refused text', async () => {
+    await fillField('Note', 'Dinner at eight');
+    await pressButton('Save note');
+    await screen.findByText('Saved');
+
+    expect(screen.getByText('Lunch')).toBeOnTheScreen();
+  });
+
+  test('is replaced by Retry', async () => {
+    await pressButton('Retry');
+
+    await waitFor(() => expect(getServerNote()).toBe('Lunch'));
+  });
+});

@@ -12,10 +12,18 @@ interface Props {
   isQueued: boolean;
 }
 
+function getStatusText({ noteInput, isQueued }: Props): string | null {
+  if (noteInput.needsSaving) {
+    return 'Not saved yet';
+  }
+  if (noteInput.isSaving || isQueued) {
+    return 'Saved on this phone';
+  }
+  return noteInput.text.trim() === '' ? null : 'Saved';
+}
+
 export function NoteEditor({ noteInput, isQueued }: Props) {
-  const isUnsent = isQueued || noteInput.isDirty;
-  const hasStatus =
-    !noteInput.needsSaving && (isUnsent || noteInput.text !== '');
+  const statusText = getStatusText({ noteInput, isQueued });
   return (
     <View style={styles.section}>
       <SectionCaption
@@ -31,9 +39,9 @@ export function NoteEditor({ noteInput, isQueued }: Props) {
         error={noteInput.errorMessage}
         onChangeText={noteInput.changeText}
       />
-      {hasStatus && (
+      {statusText && (
         <AppText testID="note-status" variant="detail" color="textMuted">
-          {isUnsent ? 'Saved on this phone' : 'Saved'}
+          {statusText}
         </AppText>
       )}
     </View>

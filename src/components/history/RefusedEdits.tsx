@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import type { AnnotationChange } from '../../../domain/history/annotations';
-import { useEditQueue } from '../../store/queries/editQueue';
+import { useAnnotations } from '../../hooks/history/useAnnotations';
+import { type QueuedEdit, useEditQueue } from '../../store/queries/editQueue';
 import { showErrorToast } from '../../utils/toasts';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
@@ -19,41 +20,55 @@ const TITLES: Record<AnnotationChange['type'], string> = {
   setNote: 'A note wasn’t saved',
 };
 
+function RefusedEdit({ edit }: { edit: QueuedEdit }) {
+  const { id, transactionId, change, description, refusalMessage } = edit;
+  const { removeEdit, retryEdit } = useEditQueue();
+  const savedNote = useAnnotations().data?.get(transactionId)?.note ?? '';
+  return (
+    <Surface>
+      <RowContent
+        icon={CircleAlert}
+        tone="error"
+        title={TITLES[change.type]}
+        detail={`${description}: ${refusalMessage}`}
+      />
+      <View style={styles.texts}>
+        <AppText selectable>
+          {change.type === 'setNote' ? change.note : change.tag}
+        </AppText>
+        {change.type === 'setNote' && savedNote !== '' && (
+          <AppText selectable variant="detail" color="textMuted">
+            Saved note: {savedNote}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.actions}>
+        <ActionButton
+          variant="text"
+          label="Discard"
+          onPress={() => removeEdit(id).catch(showErrorToast)}
+        />
+        <ActionButton
+          variant="text"
+          label="Retry"
+          onPress={() => retryEdit(edit, savedNote).catch(showErrorToast)}
+        />
+      </View>
+    </Surface>
+  );
+}
+
 export function RefusedEdits({ transactionId }: Props) {
-  const { refusedEdits, removeEdit, setRefusalMessage } = useEditQueue();
+  const { refusedEdits } = useEditQueue();
   return refusedEdits
     .filter(
       edit =>
         transactionId === undefined || edit.transactionId === transactionId,
     )
-    .map(({ id, change, description, refusalMessage }) => (
-      <Surface key={id}>
-        <RowContent
-          icon={CircleAlert}
-          tone="error"
-          title={TITLES[change.type]}
-          detail={`${description}: ${refusalMessage}`}
-        />
-        <AppText selectable style={styles.text}>
-          {change.type === 'setNote' ? change.note : change.tag}
-        </AppText>
-        <View style={styles.actions}>
-          <ActionButton
-            variant="text"
-            label="Discard"
-            onPress={() => removeEdit(id).catch(showErrorToast)}
-          />
-          <ActionButton
-            variant="text"
-            label="Retry"
-            onPress={() => setRefusalMessage(id, null).catch(showErrorToast)}
-          />
-        </View>
-      </Surface>
-    ));
+    .map(edit => <RefusedEdit key={edit.id} edit={edit} />);
 }
 
 const styles = StyleSheet.create({
-  text: { paddingHorizontal: 14 },
+  texts: { gap: 6, paddingHorizontal: 14 },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
 });

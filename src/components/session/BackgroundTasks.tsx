@@ -8,14 +8,12 @@ import { useBankDayQuery } from '../../store/queries/bankDay';
 import { useCardsQuery } from '../../store/queries/cards';
 import { useAllDigestsQuery } from '../../store/queries/digests';
 import { useScheduledMovementsQuery } from '../../store/queries/movements';
-import { useNoteDraftRecovery } from '../../store/queries/noteDrafts';
 import { usePayeesQuery } from '../../store/queries/payees';
 import { usePhotosQuery } from '../../store/queries/photos';
 import { useProfileQuery } from '../../store/queries/profile';
 
 // Separate components, so that an edit does not re-render every listener.
 function EditSender() {
-  useNoteDraftRecovery();
   useEditSender();
   return null;
 }

@@ -17,7 +17,7 @@ const RETRY_DELAY_MS = 5 * SECOND_MS;
 export function useEditSender(): void {
   const { backend } = useServices();
   const { userId } = useCustomerScope();
-  const { pendingEdits, removeEdit, setRefusalMessage } = useEditQueue();
+  const { pendingEdits, removeEdit, markRefused } = useEditQueue();
   const updateAnnotation = useUpdateAnnotation();
   const isOnline = useIsOnline();
   const [nextEdit] = pendingEdits;
@@ -35,7 +35,7 @@ export function useEditSender(): void {
         throw error;
       }
       await assertSessionLive();
-      await setRefusalMessage(edit.id, error.message);
+      await markRefused(edit, error.message);
     }
   }
 

@@ -1,82 +1,99 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   type AnnotationChange,
   MAX_NOTE_LENGTH,
 } from '../../../domain/history/annotations';
 import { countCharacters, formatCount } from '../../../domain/text';
-import type { EditedRow } from '../../store/queries/editQueue';
-import { useNoteDraft } from '../../store/queries/noteDrafts';
+import {
+  type NoteDraft,
+  useStoredNoteDraft,
+} from '../../store/queries/noteDrafts';
 import { getErrorMessage } from '../../utils/errors';
-import { useInterruption } from '../session/useInterruption';
 
 interface NoteInputOptions {
-  row: EditedRow;
+  transactionId: string;
   savedNote: string;
   saveChange(change: AnnotationChange): Promise<void>;
 }
 
 export type NoteInput = ReturnType<typeof useNoteInput>;
 
-export function useNoteInput({ row, savedNote, saveChange }: NoteInputOptions) {
-  // Null until the customer types, so that another phone's edit shows through.
-  const [typedText, setTypedText] = useState<string | null>(null);
-  const [isDraftSaved, setIsDraftSaved] = useState(false);
+/** A draft with no real edit must not hide a note from another phone. */
+function isOutdated(
+  { text, previousNote }: NoteDraft,
+  savedNote: string,
+): boolean {
+  return text.trim() === previousNote && previousNote !== savedNote;
+}
+
+export function useNoteInput({
+  transactionId,
+  savedNote,
+  saveChange,
+}: NoteInputOptions) {
+  const { storedDraft, storeDraft, deleteDraft } =
+    useStoredNoteDraft(transactionId);
+  // Undefined until the customer types; null once that text has been saved.
+  const [typedDraft, setTypedDraft] = useState<NoteDraft | null>();
+  const [isSaving, setIsSaving] = useState(false);
   const [saveError, setSaveError] = useState<string | null>(null);
-  const [previousNote, setPreviousNote] = useState(savedNote);
-  const text = typedText ?? savedNote;
+  const hasTypedSinceSave = useRef(false);
+
+  const draft = typedDraft === undefined ? storedDraft : typedDraft;
+  const { text, previousNote } =
+    draft && !isOutdated(draft, savedNote)
+      ? draft
+      : { text: savedNote, previousNote: savedNote };
   const note = text.trim();
+  const isDirty = note !== savedNote;
   const characterCount = countCharacters(note);
   const excessCount = characterCount - MAX_NOTE_LENGTH;
 
-  // Keeps the typed text only if it is an edit that has not been saved.
-  if (savedNote !== previousNote) {
-    setPreviousNote(savedNote);
-    setTypedText([savedNote, previousNote].includes(note) ? null : typedText);
+  function changeText(newText: string) {
+    const newDraft = {
+      transactionId,
+      text: newText,
+      previousNote: isDirty && !isSaving ? previousNote : note,
+    };
+    hasTypedSinceSave.current = true;
+    setIsSaving(false);
+    setTypedDraft(newDraft);
+    storeDraft(newDraft);
   }
 
-  const isDirty = note !== savedNote;
-  const isTooLong = excessCount > 0;
-  const { setDraft, isDraftDurable } = useNoteDraft(row);
-  const updateDraft = useEffectEvent(setDraft);
-
-  useEffect(() => {
-    if (!isTooLong) {
-      updateDraft(isDirty ? note : null);
-    }
-  }, [note, isDirty, isTooLong]);
+  function discardDraft() {
+    setTypedDraft(null);
+    deleteDraft();
+  }
 
   async function saveNote() {
+    hasTypedSinceSave.current = false;
     setSaveError(null);
-    // A stored draft is sent even after a crash, so it counts as saved at once.
-    setIsDraftSaved(isDraftDurable(note));
+    setIsSaving(true);
     try {
-      await saveChange({ type: 'setNote', note });
-      // The effect above no longer runs if the editor has closed.
-      if (isDraftDurable(note)) {
-        setDraft(null);
+      await saveChange({ type: 'setNote', note, previousNote });
+      if (!hasTypedSinceSave.current) {
+        discardDraft();
       }
     } catch (error) {
-      setIsDraftSaved(false);
       setSaveError(getErrorMessage(error));
     }
+    setIsSaving(false);
   }
-
-  useInterruption(() => isDirty && !isTooLong && saveNote());
 
   return {
     text,
     characterCount,
-    isDirty,
-    isTooLong,
-    needsSaving: isDirty && !isDraftSaved,
-    errorMessage: isTooLong
-      ? `Remove ${formatCount(excessCount, 'character')} to save this note.`
-      : saveError,
-    changeText(newText: string) {
-      setTypedText(newText);
-      setIsDraftSaved(false);
-    },
+    isSaving,
+    // Text in a stored draft cannot be lost, so it need not wait for the queue.
+    needsSaving: isDirty && !(isSaving && storedDraft?.text === text),
+    isTooLong: excessCount > 0,
+    errorMessage:
+      excessCount > 0
+        ? `Remove ${formatCount(excessCount, 'character')} to save this note.`
+        : saveError,
+    changeText,
     saveNote,
-    discardDraft: () => setDraft(null),
+    discardDraft,
   };
 }

@@ -46,7 +46,7 @@ export function TransactionDetailScreen({
   });
   const receiptAttachment = useReceiptAttachment(reference);
   const noteInput = useNoteInput({
-    row,
+    transactionId: row.id,
     savedNote: annotation.note,
     saveChange,
   });
@@ -66,7 +66,6 @@ export function TransactionDetailScreen({
             message="The institution withdrew this transaction. It’s left out of totals and kept for your tags, note and photos."
           />
         )}
-        <RefusedEdits transactionId={row.id} />
         <TransactionFields row={row} account={account} />
         <LoadableContent
           source={annotationsQuery}
@@ -80,6 +79,7 @@ export function TransactionDetailScreen({
                   edit => edit.change.type !== 'setNote',
                 )}
               />
+              <RefusedEdits transactionId={row.id} />
               <NoteEditor
                 noteInput={noteInput}
                 isQueued={queuedEdits.some(
@@ -102,15 +102,19 @@ export function TransactionDetailScreen({
           )}
         </LoadableContent>
       </ScreenContent>
-      <SaveNoteFooter noteInput={noteInput} />
-      <DiscardGuard
-        hasUnsavedInput={
-          noteInput.needsSaving ||
-          tagInput.isDirty ||
-          receiptAttachment.hasUnsavedPhoto
-        }
-        onDiscard={noteInput.discardDraft}
-      />
+      {annotationsQuery.data && (
+        <>
+          <SaveNoteFooter noteInput={noteInput} />
+          <DiscardGuard
+            hasUnsavedInput={
+              noteInput.needsSaving ||
+              tagInput.isDirty ||
+              receiptAttachment.hasUnsavedPhoto
+            }
+            onDiscard={noteInput.discardDraft}
+          />
+        </>
+      )}
     </ScreenLayout>
   );
 }

@@ -21,25 +21,24 @@ const queuedEditSchema = z.object({
 });
 export type QueuedEdit = z.infer<typeof queuedEditSchema>;
 
-export type EditedRow = Pick<HistoryRow, 'id' | 'accountId' | 'description'>;
-
 const queueSchema = z.array(queuedEditSchema);
 
-function getEditTarget({ transactionId, change }: QueuedEdit): string {
-  return change.type === 'setNote'
-    ? `${transactionId}/note`
-    : `${transactionId}/tags/${change.tag}`;
-}
-
 /**
- * A retry of a refused edit would undo a later one. A pending tag edit stays,
- * because an addition after it may need the room that it makes.
+ * True if `earlier` was refused and a retry of it would only undo `later`. A
+ * refused note that `later` did not start from is the only copy of its text.
  */
-function isSupersededBy(queued: QueuedEdit, edit: QueuedEdit): boolean {
-  return (
-    getEditTarget(queued) === getEditTarget(edit) &&
-    (queued.refusalMessage !== null || queued.change.type === 'setNote')
-  );
+function isSuperseded(earlier: QueuedEdit, later: QueuedEdit): boolean {
+  if (
+    earlier.refusalMessage === null ||
+    earlier.transactionId !== later.transactionId
+  ) {
+    return false;
+  }
+  return earlier.change.type === 'setNote'
+    ? later.change.type === 'setNote' &&
+        later.change.previousNote === earlier.change.note
+    : later.change.type !== 'setNote' &&
+        later.change.tag === earlier.change.tag;
 }
 
 /** Every tag and note edit passes through this queue, online too. */
@@ -52,7 +51,7 @@ export function useEditQueue() {
     ),
     refusedEdits: items?.filter(edit => edit.refusalMessage !== null) ?? [],
 
-    enqueueEdit(row: EditedRow, change: AnnotationChange) {
+    enqueueEdit(row: HistoryRow, change: AnnotationChange) {
       const edit = {
         transactionId: row.id,
         accountId: row.accountId,
@@ -62,7 +61,7 @@ export function useEditQueue() {
         refusalMessage: null,
       };
       return updateItems(edits => [
-        ...edits.filter(queued => !isSupersededBy(queued, edit)),
+        ...edits.filter(queued => !isSuperseded(queued, edit)),
         edit,
       ]);
     },
@@ -70,11 +69,25 @@ export function useEditQueue() {
     removeEdit: (editId: string) =>
       updateItems(edits => edits.filter(edit => edit.id !== editId)),
 
-    setRefusalMessage: (editId: string, refusalMessage: string | null) =>
+    markRefused: (edit: QueuedEdit, refusalMessage: string) =>
       updateItems(edits =>
-        edits.map(edit =>
-          edit.id === editId ? { ...edit, refusalMessage } : edit,
-        ),
+        edits
+          .filter(queued => !isSuperseded(queued, edit))
+          .map(queued =>
+            queued.id === edit.id ? { ...edit, refusalMessage } : queued,
+          ),
       ),
+
+    /** A retried note may replace `shownNote`, and no other. */
+    retryEdit(edit: QueuedEdit, shownNote: string) {
+      const change =
+        edit.change.type === 'setNote'
+          ? { ...edit.change, previousNote: shownNote }
+          : edit.change;
+      return updateItems(edits => [
+        ...edits.filter(queued => queued.id !== edit.id),
+        { ...edit, change, refusalMessage: null },
+      ]);
+    },
   };
 }

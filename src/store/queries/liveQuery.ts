@@ -27,23 +27,28 @@ function getLiveQueryKey(name: string) {
   return ['live', name];
 }
 
+function getCachedQueryKey(name: string) {
+  return ['cached', name];
+}
+
 /** Shows a committed write at once, because the listener lags the commit. */
 export function upsertLiveDocument<Document extends { id: string }>(
   queryClient: QueryClient,
   name: string,
   document: Document,
 ): void {
-  queryClient.setQueryData<LiveSnapshot<Document>>(
-    getLiveQueryKey(name),
-    snapshot =>
-      snapshot && {
-        ...snapshot,
-        documents: [
-          ...snapshot.documents.filter(({ id }) => id !== document.id),
-          document,
-        ],
-      },
-  );
+  const snapshot =
+    queryClient.getQueryData<LiveSnapshot<Document>>(getLiveQueryKey(name)) ??
+    queryClient.getQueryData<LiveSnapshot<Document>>(getCachedQueryKey(name));
+  if (snapshot) {
+    queryClient.setQueryData(getLiveQueryKey(name), {
+      ...snapshot,
+      documents: [
+        ...snapshot.documents.filter(({ id }) => id !== document.id),
+        document,
+      ],
+    });
+  }
 }
 
 /**
@@ -67,7 +72,7 @@ export function useLiveQuery<Document>({
   }
 
   const cached = useQuery({
-    queryKey: ['cached', name],
+    queryKey: getCachedQueryKey(name),
     queryFn: () =>
       readCache(
         name,
