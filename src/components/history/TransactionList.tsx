@@ -28,6 +28,9 @@ interface Props {
 /** FlashList lays out every item that it is given, so rows arrive in pages. */
 const PAGE_SIZE = 100;
 
+/** About a screenful. The default of two takes a layout pass for each pair. */
+const FIRST_DRAW_OPTIONS = { initialDrawBatchSize: 8 };
+
 /** Rows within this distance of the viewport render after the visible ones. */
 const OVERSCAN_DISTANCE = 250;
 const OVERSCAN_DELAY_MS = 100;
@@ -104,6 +107,7 @@ export function TransactionList({
       }
       onEndReached={handleEndReached}
       drawDistance={isOverscanEnabled ? OVERSCAN_DISTANCE : 0}
+      overrideProps={FIRST_DRAW_OPTIONS}
       onEndReachedThreshold={2}
       refreshing={refresh.isRefreshing}
       onRefresh={refresh.startRefresh}
