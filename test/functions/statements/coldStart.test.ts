@@ -1,4 +1,5 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { emulatorEnvironment } from '../../../dev/emulators/environment';
 import { ROOT_DIRECTORY } from '../../../dev/emulators/paths';
 import { buildFunctions } from '../../../scripts/buildFunctions';
@@ -14,7 +15,7 @@ function listStartupPaths(packageName) {
 
 beforeAll(async () => {
   const { metafile } = await buildFunctions();
-  const output = execFileSync(
+  const { stdout } = await promisify(execFile)(
     process.execPath,
     ['--print', LIST_LOADED_MODULES],
     {
@@ -23,7 +24,7 @@ beforeAll(async () => {
       encoding: 'utf8',
     },
   );
-  startupPaths = [...Object.keys(metafile.inputs), ...JSON.parse(output)];
+  startupPaths = [...Object.keys(metafile.inputs), ...JSON.parse(stdout)];
 });
 
 test('a cold start loads firebase-admin', () => {

@@ -1,4 +1,5 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import times from 'lodash/times';
 import { bankConfig } from '../../../domain/bankConfig';
 import { formatMonth } from '../../../domain/calendarText';
@@ -17,15 +18,15 @@ async function fetchPageTexts(owner) {
     'getStatementPdf',
     getLatestRequest(owner),
   );
-  const output = execFileSync(
-    process.execPath,
-    ['--import', 'tsx', require.resolve('./extractPdfText.mts')],
-    {
-      input: Buffer.from(pdfBase64, 'base64'),
-      encoding: 'utf8',
-    },
-  );
-  return JSON.parse(output).map(collapseWhitespace);
+  // A blocked event loop would reuse sockets that the emulators have since closed.
+  const extraction = promisify(execFile)(process.execPath, [
+    '--import',
+    'tsx',
+    require.resolve('./extractPdfText.mts'),
+  ]);
+  extraction.child.stdin.end(Buffer.from(pdfBase64, 'base64'));
+  const { stdout } = await extraction;
+  return JSON.parse(stdout).map(collapseWhitespace);
 }
 
 async function renderDescriptions(descriptions) {
