@@ -10,6 +10,8 @@ import {
   getButton,
   getHeading,
   getSpinner,
+  openLatestStatement,
+  openStatements,
   openTab,
   pressButton,
   pressSheetButton,
@@ -51,14 +53,6 @@ async function createCustomerWithDetails() {
   return customer;
 }
 
-async function openStatements(page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Statements/);
-  await getButton(page, /Closing balance/)
-    .first()
-    .waitFor();
-}
-
 /** Passes `visitScreen` a name and the page or sheet that shows the state. */
 async function tourOfflineScreens(page, visitScreen) {
   await pressButton(page, /^Everyday Checking/);
@@ -77,9 +71,7 @@ async function tourOfflineScreens(page, visitScreen) {
   await pressButton(page, 'Back');
 
   await openStatements(page);
-  await getButton(page, /Closing balance/)
-    .first()
-    .click();
+  await openLatestStatement(page);
   await visitScreen('StatementViewer', page);
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');

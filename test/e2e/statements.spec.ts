@@ -2,26 +2,15 @@ import { expect, test } from './support/fixtures';
 import { dropRequests } from './support/network';
 import { createCustomerWithStatements } from './support/statements';
 import {
-  getButton,
   getHeading,
   getText,
-  openTab,
+  openLatestStatement,
+  openStatements,
   pressButton,
   signInAndSetUp,
   signOut,
   submitCredentials,
 } from './support/steps';
-
-async function openStatements(page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Statements/);
-}
-
-async function openLatestStatement(page) {
-  await getButton(page, /Closing balance/)
-    .first()
-    .click();
-}
 
 test.describe('an opened statement', () => {
   let customer;
@@ -70,9 +59,6 @@ test('a statement opened offline loads on reconnecting', async ({
 }) => {
   await signInAndSetUp(page, await createCustomerWithStatements());
   await openStatements(page);
-  await getButton(page, /Closing balance/)
-    .first()
-    .waitFor();
   await device.setOffline(true);
   await openLatestStatement(page);
   await expect(getHeading(page, 'You’re offline')).toBeVisible();

@@ -47,6 +47,21 @@ export async function openSettings(page) {
   await pressButton(page, /^Settings/);
 }
 
+export async function openStatements(page) {
+  await openTab(page, 'More');
+  await pressButton(page, /^Statements/);
+  await getButton(page, /Closing balance/)
+    .or(getHeading(page, 'No statements yet'))
+    .first()
+    .waitFor();
+}
+
+export async function openLatestStatement(page) {
+  await getButton(page, /Closing balance/)
+    .first()
+    .click();
+}
+
 export async function enterPasscode(page, passcode = PASSCODE) {
   await expect(
     page.getByRole('img', { name: '0 of 4 digits entered' }),
