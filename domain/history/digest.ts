@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { CalendarDate } from '../calendar';
+import { type CalendarDate, calendarDateSchema } from '../calendar';
 import { idSchema } from '../ids';
-import type { MinorUnits } from '../money';
+import { type MinorUnits, minorUnitsSchema } from '../money';
 import {
   type Transaction,
   TRANSACTION_KINDS,
@@ -28,6 +28,16 @@ export type HistoryRow = Pick<
   Transaction,
   'id' | 'accountId' | 'date' | 'description' | 'amount' | 'status' | 'kind'
 >;
+
+export const historyRowSchema: z.ZodType<HistoryRow> = z.object({
+  id: idSchema,
+  accountId: idSchema,
+  date: calendarDateSchema,
+  description: z.string(),
+  amount: minorUnitsSchema,
+  status: z.enum(TRANSACTION_STATUSES),
+  kind: z.enum(TRANSACTION_KINDS),
+});
 
 type EncodedRow = [
   id: string,

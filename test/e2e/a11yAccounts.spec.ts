@@ -14,6 +14,7 @@ import {
   openTab,
   pressButton,
   pressSheetButton,
+  restartAndUnlock,
   signInAndSetUp,
   signInAtProvider,
 } from './support/steps';
@@ -71,10 +72,14 @@ describeEachDisplay(() => {
     await auditScreen('refused note', getButton(page, 'Retry'));
     await pressButton(page, 'Discard');
     await getField(page, 'Note').fill('Unsaved');
+    await restartAndUnlock(page, device);
+    await auditScreen('unfinished note', getButton(page, /^Finish your note/));
+    await pressButton(page, /^Finish your note/);
     await pressButton(page, 'Back');
     await auditScreen('discard sheet', sheet);
     await pressSheetButton(page, 'Discard');
 
+    await pressButton(page, CHECKING_BUTTON_NAME);
     await device.setOffline(true);
     await auditScreen('AccountDetail offline', getText(page, /^Offline/));
     await pressButton(page, 'Back');

@@ -33,10 +33,15 @@ function blockStorageWrites() {
 }
 
 /** Loses the blocked writes, as a crash would. */
-async function restartAndReopen() {
+async function restartAndUnlock() {
   setMany.mockRestore();
   await restartApp(services);
   await enterPasscode();
+  await advanceTimers(0);
+}
+
+async function restartAndReopen() {
+  await restartAndUnlock();
   await openTransaction();
 }
 
@@ -53,6 +58,11 @@ async function saveOnAnotherPhone(note) {
 function expectEditor(text, statusText) {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue(text);
   expect(screen.getByTestId('note-status')).toHaveTextContent(statusText);
+}
+
+function expectHomeWithoutDrafts() {
+  expect(screen.getByLabelText(/^Net total/)).toBeOnTheScreen();
+  expect(screen.queryByText('Finish your note')).not.toBeOnTheScreen();
 }
 
 function getServerNote() {
@@ -95,6 +105,47 @@ describe('after a restart', () => {
     await restartAndReopen();
 
     expectEditor('Dinner', 'Saved');
+  });
+});
+
+describe('after a restart, Home', () => {
+  test('opens the draft of a row that was withdrawn', async () => {
+    await fillField('Note', 'Lunch');
+    Object.assign(services.backend.documents, {
+      digests: buildDigests([buildRow({ status: 'removed' })]),
+      annotations: [],
+    });
+    await restartAndUnlock();
+    await pressButton(/^Finish your note/);
+
+    expectEditor('Lunch', 'Not saved yet');
+  });
+
+  test('stops listing a draft once it is saved', async () => {
+    await fillField('Note', 'Lunch');
+    await restartAndUnlock();
+    await pressButton(/^Finish your note/);
+    await pressButton('Save note');
+    await screen.findByText('Saved');
+    await pressButton('Back');
+
+    expectHomeWithoutDrafts();
+  });
+
+  test('does not list a reverted edit', async () => {
+    await fillField('Note', 'Older');
+    await fillField('Note', 'Old');
+    await restartAndUnlock();
+
+    expectHomeWithoutDrafts();
+  });
+
+  test('does not list a draft that equals the saved note', async () => {
+    await fillField('Note', 'Lunch');
+    await saveOnAnotherPhone('Lunch');
+    await restartAndUnlock();
+
+    expectHomeWithoutDrafts();
   });
 });
 

@@ -3,15 +3,13 @@ import {
   type AnnotationChange,
   MAX_NOTE_LENGTH,
 } from '../../../domain/history/annotations';
+import type { HistoryRow } from '../../../domain/history/digest';
 import { countCharacters, formatCount } from '../../../domain/text';
-import {
-  type NoteDraft,
-  useStoredNoteDraft,
-} from '../../store/queries/noteDrafts';
+import { type NoteDraft, useNoteDrafts } from '../../store/queries/noteDrafts';
 import { getErrorMessage } from '../../utils/errors';
 
 interface NoteInputOptions {
-  transactionId: string;
+  row: HistoryRow;
   savedNote: string;
   saveChange(change: AnnotationChange): Promise<void>;
 }
@@ -26,13 +24,9 @@ function isOutdated(
   return text.trim() === previousNote && previousNote !== savedNote;
 }
 
-export function useNoteInput({
-  transactionId,
-  savedNote,
-  saveChange,
-}: NoteInputOptions) {
-  const { storedDraft, storeDraft, deleteDraft } =
-    useStoredNoteDraft(transactionId);
+export function useNoteInput({ row, savedNote, saveChange }: NoteInputOptions) {
+  const { drafts, storeDraft, deleteDraft } = useNoteDrafts();
+  const storedDraft = drafts.find(draft => draft.row.id === row.id);
   // Undefined until the customer types; null once that text has been saved.
   const [typedDraft, setTypedDraft] = useState<NoteDraft | null>();
   const [isSaving, setIsSaving] = useState(false);
@@ -51,7 +45,7 @@ export function useNoteInput({
 
   function changeText(newText: string) {
     const newDraft = {
-      transactionId,
+      row,
       text: newText,
       previousNote: isDirty && !isSaving ? previousNote : note,
     };
@@ -63,7 +57,7 @@ export function useNoteInput({
 
   function discardDraft() {
     setTypedDraft(null);
-    deleteDraft();
+    deleteDraft(row.id);
   }
 
   async function saveNote() {

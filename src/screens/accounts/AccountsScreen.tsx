@@ -10,6 +10,7 @@ import {
   ScreenLayout,
 } from '../../components/common/ScreenLayout';
 import { RefusedEdits } from '../../components/history/RefusedEdits';
+import { UnfinishedNotes } from '../../components/history/UnfinishedNotes';
 import { UpcomingShortfalls } from '../../components/outlook/ShortfallWarnings';
 import { usePortfolio } from '../../hooks/accounts/usePortfolio';
 import { useRefresh } from '../../hooks/accounts/useRefresh';
@@ -34,6 +35,7 @@ export function AccountsScreen({ navigation }: RouteProps<'Accounts'>) {
       <ScreenContent refresh={refresh}>
         {isShort && <QuickActions placement="page" onLink={handleLink} />}
         <RefusedEdits />
+        <UnfinishedNotes />
         <UpcomingShortfalls />
         <LoadableContent source={portfolio} subject="your accounts">
           {({ groups }) => (

@@ -46,7 +46,7 @@ export function TransactionDetailScreen({
   });
   const receiptAttachment = useReceiptAttachment(reference);
   const noteInput = useNoteInput({
-    transactionId: row.id,
+    row,
     savedNote: annotation.note,
     saveChange,
   });

@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { idSchema } from '../../../domain/ids';
+import { historyRowSchema } from '../../../domain/history/digest';
 import { runInBackground } from '../../utils/errors';
 import { useOutboxList } from './outboxList';
 
 const draftSchema = z.object({
-  transactionId: idSchema,
+  /** A copy, so that the draft still opens when no list shows its row. */
+  row: historyRowSchema,
   text: z.string(),
   /** The saved note when the customer began typing. */
   previousNote: z.string(),
@@ -13,27 +14,26 @@ export type NoteDraft = z.infer<typeof draftSchema>;
 
 const draftsSchema = z.array(draftSchema);
 
-/** The unsaved text of a note. It survives restarts, and is never sent. */
-export function useStoredNoteDraft(transactionId: string) {
-  const { items, updateItems } = useOutboxList('noteDrafts', draftsSchema);
-  const isOwnDraft = (draft: NoteDraft) =>
-    draft.transactionId === transactionId;
-  return {
-    storedDraft: items?.find(isOwnDraft),
+function omitDraft(drafts: NoteDraft[], transactionId: string): NoteDraft[] {
+  return drafts.filter(draft => draft.row.id !== transactionId);
+}
 
-    storeDraft: (newDraft: NoteDraft) =>
+/** The unsaved text of notes. It survives restarts, and is never sent. */
+export function useNoteDrafts() {
+  const { items, updateItems } = useOutboxList('noteDrafts', draftsSchema);
+  return {
+    drafts: items ?? [],
+
+    storeDraft: (draft: NoteDraft) =>
       runInBackground(
         'storeNoteDraft',
-        updateItems(drafts => [
-          ...drafts.filter(draft => !isOwnDraft(draft)),
-          newDraft,
-        ]),
+        updateItems(drafts => [...omitDraft(drafts, draft.row.id), draft]),
       ),
 
-    deleteDraft: () =>
+    deleteDraft: (transactionId: string) =>
       runInBackground(
         'deleteNoteDraft',
-        updateItems(drafts => drafts.filter(draft => !isOwnDraft(draft))),
+        updateItems(drafts => omitDraft(drafts, transactionId)),
       ),
   };
 }

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { formatDate } from '../../../domain/calendarText';
+import { useAnnotations } from '../../hooks/history/useAnnotations';
+import { useToday } from '../../hooks/useToday';
+import { type NoteDraft, useNoteDrafts } from '../../store/queries/noteDrafts';
+import { joinDetails } from '../../utils/detailText';
+import { ActionRow } from '../common/ActionRow';
+import { FreezeWhileBlurred } from '../common/FreezeWhileBlurred';
+import { Surface } from '../common/Surface';
+
+function UnfinishedNote({ row, text, previousNote }: NoteDraft) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const savedNote = useAnnotations().data?.get(row.id)?.note;
+  const note = text.trim();
+
+  // A draft remains after a reverted edit, or a crash just after saving.
+  if (note === previousNote || note === savedNote) {
+    return null;
+  }
+  return (
+    <Surface>
+      <ActionRow
+        icon={StickyNote}
+        tone="warning"
+        title="Finish your note"
+        detail={joinDetails([row.description, formatDate(row.date, today)])}
+        onPress={() => navigation.navigate('TransactionDetail', { row })}
+      />
+    </Surface>
+  );
+}
+
+/** Lists the notes that a restart or an ended session interrupted. */
+export function UnfinishedNotes() {
+  const { drafts } = useNoteDrafts();
+  return (
+    <FreezeWhileBlurred>
+      {drafts.map(draft => (
+        <UnfinishedNote key={draft.row.id} {...draft} />
+      ))}
+    </FreezeWhileBlurred>
+  );
+}
