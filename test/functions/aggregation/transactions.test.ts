@@ -417,6 +417,20 @@ describe.each(TRANSACTION_FORMS)('in %s form', form => {
     expect(await readDescriptions()).toEqual(['CAFE', 'METRO']);
   });
 
+  test('a note follows an early successor that arrived in a crashed sync', async () => {
+    await linkHistory([PENDING_CAFE]);
+    await annotateNewestRow({ note: 'Lunch' });
+    await addTransaction({ ...CAFE, date: '2020-01-01' });
+    await fixture.refreshWithCrash(2);
+    await fixture.runJobAfter(LEASE_DURATION_MS);
+    await fixture.callControl('removeTransaction', { id: CAFE.id });
+    await fixture.refreshLinks();
+    expect(await fixture.readAnnotatedRows()).toMatchObject([
+      { status: 'posted', note: 'Lunch' },
+      { status: 'removed' },
+    ]);
+  });
+
   test('rows that arrive after a removal are not stored', async () => {
     await linkHistory([]);
     await addTransaction(METRO);

@@ -1,3 +1,4 @@
+import unionBy from 'lodash/unionBy';
 import type { StoredRow } from '../../history/digestParts';
 import type { Match } from './matchRules';
 import { canHaveSuccessor, isSuccessor } from './successors';
@@ -41,7 +42,8 @@ export function recordSuccessors(
     return row.status === 'pending'
       ? {
           ...row,
-          earlySuccessors: [...(row.earlySuccessors ?? []), ...successors],
+          // The retry of an interrupted sync adds the same rows again.
+          earlySuccessors: unionBy(row.earlySuccessors, successors, 'alias'),
         }
       : { ...row, isAwaitingSuccessor: false };
   });

@@ -1,21 +1,17 @@
-import type { Firestore } from 'firebase-admin/firestore';
-import chunk from 'lodash/chunk';
-import groupBy from 'lodash/groupBy';
-import orderBy from 'lodash/orderBy';
 import type { Account } from '../../../../domain/accounts';
 import { addDays, type CalendarDate } from '../../../../domain/calendar';
 import { getBankDate } from '../../clock';
-import { getCollections } from '../../collections';
 import type { ServerContext } from '../../context';
 import { type RowWrite, writeRows } from '../../history/writeRows';
 import { requireProvider } from '../providerClient';
 import type { TransactionPageRequest } from '../providerTransactions';
 import type { SyncCheckpoint } from '../records';
 import type { SyncLease } from '../syncLease';
+import { createBatches } from './batches';
 import { fetchPages } from './fetchPages';
 import { readAffectedRows } from './readAffectedRows';
 import { readAnnotatedIds } from './readAnnotatedIds';
-import { type Reconciliation, reconcileRows } from './reconcile';
+import { reconcileRows } from './reconcile';
 import { mergePages } from './update';
 
 // Longer than providers keep, so that a first sync gets all that they have.
@@ -24,7 +20,6 @@ const INITIAL_WINDOW_DAYS = 10 * 365;
 const WINDOW_OVERLAP_DAYS = 60;
 // Institutions date weekend and foreign rows ahead of the bank's date.
 const WINDOW_LOOKAHEAD_DAYS = 7;
-const MAX_BATCH_ROW_COUNT = 500;
 
 export interface SyncTarget {
   account: Account;
@@ -55,49 +50,6 @@ function createRequest(
       : addDays(today, -INITIAL_WINDOW_DAYS),
     endDate: addDays(today, WINDOW_LOOKAHEAD_DAYS),
   };
-}
-
-/**
- * The newest rows come first, since the customer sees those first. A batch
- * stays within one year, which bounds the size of the digests that it rewrites.
- */
-function splitIntoBatches(writes: RowWrite[]): RowWrite[][] {
-  const newestFirst = orderBy(writes, ({ row }) => row.date, 'desc');
-  const writesByYear = groupBy(newestFirst, ({ row }) => row.date.slice(0, 4));
-  return orderBy(
-    Object.entries(writesByYear),
-    ([year]) => year,
-    'desc',
-  ).flatMap(([, yearWrites]) => chunk(yearWrites, MAX_BATCH_ROW_COUNT));
-}
-
-function createBatches(
-  firestore: Firestore,
-  { id: accountId, userId }: Account,
-  { changed, added, removed }: Reconciliation,
-): RowWrite[][] {
-  const { transactions } = getCollections(firestore);
-  const updates = [...changed, ...removed].map(change => ({
-    ...change,
-    userId,
-  }));
-  const inserts = added.map(
-    ({ alias, date, description, amount, status }): RowWrite => ({
-      userId,
-      previous: null,
-      row: {
-        id: transactions.doc().id,
-        accountId,
-        kind: 'other',
-        alias,
-        date,
-        description,
-        amount,
-        status,
-      },
-    }),
-  );
-  return splitIntoBatches([...updates, ...inserts]);
 }
 
 /** Fetches one update of an account's transactions and stores it. */
