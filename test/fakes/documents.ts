@@ -64,6 +64,21 @@ export function buildAnnotation(overrides = {}) {
   };
 }
 
+export function buildNotice(overrides = {}) {
+  return {
+    id: 'notice',
+    userId: USER_ID,
+    title: 'Reconnect Summit Card',
+    body: 'Summit Card needs you to sign in again.',
+    target: { type: 'institution', id: 'summit' },
+    createdAt: Date.parse('2027-01-08T14:00:00Z'),
+    channel: 'push',
+    isPushShown: false,
+    isSeen: false,
+    ...overrides,
+  };
+}
+
 /** Returns one digest per account and month. `rows` must be newest first. */
 export function buildDigests(rows) {
   const groups = groupBy(

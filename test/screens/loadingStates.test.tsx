@@ -1,6 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { EMPTY_ANNOTATION } from '../../domain/history/annotations';
-import { buildDigests, buildRow, USER_ID } from '../fakes/documents';
+import {
+  buildDigests,
+  buildNotice,
+  buildRow,
+  USER_ID,
+} from '../fakes/documents';
 import { createFakeServices } from '../fakes/services';
 import { pressButton, signInAndSetUp } from './steps';
 
@@ -74,17 +79,7 @@ describe('while photo records load', () => {
 describe('an institution opened from a notification', () => {
   async function openInstitution() {
     services.backend.documents.notices = [
-      {
-        id: 'notice',
-        userId: USER_ID,
-        title: 'Reconnect Summit Card',
-        body: 'Summit Card needs you to sign in again.',
-        target: { type: 'institution', id: 'summit' },
-        createdAt: 0,
-        channel: 'push',
-        isPushShown: true,
-        isSeen: false,
-      },
+      buildNotice({ createdAt: 0, isPushShown: true }),
     ];
     const watchTaps = jest.spyOn(services.notifier, 'watchTaps');
     await signInAndSetUp(services);

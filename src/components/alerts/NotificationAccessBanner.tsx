@@ -1,21 +1,23 @@
 import { useServices } from '../../services/ServicesContext';
 import { useAlertsQuery } from '../../store/queries/alerts';
-import { useNotificationAccessQuery } from '../../store/queries/notificationAccess';
+import {
+  useNotificationAccessQuery,
+  useRequestNotificationAccess,
+} from '../../store/queries/notificationAccess';
 import { showErrorToast } from '../../utils/toasts';
 import { Banner } from '../common/Banner';
 
 export function NotificationAccessBanner() {
-  const { externalApps, notifier } = useServices();
+  const { externalApps } = useServices();
   const hasPushAlert = useAlertsQuery().data?.some(
     alert => alert.enabled && alert.channel === 'push',
   );
   const access = useNotificationAccessQuery();
+  const requestAccess = useRequestNotificationAccess();
 
   // iOS lists the switch in its settings only after the app has asked once.
   async function turnOnNotifications() {
-    if (await notifier.requestAccess()) {
-      await access.refetch();
-    } else {
+    if (!(await requestAccess())) {
       await externalApps.openSettings();
     }
   }

@@ -8,6 +8,7 @@ import {
   useMarkNoticesMutation,
   useNoticesQuery,
 } from '../../store/queries/notices';
+import { useRequestNotificationAccess } from '../../store/queries/notificationAccess';
 import { useOutboxList } from '../../store/queries/outboxList';
 import { usePreferencesQuery } from '../../store/queries/preferences';
 import { selectIsContentVisible } from '../../store/slices/lock';
@@ -31,14 +32,13 @@ export function usePushNotifications(): void {
     noticeIdsSchema,
   );
   const markPushShown = useMarkNoticesMutation('isPushShown').mutate;
+  const requestAccess = useRequestNotificationAccess();
   const attemptedIds = useRef(new Set<string>());
 
   const showNotice = useEffectEvent(async ({ id, title }: Notice) => {
     const isContentVisible = selectIsContentVisible(store.getState());
     // An alert made on another phone first needs the permission here.
-    if (
-      await (isContentVisible ? notifier.requestAccess() : notifier.isAllowed())
-    ) {
+    if (await (isContentVisible ? requestAccess() : notifier.isAllowed())) {
       await notifier.showNotification({
         id,
         title,

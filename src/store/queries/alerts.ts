@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { alertSchema, type AlertSettings } from '../../../domain/alerts';
 import { useServices } from '../../services/ServicesContext';
 import { useLiveQuery } from './liveQuery';
-import { NOTIFICATION_ACCESS_KEY } from './notificationAccess';
+import { useRequestNotificationAccess } from './notificationAccess';
 
 const COLLECTION = 'alerts';
 
@@ -15,7 +15,8 @@ export function useAlertsQuery() {
 }
 
 export function useSaveAlertMutation() {
-  const { backend, notifier } = useServices();
+  const { backend } = useServices();
+  const requestNotificationAccess = useRequestNotificationAccess();
   return useMutation({
     // Names each field, so that the server's own fields are never written back.
     async mutationFn({
@@ -27,7 +28,7 @@ export function useSaveAlertMutation() {
       enabled,
     }: AlertSettings) {
       if (enabled && channel === 'push') {
-        await notifier.requestAccess();
+        await requestNotificationAccess();
       }
       const settings = { accountId, threshold, channel, enabled };
       await backend.runTransaction(async transaction => {
@@ -38,8 +39,6 @@ export function useSaveAlertMutation() {
         }
       });
     },
-    onSettled: (_result, _error, _settings, _context, { client }) =>
-      client.invalidateQueries({ queryKey: NOTIFICATION_ACCESS_KEY }),
   });
 }
 
