@@ -84,6 +84,16 @@ test('a failed read of scheduled payments is shown', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the deposit form says when it cannot check for a duplicate', async () => {
+  failReads('deposits');
+  await signInAndSetUp(services);
+  await pressButton('Deposit');
+
+  expect(
+    await screen.findByText(/^We couldn’t load your recent deposits/),
+  ).toBeOnTheScreen();
+});
+
 test('a failed read of the two-step setting can be retried', async () => {
   services.backend.documents.users = [
     {

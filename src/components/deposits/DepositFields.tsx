@@ -34,6 +34,12 @@ export function DepositFields({ form }: Props) {
           message={`You also deposited ${formatMoney(duplicate.amount)} ${formatDayPhrase(duplicate.submittedOn, today)}. Make sure this is a different check.`}
         />
       )}
+      {!duplicate && form.hasDuplicateCheckFailed && (
+        <Banner
+          tone="warning"
+          message="We couldn’t load your recent deposits. Make sure you haven’t deposited this check already."
+        />
+      )}
     </>
   );
 }

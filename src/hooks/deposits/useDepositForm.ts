@@ -31,7 +31,7 @@ export function useDepositForm(
   onSubmit: () => void,
 ) {
   const terms = useDepositTermsQuery().data;
-  const deposits = useDepositsQuery().data ?? [];
+  const deposits = useDepositsQuery();
   const [photos, setPhotos] = useState<Partial<Record<CheckSide, CheckPhoto>>>(
     {},
   );
@@ -55,9 +55,10 @@ export function useDepositForm(
     isOverLimit: limitError !== null,
     receivedOn: terms?.receivedOn,
     possibleDuplicate:
-      amount === undefined
-        ? undefined
-        : findPossibleDuplicate(deposits, amount, today),
+      deposits.data && amount !== undefined
+        ? findPossibleDuplicate(deposits.data, amount, today)
+        : undefined,
+    hasDuplicateCheckFailed: deposits.error !== null,
     photos,
     setPhoto: (side: CheckSide, photo: CheckPhoto) =>
       setPhotos(current => ({ ...current, [side]: photo })),
