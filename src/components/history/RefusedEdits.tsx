@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AnnotationChange } from '../../../domain/history/annotations';
 import { useAnnotations } from '../../hooks/history/useAnnotations';
 import { type QueuedEdit, useEditQueue } from '../../store/queries/editQueue';
+import { joinDetails } from '../../utils/detailText';
 import { showErrorToast } from '../../utils/toasts';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
@@ -20,7 +21,13 @@ const TITLES: Record<AnnotationChange['type'], string> = {
   setNote: 'A note wasn’t saved',
 };
 
-function RefusedEdit({ edit }: { edit: QueuedEdit }) {
+function RefusedEdit({
+  edit,
+  showsDescription,
+}: {
+  edit: QueuedEdit;
+  showsDescription: boolean;
+}) {
   const { id, transactionId, change, description, refusalMessage } = edit;
   const { removeEdit, retryEdit } = useEditQueue();
   const savedNote = useAnnotations().data?.get(transactionId)?.note ?? '';
@@ -30,7 +37,7 @@ function RefusedEdit({ edit }: { edit: QueuedEdit }) {
         icon={CircleAlert}
         tone="error"
         title={TITLES[change.type]}
-        detail={`${description}: ${refusalMessage}`}
+        detail={joinDetails([showsDescription && description, refusalMessage])}
       />
       <View style={styles.texts}>
         <AppText selectable>
@@ -60,12 +67,18 @@ function RefusedEdit({ edit }: { edit: QueuedEdit }) {
 
 export function RefusedEdits({ transactionId }: Props) {
   const { refusedEdits } = useEditQueue();
+  const isAcrossTransactions = transactionId === undefined;
   return refusedEdits
     .filter(
-      edit =>
-        transactionId === undefined || edit.transactionId === transactionId,
+      edit => isAcrossTransactions || edit.transactionId === transactionId,
     )
-    .map(edit => <RefusedEdit key={edit.id} edit={edit} />);
+    .map(edit => (
+      <RefusedEdit
+        key={edit.id}
+        edit={edit}
+        showsDescription={isAcrossTransactions}
+      />
+    ));
 }
 
 const styles = StyleSheet.create({
