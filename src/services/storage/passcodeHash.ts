@@ -1,10 +1,11 @@
-import { pbkdf2 } from '@noble/hashes/pbkdf2.js';
+import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes, randomBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 
-/** Costs about 200 ms on an interpreter without a JIT, such as Hermes. */
 const ITERATION_COUNT = 2800;
+/** Hermes has no JIT, so the hash yields to keep the screen responsive. */
+const YIELD_INTERVAL_MS = 80;
 const SALT_BYTES = 16;
 
 export const passcodeHashSchema = z.object({
@@ -14,31 +15,33 @@ export const passcodeHashSchema = z.object({
 });
 type PasscodeHash = z.infer<typeof passcodeHashSchema>;
 
-function deriveDigestHex(
+async function deriveDigestHex(
   passcode: string,
   saltHex: string,
   iterationCount: number,
-): string {
+): Promise<string> {
   return bytesToHex(
-    pbkdf2(sha256, passcode, hexToBytes(saltHex), { c: iterationCount }),
+    await pbkdf2Async(sha256, passcode, hexToBytes(saltHex), {
+      c: iterationCount,
+      asyncTick: YIELD_INTERVAL_MS,
+    }),
   );
 }
 
-export function hashPasscode(passcode: string): PasscodeHash {
+export async function hashPasscode(passcode: string): Promise<PasscodeHash> {
   const saltHex = bytesToHex(randomBytes(SALT_BYTES));
   return {
     saltHex,
     iterationCount: ITERATION_COUNT,
-    digestHex: deriveDigestHex(passcode, saltHex, ITERATION_COUNT),
+    digestHex: await deriveDigestHex(passcode, saltHex, ITERATION_COUNT),
   };
 }
 
-export function matchesPasscodeHash(
+export async function matchesPasscodeHash(
   passcode: string,
-  hash: PasscodeHash,
-): boolean {
+  { saltHex, iterationCount, digestHex }: PasscodeHash,
+): Promise<boolean> {
   return (
-    deriveDigestHex(passcode, hash.saltHex, hash.iterationCount) ===
-    hash.digestHex
+    (await deriveDigestHex(passcode, saltHex, iterationCount)) === digestHex
   );
 }

@@ -13,10 +13,10 @@ interface PasscodeVerification {
 }
 
 export function savePasscode(passcode: string): Thunk {
-  return updateSecurity({
-    passcodeHash: hashPasscode(passcode),
-    failedPasscodes: 0,
-  });
+  return async dispatch => {
+    const passcodeHash = await hashPasscode(passcode);
+    await dispatch(updateSecurity({ passcodeHash, failedPasscodes: 0 }));
+  };
 }
 
 /** Signs the customer out when the last permitted attempt is wrong. */
@@ -28,7 +28,7 @@ export function verifyPasscode(
     // Saved before comparing, so that killing the app cannot undo an attempt.
     await dispatch(updateSecurity({ failedPasscodes: failedPasscodes + 1 }));
 
-    if (passcodeHash && matchesPasscodeHash(passcode, passcodeHash)) {
+    if (passcodeHash && (await matchesPasscodeHash(passcode, passcodeHash))) {
       await dispatch(
         updateSecurity({ failedPasscodes: 0, failedBiometrics: 0 }),
       );
