@@ -100,7 +100,9 @@ export function BankDesk({ deviceControls, onRestart }: BankDeskProps) {
           {deviceControls && (
             <DevicePanel controls={deviceControls} onRestart={onRestart} />
           )}
-          {overview && <DatePanel today={overview.today} />}
+          {overview && (
+            <DatePanel today={overview.today} onRestart={onRestart} />
+          )}
           {customer && <MailPanel address={customer.email} />}
           <NewCustomerPanel onEnroll={setSelectedUserId} />
         </div>

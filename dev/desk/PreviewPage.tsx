@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { DeviceControls } from '../browser/deviceControls';
 import { BankDesk } from './BankDesk';
 import { PhoneFrame } from './components/PhoneFrame';
@@ -15,6 +15,7 @@ const queryClient = new QueryClient({
 });
 
 export function PreviewPage() {
+  const phoneFrame = useRef<HTMLIFrameElement>(null);
   const [launchCount, setLaunchCount] = useState(0);
   const [deviceControls, setDeviceControls] = useState<DeviceControls | null>(
     null,
@@ -22,12 +23,18 @@ export function PreviewPage() {
 
   async function handleRestart() {
     await deviceControls?.setVisibility('active');
+    // The Firestore emulator would keep the old page's listeners.
+    await phoneFrame.current?.contentWindow?.closeListeners?.();
     setLaunchCount(count => count + 1);
   }
 
   return (
     <QueryClientProvider client={queryClient}>
-      <PhoneFrame key={launchCount} onLoad={setDeviceControls} />
+      <PhoneFrame
+        key={launchCount}
+        ref={phoneFrame}
+        onLoad={setDeviceControls}
+      />
       <BankDesk deviceControls={deviceControls} onRestart={handleRestart} />
     </QueryClientProvider>
   );

@@ -37,6 +37,13 @@ function getPhone(page) {
   return page.getByTitle('Phone').contentFrame();
 }
 
+async function signInOnPhone(page, customer) {
+  const phone = getPhone(page);
+  await submitCredentials(phone, customer);
+  await createPasscode(phone);
+  await expect(getNetTotal(phone)).toContainText('$11,292.09');
+}
+
 async function fillFields(scope, valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
     await getField(scope, label).fill(value);
@@ -266,15 +273,20 @@ test.describe('bank operations', () => {
 
     await expect(dateElement).toHaveAttribute('datetime', addDays(today, 7));
   });
+
+  test('gives the open app the new date', async ({ page, customer }) => {
+    const phone = getPhone(page);
+    await signInOnPhone(page, customer);
+    await runPanelAction(page, 'Bank date', '+1 day');
+    await enterPasscode(phone);
+    await pressButton(phone, /^Everyday Checking/);
+
+    await expect(getHeading(phone, 'Yesterday')).toBeVisible();
+  });
 });
 
 test.describe('with the app signed in', () => {
-  test.beforeEach(async ({ page, customer }) => {
-    const phone = getPhone(page);
-    await submitCredentials(phone, customer);
-    await createPasscode(phone);
-    await expect(getNetTotal(phone)).toContainText('$11,292.09');
-  });
+  test.beforeEach(({ page, customer }) => signInOnPhone(page, customer));
 
   test('ends the session', async ({ page }) => {
     await runPanelAction(page, 'Access', 'End session');

@@ -3,6 +3,11 @@ import { Panel } from '../components/Panel';
 import { callDesk } from '../deskClient';
 import { useDeskAction } from '../useDeskAction';
 
+interface DatePanelProps {
+  today: CalendarDate;
+  onRestart(): Promise<void>;
+}
+
 const DATE_STEPS = [
   { label: '+1 day', dayCount: 1 },
   { label: '+7 days', dayCount: 7 },
@@ -14,12 +19,17 @@ const dateFormat = new Intl.DateTimeFormat('en-US', {
   timeZone: 'UTC',
 });
 
-export function DatePanel({ today }: { today: CalendarDate }) {
+export function DatePanel({ today, onRestart }: DatePanelProps) {
   const action = useDeskAction();
 
   function handleAdvance(dayCount: number) {
-    action.runTask('The date moved on and the jobs ran.', () =>
-      callDesk('advanceDate', { dayCount }),
+    action.runTask(
+      'The date moved on, the jobs ran and the app restarted.',
+      async () => {
+        await callDesk('advanceDate', { dayCount });
+        // A running app asks for the bank's date only when the day is due to end.
+        await onRestart();
+      },
     );
   }
 
