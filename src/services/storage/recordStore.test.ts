@@ -6,6 +6,9 @@ import {
 import { createRecordCipher } from './recordCipher';
 import { createRecordStore } from './recordStore';
 
+// The cipher yields between the segments of a long record.
+jest.useRealTimers();
+
 const LARGE_TEXT = 'Café 🍕 '.repeat(30_000);
 let keyValueStore;
 let cipher;
