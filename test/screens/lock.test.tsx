@@ -147,3 +147,18 @@ describe('with Face ID turned on', () => {
     expect(await screen.findByRole('button', faceIdButton)).toBeOnTheScreen();
   });
 });
+
+test('the footer action is disabled while a passcode is processed', async () => {
+  await signInAndSetUp(services);
+  await restartApp(services);
+  jest
+    .spyOn(services.secretStore, 'setItem')
+    .mockReturnValue(new Promise(() => {}));
+  for (const digit of '2580') {
+    fireEvent.press(screen.getByRole('button', { name: digit }));
+  }
+
+  expect(
+    screen.getByRole('button', { name: 'Forgot passcode' }),
+  ).toBeDisabled();
+});

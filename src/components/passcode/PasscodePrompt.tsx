@@ -27,7 +27,7 @@ export function PasscodePrompt({
   footerAction,
   extraKey,
 }: Props) {
-  const { digitCount, errorMessage, appendDigit, deleteDigit } =
+  const { digitCount, isSubmitting, errorMessage, appendDigit, deleteDigit } =
     usePasscodeEntry(onComplete);
   useAnnouncement(title);
   useAnnouncement(errorMessage);
@@ -72,7 +72,11 @@ export function PasscodePrompt({
             onDelete={deleteDigit}
             extraKey={extraKey}
           />
-          <ActionButton variant="headerText" {...footerAction} />
+          <ActionButton
+            variant="headerText"
+            {...footerAction}
+            isDisabled={isSubmitting}
+          />
         </ScrollView>
       </SafeAreaView>
     </View>

@@ -36,5 +36,11 @@ export function usePasscodeEntry(onComplete: PasscodeHandler) {
     }
   }
 
-  return { digitCount, errorMessage, appendDigit, deleteDigit };
+  return {
+    digitCount,
+    isSubmitting: digitCount === PASSCODE_LENGTH,
+    errorMessage,
+    appendDigit,
+    deleteDigit,
+  };
 }

@@ -1,6 +1,8 @@
 import { pbkdf2Sync } from 'node:crypto';
 import { hashPasscode, matchesPasscodeHash } from './passcodeHash';
 
+afterEach(() => jest.restoreAllMocks());
+
 test.each([
   ['2580', true],
   ['2581', false],
