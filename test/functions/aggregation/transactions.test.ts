@@ -422,6 +422,7 @@ describe.each(TRANSACTION_FORMS)('in %s form', form => {
     await annotateNewestRow({ note: 'Lunch' });
     await addTransaction({ ...CAFE, date: '2020-01-01' });
     await fixture.refreshWithCrash(2);
+    expect(await fixture.readRows()).toHaveLength(1);
     await fixture.runJobAfter(LEASE_DURATION_MS);
     await fixture.callControl('removeTransaction', { id: CAFE.id });
     await fixture.refreshLinks();
