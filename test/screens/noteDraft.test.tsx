@@ -1,8 +1,14 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildAnnotation, buildDigests, buildRow } from '../fakes/documents';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  buildAccount,
+  buildAnnotation,
+  buildDigests,
+  buildRow,
+} from '../fakes/documents';
 import { createFakeServices } from '../fakes/services';
 import {
   advanceTimers,
+  emitDocuments,
   enterPasscode,
   fillField,
   pressButton,
@@ -46,13 +52,9 @@ async function restartAndReopen() {
 }
 
 async function saveOnAnotherPhone(note) {
-  const { documents, watchDocuments } = services.backend;
-  const [, onDocuments] = watchDocuments.mock.calls.find(
-    ([query]) => query.collection === 'annotations',
-  );
+  const { documents } = services.backend;
   documents.annotations = [buildAnnotation({ note })];
-  await act(async () => onDocuments(documents.annotations));
-  await advanceTimers(0);
+  await emitDocuments(services, 'annotations', documents.annotations);
 }
 
 function expectEditor(text, statusText) {
@@ -143,6 +145,23 @@ describe('after a restart, Home', () => {
   test('does not list a draft that equals the saved note', async () => {
     await fillField('Note', 'Lunch');
     await saveOnAnotherPhone('Lunch');
+    await restartAndUnlock();
+
+    expectHomeWithoutDrafts();
+  });
+
+  test('does not list such a draft again when the note changes', async () => {
+    await fillField('Note', 'Lunch');
+    await restartAndUnlock();
+    await saveOnAnotherPhone('Lunch');
+    await saveOnAnotherPhone('Lunch with Sam');
+
+    expectHomeWithoutDrafts();
+  });
+
+  test('does not list a draft of a removed account', async () => {
+    await fillField('Note', 'Lunch');
+    services.backend.documents.accounts = [buildAccount({ id: 'savings' })];
     await restartAndUnlock();
 
     expectHomeWithoutDrafts();

@@ -55,3 +55,16 @@ export async function setVisibility(services, visibility) {
 export async function advanceTimers(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
+
+/** Returns the arguments of the latest `watchDocuments` call for `collection`. */
+export function findListener(services, collection) {
+  return services.backend.watchDocuments.mock.calls.findLast(
+    ([query]) => query.collection === collection,
+  );
+}
+
+export async function emitDocuments(services, collection, documents) {
+  const [, onDocuments] = findListener(services, collection);
+  await act(async () => onDocuments(documents));
+  await advanceTimers(0);
+}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { formatDate } from '../../../domain/calendarText';
-import { useAnnotations } from '../../hooks/history/useAnnotations';
+import { useDraftCleanup } from '../../hooks/history/useDraftCleanup';
 import { useToday } from '../../hooks/useToday';
 import { type NoteDraft, useNoteDrafts } from '../../store/queries/noteDrafts';
 import { joinDetails } from '../../utils/detailText';
@@ -9,14 +9,13 @@ import { ActionRow } from '../common/ActionRow';
 import { FreezeWhileBlurred } from '../common/FreezeWhileBlurred';
 import { Surface } from '../common/Surface';
 
-function UnfinishedNote({ row, text, previousNote }: NoteDraft) {
+function UnfinishedNote({ draft }: { draft: NoteDraft }) {
+  const { row } = draft;
   const navigation = useNavigation();
   const today = useToday();
-  const savedNote = useAnnotations().data?.get(row.id)?.note;
-  const note = text.trim();
+  const { isObsolete } = useDraftCleanup(draft);
 
-  // A draft remains after a reverted edit, or a crash just after saving.
-  if (note === previousNote || note === savedNote) {
+  if (isObsolete) {
     return null;
   }
   return (
@@ -38,7 +37,7 @@ export function UnfinishedNotes() {
   return (
     <FreezeWhileBlurred>
       {drafts.map(draft => (
-        <UnfinishedNote key={draft.row.id} {...draft} />
+        <UnfinishedNote key={draft.row.id} draft={draft} />
       ))}
     </FreezeWhileBlurred>
   );
