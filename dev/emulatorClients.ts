@@ -1,5 +1,6 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectFirestoreLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import {
   createFirebaseClients,
@@ -8,7 +9,7 @@ import {
 import { LOOPBACK_HOST, PROJECT_ID } from './emulators/addresses';
 
 export function createEmulatorClients(
-  ports: Record<keyof FirebaseClients, number>,
+  ports: Record<'auth' | 'firestore' | 'functions', number>,
   persistence: Persistence,
 ): FirebaseClients {
   const clients = createFirebaseClients(
@@ -19,6 +20,11 @@ export function createEmulatorClients(
     disableWarnings: true,
   });
   connectFirestoreEmulator(clients.firestore, LOOPBACK_HOST, ports.firestore);
+  connectFirestoreLiteEmulator(
+    clients.firestoreLite,
+    LOOPBACK_HOST,
+    ports.firestore,
+  );
   connectFunctionsEmulator(clients.functions, LOOPBACK_HOST, ports.functions);
   return clients;
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { type CalendarDate, calendarDateSchema } from '../calendar';
 import { idSchema } from '../ids';
 import { type MinorUnits, minorUnitsSchema } from '../money';
+import { epochMsSchema } from '../time';
 import {
   type Transaction,
   TRANSACTION_KINDS,
@@ -21,6 +22,7 @@ export const digestSchema = z.object({
   partIndex: z.int(),
   /** The output of `encodeDigestRows`, newest row first. */
   rows: z.string(),
+  updatedAt: epochMsSchema.default(0),
 });
 export type Digest = z.infer<typeof digestSchema>;
 

@@ -9,11 +9,20 @@ import type { Unsubscribe } from '../types/subscription';
 export interface DocumentQuery {
   collection: string;
   userId: string;
-  filters?: [field: string, operator: '==' | '>=' | '<', value: unknown][];
+  filters?: [
+    field: string,
+    operator: '==' | '>' | '>=' | '<',
+    value: unknown,
+  ][];
   /** Field names; each sorts in descending order. */
   orderByDescending?: string[];
   limit?: number;
 }
+
+export type BulkQuery = Pick<
+  DocumentQuery,
+  'collection' | 'userId' | 'filters'
+>;
 
 /** All reads must come before the first write. */
 export interface DocumentTransaction {
@@ -55,6 +64,8 @@ export interface Backend {
     update: (transaction: DocumentTransaction) => Promise<Result>,
   ): Promise<Result>;
   fetchDocuments(query: DocumentQuery): Promise<unknown[]>;
+  /** Needs far less CPU time per document, but shares no reads with a listener. */
+  fetchDocumentsInBulk(query: BulkQuery): Promise<unknown[]>;
   /** Reports only results that the server has confirmed. */
   watchDocuments(
     query: DocumentQuery,

@@ -38,6 +38,37 @@ test('search finds the oldest row of an account', async ({ page }) => {
   );
 });
 
+test('search finds an old row that arrives after the history loaded', async ({
+  page,
+  bank,
+  customer,
+}) => {
+  const summary = page.getByTestId('result-summary');
+  await pressButton(page, /^Everyday Checking/);
+  await getField(page, 'Search transactions').fill('cafe');
+  await summary.waitFor();
+  await bank.call('postTransactions', {
+    accountId: customer.checkingId,
+    postings: [{ date: '2020-01-20', description: 'CAFÉ SOL', amount: -2_00 }],
+  });
+
+  await expect(summary).toHaveText('2 transactions · −$50.00');
+});
+
+test('search covers the whole history once the phone is back online', async ({
+  page,
+  device,
+}) => {
+  await pressButton(page, /^Everyday Checking/);
+  await getButton(page, /^Opening deposit/).waitFor();
+  await device.setOffline(true);
+  await getField(page, 'Search transactions').fill('cafe');
+  await getText(page, 'Only recent transactions').waitFor();
+  await device.setOffline(false);
+
+  await expect(getButton(page, /^CAFÉ LUNA/)).toBeVisible();
+});
+
 test('search keeps its focus while it scrolls the list to the top', async ({
   page,
 }) => {

@@ -37,6 +37,9 @@ function createFakeBackend() {
       documents[collection].push(document);
     },
   };
+  const fetchDocuments = jest.fn(async ({ collection, limit }) =>
+    (documents[collection] ?? []).slice(0, limit),
+  );
   return {
     documents,
     handlers,
@@ -45,9 +48,8 @@ function createFakeBackend() {
     deleteTokens: jest.fn(async () => {}),
     sendHeartbeat: jest.fn(async () => {}),
     watchSession: jest.fn(() => () => {}),
-    fetchDocuments: jest.fn(async ({ collection, limit }) =>
-      (documents[collection] ?? []).slice(0, limit),
-    ),
+    fetchDocuments,
+    fetchDocumentsInBulk: fetchDocuments,
     runTransaction: jest.fn(update => update(transaction)),
     watchDocuments: jest.fn(() => () => {}),
   };

@@ -38,6 +38,8 @@ export function createDisconnectableBackend(clients: FirebaseClients): Backend {
     ...backend,
     call: (name, request) =>
       sendIfOnline(name, () => backend.call(name, request)),
+    fetchDocumentsInBulk: query =>
+      sendIfOnline(query.collection, () => backend.fetchDocumentsInBulk(query)),
     runTransaction: update =>
       sendIfOnline('runTransaction', () => backend.runTransaction(update)),
     signInWithToken: customToken =>

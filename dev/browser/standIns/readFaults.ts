@@ -33,6 +33,10 @@ export function withReadFaults(backend: Backend): Backend {
         : backend.call(name, request),
     fetchDocuments: query =>
       readUnlessFaulty(query.collection, () => backend.fetchDocuments(query)),
+    fetchDocumentsInBulk: query =>
+      readUnlessFaulty(query.collection, () =>
+        backend.fetchDocumentsInBulk(query),
+      ),
     watchDocuments: (query, onDocuments, onError) =>
       backend.watchDocuments(
         query,

@@ -92,6 +92,7 @@ function encodeEarlySuccessors(rows: readonly StoredRow[]) {
 export function encodeParts(
   accountMonth: AccountMonth,
   rows: readonly StoredRow[],
+  updatedAt: number,
 ): DigestPart[] {
   const chunks = chunk(sortBy(rows, 'date'), MAX_PART_ROW_COUNT);
   return chunks.map((partRows, partIndex) => {
@@ -104,6 +105,7 @@ export function encodeParts(
         id: getDigestId(accountMonth, partIndex),
         partIndex,
         rows: encodeDigestRows(newestFirst),
+        updatedAt,
       },
       aliases: aliases.some(Boolean) ? aliases.join(ALIAS_SEPARATOR) : null,
       pendingTombstoneIds: tombstones

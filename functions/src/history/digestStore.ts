@@ -1,5 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import isEqual from 'lodash/isEqual';
+import { encodeDigestRows } from '../../../domain/history/digest';
 import { getCollections } from '../collections';
 import {
   type AccountMonth,
@@ -79,7 +80,9 @@ export function createDigestStore(
   /** Writes only the parts that differ from the stored ones. */
   function saveMonth(stored: StoredMonth, rows: readonly StoredRow[]): void {
     const { accountMonth } = stored;
-    const parts = encodeParts(accountMonth, rows);
+    // Phones listen for later values, so this must be close to the commit time.
+    const updatedAt = Date.now();
+    const parts = encodeParts(accountMonth, rows, updatedAt);
     for (const { digest, aliases, ...indexFields } of parts) {
       const { id, partIndex } = digest;
       const storedPart = stored.parts[partIndex];
@@ -107,7 +110,11 @@ export function createDigestStore(
       }
     }
     for (const { digest } of stored.parts.slice(parts.length)) {
-      transaction.delete(digests.doc(digest.id));
+      // Phones would not notice a deleted digest.
+      transaction.update(digests.doc(digest.id), {
+        rows: encodeDigestRows([]),
+        updatedAt,
+      });
       transaction.delete(digestAliases.doc(digest.id));
     }
   }

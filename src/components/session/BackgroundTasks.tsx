@@ -1,3 +1,4 @@
+import { useRefetchOnAccountRemoval } from '../../hooks/accounts/useRefetchOnAccountRemoval';
 import { useEditSender } from '../../hooks/history/useEditSender';
 import { useStartupOrphanCleanup } from '../../hooks/media/useOrphanCleanup';
 import { useRequestRecovery } from '../../hooks/requests/useRequestRecovery';
@@ -36,6 +37,7 @@ function Listeners() {
   usePayeesQuery();
   useCardsQuery();
   useScheduledMovementsQuery();
+  useRefetchOnAccountRemoval();
   return null;
 }
 

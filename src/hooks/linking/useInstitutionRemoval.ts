@@ -23,7 +23,7 @@ export function useInstitutionRemoval({
     photos && {
       noteCount: annotations.filter(annotation => annotation.note !== '')
         .length,
-      photoCount: photos.length,
+      photoCount: annotations.flatMap(annotation => annotation.photoIds).length,
     };
 
   const removal = useMutation({

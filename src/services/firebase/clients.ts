@@ -1,6 +1,10 @@
 import { initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
 import { type Firestore, getFirestore } from 'firebase/firestore';
+import {
+  type Firestore as FirestoreLite,
+  getFirestore as getFirestoreLite,
+} from 'firebase/firestore/lite';
 import { type Functions, getFunctions } from 'firebase/functions';
 import { z } from 'zod';
 import { parseConfig } from '../../../domain/config';
@@ -14,6 +18,7 @@ const firebaseConfigSchema = z.object({
 export interface FirebaseClients {
   auth: Auth;
   firestore: Firestore;
+  firestoreLite: FirestoreLite;
   functions: Functions;
 }
 
@@ -27,6 +32,7 @@ export function createFirebaseClients(
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
+    firestoreLite: getFirestoreLite(app),
     functions: getFunctions(app),
   };
 }

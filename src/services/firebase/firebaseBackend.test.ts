@@ -6,6 +6,7 @@ import { createFirebaseBackend } from './firebaseBackend';
 jest.mock('firebase/app', () => ({ FirebaseError: class {} }));
 jest.mock('firebase/auth', () => ({}));
 jest.mock('firebase/firestore', () => ({}));
+jest.mock('firebase/firestore/lite', () => ({}));
 jest.mock('firebase/functions', () => ({
   FunctionsError: class {},
   httpsCallable: jest.fn(),

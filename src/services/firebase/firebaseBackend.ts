@@ -16,6 +16,7 @@ import type { Backend } from '../backend';
 import type { FirebaseClients } from './clients';
 import { createDocumentAccess } from './documents';
 import { awaitResponse, isPermissionDenied } from './errors';
+import { fetchDocumentsInBulk } from './fetchDocumentsInBulk';
 import { listenWithRetry } from './listenWithRetry';
 
 const CALLABLE_TIMEOUT_MS = MINUTE_MS;
@@ -23,6 +24,7 @@ const CALLABLE_TIMEOUT_MS = MINUTE_MS;
 export function createFirebaseBackend({
   auth,
   firestore,
+  firestoreLite,
   functions,
 }: FirebaseClients): Backend {
   async function sendRequest(name: CallableName, request: unknown) {
@@ -77,5 +79,6 @@ export function createFirebaseBackend({
       ),
 
     ...createDocumentAccess(firestore),
+    fetchDocumentsInBulk: query => fetchDocumentsInBulk(firestoreLite, query),
   };
 }

@@ -7,15 +7,17 @@ import {
 import type { DocumentTransaction } from '../../services/backend';
 import { useServices } from '../../services/ServicesContext';
 import { useCustomerScope } from '../customerScope';
-import { upsertLiveDocument, useLiveQuery } from './liveQuery';
+import { useIncrementalQuery } from './incrementalQuery';
+import { upsertLiveDocument } from './snapshotQuery';
 
 const COLLECTION = 'annotations';
 
 export function useAnnotationsQuery() {
-  return useLiveQuery({
+  return useIncrementalQuery({
     name: COLLECTION,
     query: { collection: COLLECTION },
     schema: annotationSchema,
+    timestampField: 'updatedAt',
   });
 }
 

@@ -8,6 +8,7 @@ import {
   selectIsFullHistoryRequested,
   selectIsOutlookRequested,
 } from '../slices/history';
+import { useIncrementalQuery } from './incrementalQuery';
 import { useLiveQuery } from './liveQuery';
 
 const RECENT_DIGEST_COUNT = 30;
@@ -38,10 +39,11 @@ export function useAllDigestsQuery(): Loadable<Digest[]> {
   const isRequested = useStoreSelector(selectIsFullHistoryRequested);
   const recent = useRecentDigestsQuery();
   const hasOlderDigests = recent.data?.length === RECENT_DIGEST_COUNT;
-  const all = useLiveQuery({
+  const all = useIncrementalQuery({
     name: 'allDigests',
     query: { collection: 'digests' },
     schema: digestSchema,
+    timestampField: 'updatedAt',
     isEnabled: isRequested && hasOlderDigests,
     isCached: false,
   });
@@ -63,10 +65,11 @@ export function useOutlookDigestsQuery(
   const recent = useRecentDigestsQuery();
   const needsOlderDigests =
     (recent.data?.[RECENT_DIGEST_COUNT - 1]?.month ?? '') >= firstMonth;
-  const older = useLiveQuery({
+  const older = useIncrementalQuery({
     name: `digestsFrom${firstMonth}`,
     query: { collection: 'digests', filters: [['month', '>=', firstMonth]] },
     schema: digestSchema,
+    timestampField: 'updatedAt',
     isEnabled: isRequested && needsOlderDigests,
     isCached: false,
   });

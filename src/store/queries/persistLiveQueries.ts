@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../../domain/time';
 import type { Unsubscribe } from '../../types/subscription';
 import type { CustomerScope } from '../customerScope';
-import type { LiveSnapshot } from './liveQuery';
+import type { LiveSnapshot } from './snapshotQuery';
 
 type Snapshot = LiveSnapshot<unknown>;
 

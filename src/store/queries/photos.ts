@@ -10,8 +10,9 @@ import { useServices } from '../../services/ServicesContext';
 import { encodeBase64, toJpegDataUri } from '../../utils/base64';
 import { useCustomerScope } from '../customerScope';
 import { useUpdateAnnotation } from './annotations';
-import { upsertLiveDocument, useLiveQuery } from './liveQuery';
+import { useIncrementalQuery } from './incrementalQuery';
 import { useWithOrphanCleanup } from './orphanedMedia';
+import { upsertLiveDocument } from './snapshotQuery';
 
 const COLLECTION = 'photos';
 
@@ -21,11 +22,13 @@ interface NewPhoto {
   jpeg: Uint8Array;
 }
 
+/** May include deleted receipts; an annotation's `photoIds` never does. */
 export function usePhotosQuery() {
-  return useLiveQuery({
+  return useIncrementalQuery({
     name: COLLECTION,
     query: { collection: COLLECTION },
     schema: photoSchema,
+    timestampField: 'createdAt',
   });
 }
 
