@@ -22,12 +22,14 @@ function listCandidatePaths(): string[] {
   );
 }
 
-export function getChromiumLaunchOptions(): LaunchOptions {
+export function getChromiumLaunchOptions(
+  extraFlags: string[] = [],
+): LaunchOptions {
   const executablePath = listCandidatePaths().find(existsSync);
   if (!executablePath) {
     throw new Error(
       'Chromium was not found. Add it to PATH, or set CHROMIUM_PATH to its executable.',
     );
   }
-  return { executablePath, args: LOOPBACK_ONLY_FLAGS };
+  return { executablePath, args: [...LOOPBACK_ONLY_FLAGS, ...extraFlags] };
 }
