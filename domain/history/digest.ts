@@ -62,6 +62,8 @@ export function encodeDigestRows(rows: readonly HistoryRow[]): string {
   return JSON.stringify(encodedRows);
 }
 
+export const EMPTY_DIGEST_ROWS = encodeDigestRows([]);
+
 export function decodeDigestRows({
   accountId,
   month,

@@ -3,7 +3,10 @@ import range from 'lodash/range';
 import { SECOND_MS } from '../../domain/time';
 import { useRefetchOnAccountRemoval } from '../../src/hooks/accounts/useRefetchOnAccountRemoval';
 import { NoResponseError } from '../../src/services/backend';
-import { useAnnotationsQuery } from '../../src/store/queries/annotations';
+import {
+  useAnnotationsQuery,
+  useUpdateAnnotation,
+} from '../../src/store/queries/annotations';
 import { buildAccount, buildAnnotation } from '../fakes/documents';
 import { createFakeServices } from '../fakes/services';
 import { createSessionWrapper } from './sessionWrapper';
@@ -30,7 +33,10 @@ async function renderQuery(annotations) {
   const { result } = renderHook(
     () => {
       useRefetchOnAccountRemoval();
-      return useAnnotationsQuery();
+      return {
+        ...useAnnotationsQuery(),
+        updateAnnotation: useUpdateAnnotation(),
+      };
     },
     { wrapper: await createSessionWrapper(services) },
   );
@@ -51,6 +57,14 @@ test.each([
     expect(query.filters).toEqual([['updatedAt', '>', expected]]);
   },
 );
+
+test('the cursor ignores timestamps in the future', async () => {
+  services.time.epochMs = 20;
+  await renderQuery(buildAnnotations(50));
+
+  const [query] = findListener(services, 'annotations');
+  expect(query.filters).toEqual([['updatedAt', '>', 10]]);
+});
 
 test('merges the listener’s documents into the bulk read', async () => {
   const [first, second, third] = buildAnnotations(3);
@@ -109,4 +123,33 @@ test('drops the documents of a removed account', async () => {
   await emitDocuments(services, 'accounts', []);
 
   await waitFor(() => expect(result.current.data).toEqual([]));
+});
+
+test('retries a failed read after an account is removed', async () => {
+  const result = await renderQuery(buildAnnotations(1));
+  services.backend.documents.annotations = [];
+  services.backend.fetchDocumentsInBulk.mockRejectedValueOnce(
+    new NoResponseError('annotations'),
+  );
+  await emitDocuments(services, 'accounts', []);
+  await emitDocuments(services, 'annotations', []);
+  await advanceTimers(10 * SECOND_MS);
+
+  expect(result.current.data).toEqual([]);
+});
+
+test('a slow bulk read does not undo a later write', async () => {
+  const annotations = buildAnnotations(1);
+  const result = await renderQuery(annotations);
+  services.backend.fetchDocumentsInBulk.mockReturnValueOnce(
+    new Promise(resolve => setTimeout(resolve, SECOND_MS, annotations)),
+  );
+  result.current.refetch();
+  result.current.updateAnnotation({ transactionId: 'row-1' }, annotation => ({
+    ...annotation,
+    note: 'Lunch',
+  }));
+  await advanceTimers(SECOND_MS);
+
+  expect(result.current.data).toMatchObject([{ note: 'Lunch' }]);
 });

@@ -159,12 +159,23 @@ describe('after a restart, Home', () => {
     expectHomeWithoutDrafts();
   });
 
-  test('does not list a draft of a removed account', async () => {
+  test('deletes a draft of a removed account', async () => {
     await fillField('Note', 'Lunch');
-    services.backend.documents.accounts = [buildAccount({ id: 'savings' })];
     await restartAndUnlock();
+    await emitDocuments(services, 'accounts', []);
+    await emitDocuments(services, 'accounts', [buildAccount()]);
 
     expectHomeWithoutDrafts();
+  });
+
+  test('keeps a draft whose account is missing only from the cache', async () => {
+    await fillField('Note', 'Lunch');
+    await emitDocuments(services, 'accounts', []);
+    services.backend.fetchDocuments.mockReturnValue(new Promise(() => {}));
+    await restartAndUnlock();
+    await emitDocuments(services, 'accounts', [buildAccount()]);
+
+    expect(screen.getByText('Finish your note')).toBeOnTheScreen();
   });
 });
 
@@ -225,6 +236,16 @@ test('of two refused versions of a note, only the later is offered', async () =>
   await screen.findByText('Lunch with Sam');
 
   expect(screen.getAllByText('A note wasn’t saved')).toHaveLength(1);
+});
+
+test('a conflict loads a note that the listener missed', async () => {
+  services.backend.documents.annotations = [
+    buildAnnotation({ note: 'Dinner' }),
+  ];
+  await fillField('Note', 'Lunch');
+  await pressButton('Save note');
+
+  expect(await screen.findByText('Saved note: Dinner')).toBeOnTheScreen();
 });
 
 test('a reverted edit shows another phone’s note', async () => {

@@ -1,6 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import isEqual from 'lodash/isEqual';
-import { encodeDigestRows } from '../../../domain/history/digest';
+import { EMPTY_DIGEST_ROWS } from '../../../domain/history/digest';
 import { getCollections } from '../collections';
 import {
   type AccountMonth,
@@ -112,7 +112,7 @@ export function createDigestStore(
     for (const { digest } of stored.parts.slice(parts.length)) {
       // Phones would not notice a deleted digest.
       transaction.update(digests.doc(digest.id), {
-        rows: encodeDigestRows([]),
+        rows: EMPTY_DIGEST_ROWS,
         updatedAt,
       });
       transaction.delete(digestAliases.doc(digest.id));

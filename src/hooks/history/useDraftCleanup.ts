@@ -9,7 +9,7 @@ export function useDraftCleanup({ row, text, previousNote }: NoteDraft): {
   isObsolete: boolean;
 } {
   const { deleteDraft } = useNoteDrafts();
-  const accounts = useAccountsQuery().data;
+  const { data: accounts, isFromCache } = useAccountsQuery();
   const savedNote = useAnnotations().data?.get(row.id)?.note;
   // On a covered screen, the customer may still be editing the draft.
   const isFocused = useIsFocused();
@@ -20,10 +20,10 @@ export function useDraftCleanup({ row, text, previousNote }: NoteDraft): {
 
   const deleteOwnDraft = useEffectEvent(() => deleteDraft(row.id));
   useEffect(() => {
-    if (isObsolete && isFocused) {
+    if (isObsolete && isFocused && !isFromCache) {
       deleteOwnDraft();
     }
-  }, [isObsolete, isFocused]);
+  }, [isObsolete, isFocused, isFromCache]);
 
   return { isObsolete };
 }

@@ -5,7 +5,10 @@ import { Refusal } from '../../../domain/refusals';
 import { SECOND_MS } from '../../../domain/time';
 import { useServices } from '../../services/ServicesContext';
 import { useCustomerScope } from '../../store/customerScope';
-import { useUpdateAnnotation } from '../../store/queries/annotations';
+import {
+  refetchAnnotations,
+  useUpdateAnnotation,
+} from '../../store/queries/annotations';
 import { type QueuedEdit, useEditQueue } from '../../store/queries/editQueue';
 import { useIsOnline } from '../useIsOnline';
 
@@ -16,7 +19,7 @@ const RETRY_DELAY_MS = 5 * SECOND_MS;
 /** Sends the queued edits one at a time, in order, while the app is online. */
 export function useEditSender(): void {
   const { backend } = useServices();
-  const { userId } = useCustomerScope();
+  const { userId, queryClient } = useCustomerScope();
   const { pendingEdits, removeEdit, markRefused } = useEditQueue();
   const updateAnnotation = useUpdateAnnotation();
   const isOnline = useIsOnline();
@@ -35,6 +38,10 @@ export function useEditSender(): void {
         throw error;
       }
       await assertSessionLive();
+      if (error.code === 'conflict') {
+        // The listener can miss a note from a phone whose clock is behind.
+        refetchAnnotations(queryClient);
+      }
       await markRefused(edit, error.message);
     }
   }

@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import {
   type Annotation,
   annotationSchema,
@@ -7,7 +8,10 @@ import {
 import type { DocumentTransaction } from '../../services/backend';
 import { useServices } from '../../services/ServicesContext';
 import { useCustomerScope } from '../customerScope';
-import { useIncrementalQuery } from './incrementalQuery';
+import {
+  refetchIncrementalQueries,
+  useIncrementalQuery,
+} from './incrementalQuery';
 import { upsertLiveDocument } from './snapshotQuery';
 
 const COLLECTION = 'annotations';
@@ -52,4 +56,8 @@ export function useUpdateAnnotation() {
     });
     upsertLiveDocument(queryClient, COLLECTION, saved);
   };
+}
+
+export function refetchAnnotations(queryClient: QueryClient): Promise<void> {
+  return refetchIncrementalQueries(queryClient, COLLECTION);
 }

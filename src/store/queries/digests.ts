@@ -1,5 +1,9 @@
 import { useDeferredValue, useMemo } from 'react';
-import { type Digest, digestSchema } from '../../../domain/history/digest';
+import {
+  type Digest,
+  digestSchema,
+  EMPTY_DIGEST_ROWS,
+} from '../../../domain/history/digest';
 import { sortDigestsNewestFirst } from '../../../domain/history/rows';
 import type { Loadable } from '../../types/loadable';
 import { deriveLoadable } from '../../utils/loadable';
@@ -10,6 +14,7 @@ import {
 } from '../slices/history';
 import { useIncrementalQuery } from './incrementalQuery';
 import { useLiveQuery } from './liveQuery';
+import { upsertDocuments } from './snapshotQuery';
 
 const RECENT_DIGEST_COUNT = 30;
 
@@ -34,6 +39,18 @@ export function omitPartialMonth(recentDigests: Digest[]): Digest[] {
     : recentDigests;
 }
 
+/** `recentDigests` take precedence, because their listener misses no write. */
+function mergeDigests(
+  digests: Digest[],
+  recentDigests: Digest[] = [],
+): Digest[] {
+  return sortDigestsNewestFirst(
+    upsertDocuments(digests, recentDigests).filter(
+      digest => digest.rows !== EMPTY_DIGEST_ROWS,
+    ),
+  );
+}
+
 /** Every digest, newest first. Loads after `requestFullHistory`, if needed. */
 export function useAllDigestsQuery(): Loadable<Digest[]> {
   const isRequested = useStoreSelector(selectIsFullHistoryRequested);
@@ -48,8 +65,8 @@ export function useAllDigestsQuery(): Loadable<Digest[]> {
     isCached: false,
   });
   const sortedDigests = useMemo(
-    () => all.data && sortDigestsNewestFirst(all.data),
-    [all.data],
+    () => all.data && mergeDigests(all.data, recent.data),
+    [all.data, recent.data],
   );
   return hasOlderDigests ? deriveLoadable(sortedDigests, [all]) : recent;
 }
@@ -78,10 +95,10 @@ export function useOutlookDigestsQuery(
   const digests = useMemo(
     () =>
       source.data &&
-      sortDigestsNewestFirst(
-        source.data.filter(digest => digest.month >= firstMonth),
+      mergeDigests(source.data, recent.data).filter(
+        digest => digest.month >= firstMonth,
       ),
-    [source.data, firstMonth],
+    [source.data, recent.data, firstMonth],
   );
   return {
     ...deriveLoadable(digests, [source]),

@@ -1,8 +1,11 @@
-import type { QueryClient } from '@tanstack/react-query';
-import has from 'lodash/has';
+import type {
+  QueryClient,
+  QueryFilters,
+  QueryState,
+} from '@tanstack/react-query';
 import uniqueId from 'lodash/uniqueId';
 import { z } from 'zod';
-import { SECOND_MS } from '../../../domain/time';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import type { BulkQuery } from '../../services/backend';
 import { useServices } from '../../services/ServicesContext';
 import { useCustomerScope } from '../customerScope';
@@ -16,7 +19,8 @@ import {
   useSnapshotQuery,
 } from './snapshotQuery';
 
-const RETRY_INTERVAL_MS = 10 * SECOND_MS;
+const MIN_RETRY_INTERVAL_MS = 5 * SECOND_MS;
+const MAX_RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 const OVERLAP_DOCUMENT_COUNT = 10;
 
 interface IncrementalQueryOptions<
@@ -29,14 +33,23 @@ interface IncrementalQueryOptions<
 }
 
 interface IncrementalSnapshot<Document> extends LiveSnapshot<Document> {
-  /** Absent while the documents come from the cache and this phone's writes. */
+  /** Absent while a bulk read is due. */
   bulkRead?: { id: string; cursor: number };
 }
 
 /** The listener overlaps the bulk read, because writers' clocks differ. */
-function getCursor(timestamps: number[]): number {
-  const newestFirst = [...timestamps].sort((first, second) => second - first);
+function getCursor(timestamps: number[], now: number): number {
+  const newestFirst = timestamps
+    .filter(timestamp => timestamp <= now)
+    .sort((first, second) => second - first);
   return newestFirst[OVERLAP_DOCUMENT_COUNT] ?? 0;
+}
+
+function getRetryIntervalMs({ errorUpdateCount }: QueryState<unknown>): number {
+  return Math.min(
+    MIN_RETRY_INTERVAL_MS * 2 ** errorUpdateCount,
+    MAX_RETRY_INTERVAL_MS,
+  );
 }
 
 /**
@@ -55,13 +68,12 @@ export function useIncrementalQuery<
     const documents = z
       .array(schema)
       .parse(await backend.fetchDocumentsInBulk({ ...query, userId }));
-    const cursor = getCursor(
-      documents.map(document => document[timestampField]),
-    );
+    const syncedAt = clock.getEpochMs();
+    const timestamps = documents.map(document => document[timestampField]);
     return {
       documents,
-      syncedAt: clock.getEpochMs(),
-      bulkRead: { id: uniqueId(), cursor },
+      syncedAt,
+      bulkRead: { id: uniqueId(), cursor: getCursor(timestamps, syncedAt) },
     };
   }
 
@@ -80,7 +92,8 @@ export function useIncrementalQuery<
   const { result, liveSnapshot } = useSnapshotQuery(options, {
     queryFn: fetchSnapshot,
     refetchInterval: ({ state }) =>
-      state.data?.bulkRead && !state.error ? false : RETRY_INTERVAL_MS,
+      state.data?.bulkRead ? false : getRetryIntervalMs(state),
+    meta: { isIncremental: true },
   });
   const bulkRead = liveSnapshot?.bulkRead;
   useDocumentListener(
@@ -102,10 +115,19 @@ export function useIncrementalQuery<
   return result;
 }
 
-export function refetchIncrementalQueries(
+/** Repeats the bulk read of the query called `name`, or of every query. */
+export async function refetchIncrementalQueries(
   queryClient: QueryClient,
+  name?: string,
 ): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({ state }) => has(state.data, 'bulkRead'),
-  });
+  const filters: QueryFilters = {
+    queryKey: name === undefined ? undefined : getLiveQueryKey(name),
+    predicate: ({ meta }) => meta?.isIncremental === true,
+  };
+  await queryClient.cancelQueries(filters);
+  queryClient.setQueriesData<IncrementalSnapshot<unknown>>(
+    filters,
+    snapshot => snapshot && { ...snapshot, bulkRead: undefined },
+  );
+  await queryClient.invalidateQueries(filters);
 }

@@ -26,6 +26,7 @@ export interface LiveSnapshot<Document> {
 
 export type LiveResult<Document> = Loadable<Document[]> & {
   syncedAt: number | undefined;
+  isFromCache: boolean;
 };
 
 export function getLiveQueryKey(name: string) {
@@ -60,6 +61,8 @@ export function upsertLiveDocument<Document extends { id: string }>(
     queryClient.getQueryData<LiveSnapshot<Document>>(getLiveQueryKey(name)) ??
     queryClient.getQueryData<LiveSnapshot<Document>>(getCachedQueryKey(name));
   if (snapshot) {
+    // A read that is in flight may predate the write.
+    queryClient.cancelQueries({ queryKey: getLiveQueryKey(name) });
     queryClient.setQueryData(getLiveQueryKey(name), {
       ...snapshot,
       documents: upsertDocuments(snapshot.documents, [document]),
@@ -81,7 +84,10 @@ export function useSnapshotQuery<
     isEnabled = true,
     isCached = true,
   }: SnapshotQueryOptions<Document>,
-  fetchOptions: Pick<UseQueryOptions<Snapshot>, 'queryFn' | 'refetchInterval'>,
+  fetchOptions: Pick<
+    UseQueryOptions<Snapshot>,
+    'queryFn' | 'refetchInterval' | 'meta'
+  >,
 ): { result: LiveResult<Document>; liveSnapshot: Snapshot | undefined } {
   const { readCache } = useCustomerScope();
 
@@ -101,7 +107,7 @@ export function useSnapshotQuery<
     ...fetchOptions,
     queryKey: getLiveQueryKey(name),
     enabled: isEnabled,
-    meta: { cacheName: isCached ? name : null },
+    meta: { ...fetchOptions.meta, cacheName: isCached ? name : null },
     // The caller's listener keeps it current.
     staleTime: Infinity,
   });
@@ -112,6 +118,7 @@ export function useSnapshotQuery<
     result: {
       data: snapshot?.documents,
       syncedAt: snapshot?.syncedAt,
+      isFromCache: live.data === undefined,
       error: live.error,
       isPaused: !snapshot && !cached.isLoading && live.isPaused,
       refetch: () => live.refetch(),
