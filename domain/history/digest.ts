@@ -3,11 +3,7 @@ import { type CalendarDate, calendarDateSchema } from '../calendar';
 import { idSchema } from '../ids';
 import { type MinorUnits, minorUnitsSchema } from '../money';
 import { epochMsSchema } from '../time';
-import {
-  type Transaction,
-  TRANSACTION_KINDS,
-  TRANSACTION_STATUSES,
-} from '../transactions';
+import { TRANSACTION_KINDS, TRANSACTION_STATUSES } from '../transactions';
 
 /**
  * A compact copy of one account's transactions in one month, so that a whole
@@ -26,12 +22,8 @@ export const digestSchema = z.object({
 });
 export type Digest = z.infer<typeof digestSchema>;
 
-export type HistoryRow = Pick<
-  Transaction,
-  'id' | 'accountId' | 'date' | 'description' | 'amount' | 'status' | 'kind'
->;
-
-export const historyRowSchema: z.ZodType<HistoryRow> = z.object({
+/** The fields of a `Transaction` that the app reads. */
+export const historyRowSchema = z.object({
   id: idSchema,
   accountId: idSchema,
   date: calendarDateSchema,
@@ -40,6 +32,7 @@ export const historyRowSchema: z.ZodType<HistoryRow> = z.object({
   status: z.enum(TRANSACTION_STATUSES),
   kind: z.enum(TRANSACTION_KINDS),
 });
+export type HistoryRow = z.infer<typeof historyRowSchema>;
 
 type EncodedRow = [
   id: string,

@@ -1,20 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
-import type { DocumentQuery } from '../../services/backend';
 import { useServices } from '../../services/ServicesContext';
 import { logFailure } from '../../utils/errors';
 import { useCustomerScope } from '../customerScope';
+import type { SnapshotQueryOptions } from './snapshotQuery';
 
-interface ListenerOptions<Document> {
-  /** Consumers with equal names share one listener. */
-  name: string;
-  query: Omit<DocumentQuery, 'userId'>;
-  schema: z.ZodType<Document>;
-  isEnabled?: boolean;
-}
-
+/** Consumers with an equal `name` share one listener. */
 export function useDocumentListener<Document>(
-  { name, query, schema, isEnabled = true }: ListenerOptions<Document>,
+  { name, query, schema, isEnabled = true }: SnapshotQueryOptions<Document>,
   onDocuments: (documents: Document[]) => void,
 ): void {
   const { backend } = useServices();
