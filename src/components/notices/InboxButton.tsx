@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { View } from 'react-native';
 import { createStylesHook } from '../../hooks/useTheme';
-import { useNoticesQuery } from '../../store/queries/notices';
+import { useRecentNoticesQuery } from '../../store/queries/notices';
 import { IconButton } from '../common/IconButton';
 
 export function InboxButton() {
   const styles = useStyles();
   const navigation = useNavigation();
   const unseenCount =
-    useNoticesQuery().data?.filter(notice => !notice.isSeen).length ?? 0;
+    useRecentNoticesQuery().data?.filter(notice => !notice.isSeen).length ?? 0;
   return (
     <View>
       <IconButton

@@ -3,14 +3,14 @@ import { useEffect, useState } from 'react';
 import { useStoreSelector } from '../../store';
 import {
   useMarkNoticesMutation,
-  useNoticesQuery,
+  useInboxNoticesQuery,
 } from '../../store/queries/notices';
 import { selectIsContentVisible } from '../../store/slices/lock';
 import { useIsOnline } from '../useIsOnline';
 
 /** Marks notices as seen once shown, but highlights them until the inbox closes. */
 export function useInbox() {
-  const notices = useNoticesQuery();
+  const notices = useInboxNoticesQuery();
   const { mutate: markSeen } = useMarkNoticesMutation('isSeen');
   const [newNoticeIds, setNewNoticeIds] = useState<string[]>([]);
   const isFocused = useIsFocused();

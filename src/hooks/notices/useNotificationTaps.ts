@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useStoreSelector } from '../../store';
-import { useNoticesQuery } from '../../store/queries/notices';
+import { useRecentNoticesQuery } from '../../store/queries/notices';
 import { selectIsContentVisible } from '../../store/slices/lock';
 import { useOpenNoticeTarget } from './useOpenNoticeTarget';
 
@@ -10,7 +10,7 @@ export function useNotificationTaps(): void {
   const { notifier } = useServices();
   const isContentVisible = useStoreSelector(selectIsContentVisible);
   const [tappedId, setTappedId] = useState<string | null>(null);
-  const target = useNoticesQuery().data?.find(
+  const target = useRecentNoticesQuery().data?.find(
     notice => notice.id === tappedId,
   )?.target;
   const openTarget = useEffectEvent(useOpenNoticeTarget());

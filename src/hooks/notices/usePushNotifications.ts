@@ -6,7 +6,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useClientStore } from '../../store';
 import {
   useMarkNoticesMutation,
-  useNoticesQuery,
+  useRecentNoticesQuery,
 } from '../../store/queries/notices';
 import { useRequestNotificationAccess } from '../../store/queries/notificationAccess';
 import { useOutboxList } from '../../store/queries/outboxList';
@@ -25,7 +25,7 @@ const noticeIdsSchema = z.array(z.string());
 export function usePushNotifications(): void {
   const { clock, notifier } = useServices();
   const store = useClientStore();
-  const notices = useNoticesQuery().data;
+  const notices = useRecentNoticesQuery().data;
   const isPushEnabled = usePreferencesQuery().data?.isPushEnabled;
   const { items: shownIds, updateItems: updateShownIds } = useOutboxList(
     'shownNoticeIds',
